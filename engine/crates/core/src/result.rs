@@ -1,0 +1,44 @@
+use plainleaf_markdown::{serialize_markdown, serialize_plain_text};
+use plainleaf_model::{Block, Document, Page, PageMethod};
+use serde::Serialize;
+
+#[derive(Debug, Serialize)]
+#[serde(rename_all = "camelCase")]
+pub struct DocumentResult {
+    pub title: Option<String>,
+    pub markdown: String,
+    pub pages: Vec<PageOutput>,
+}
+
+#[derive(Debug, Serialize)]
+#[serde(rename_all = "camelCase")]
+pub struct PageOutput {
+    pub method: PageMethod,
+    pub text: String,
+    pub markdown: String,
+    /// Each table as rows of cell texts.
+    pub tables: Vec<Vec<Vec<String>>>,
+}
+
+impl From<Page> for PageOutput {
+    fn from(page: Page) -> Self {
+        let text = serialize_plain_text(&page.blocks);
+        let markdown = serialize_markdown(&page.blocks);
+        let tables = page.blocks.into_iter().filter_map(take_table_cells).collect();
+        Self { method: page.method, text, markdown, tables }
+    }
+}
+
+fn take_table_cells(block: Block) -> Option<Vec<Vec<String>>> {
+    let Block::Table(table) = block else { return None };
+    Some(table.rows.into_iter().map(|row| row.into_iter().map(|cell| cell.text).collect()).collect())
+}
+
+impl From<Document> for DocumentResult {
+    fn from(document: Document) -> Self {
+        let pages: Vec<PageOutput> = document.pages.into_iter().map(PageOutput::from).collect();
+        let page_markdowns: Vec<&str> =
+            pages.iter().map(|page| page.markdown.as_str()).filter(|markdown| !markdown.is_empty()).collect();
+        Self { title: document.title, markdown: page_markdowns.join("\n"), pages }
+    }
+}

@@ -1,0 +1,1 @@
+//! Renders pages, rectifies photos and converts OCR output for layout.

@@ -1,0 +1,1 @@
+//! Reads words, rules and images from PDF pages.

@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+import { createPlainSpan, getCellTexts, getLeafBlocks } from './blocks';
+import { convertTokens, parseBlocks } from './parseBlocks';
+import { markdownParser } from './parser';
+import { toPlainText } from './plainText';
+import { findTables } from './tables';
+
+const FRAGMENTS = [
+  ...['', '', '', '', ' ', 'text', '# Title', '---', '===', '-', '-:', '- item', '1. item', '  text'],
+  ...['```', '````', '~~~', '  ```', '- ```', '> ```', '    code', '> quote', '>', '[x]: /url'],
+  ...['| a | b |\n|---|--:|', 'a | b\n-|-', '| a |\n--', '| [x] | **y** |', 'c \\| d | e<br>f'],
+  ...['> | a |\n> |:-:| ', '  | a |\n  |-|', '- | a |\n  |-|', '\t| a |\n\t|-|', 'text\r'],
+];
+const createMarkdownArbitrary = (fragments) =>
+  fc.array(fc.constantFrom(...fragments), { maxLength: 30, size: 'max' }).map((lines) => lines.join('\n'));
+
+function parseWholeDocument(markdown) {
+  const env = {};
+  return convertTokens(markdownParser.parse(markdown, env), env);
+}
+
+describe('parseBlocks', () => {
+  test('nested emphasis and links become flat spans', () => {
+    expect(parseBlocks('**a *b*** [c](https://example.com)')[0].spans).toEqual([
+      { ...createPlainSpan('a '), isBold: true },
+      { ...createPlainSpan('b'), isBold: true, isItalic: true },
+      createPlainSpan(' '),
+      { ...createPlainSpan('c'), href: 'https://example.com' },
+    ]);
+  });
+
+  test('HTML other than <br> is literal text', () => {
+    expect(parseBlocks('<b>a</b><br>\\<br>')[0].spans).toEqual([createPlainSpan('<b>a</b>\n<br>')]);
+  });
+
+  test('parsing by section gives the blocks of a whole parse', () => {
+    fc.assert(
+      fc.property(createMarkdownArbitrary([...FRAGMENTS, 'x'.repeat(9000)]), (markdown) => {
+        expect(parseBlocks(markdown)).toEqual(parseWholeDocument(markdown));
+      }),
+      { seed: 1, numRuns: 1000 },
+    );
+  });
+});
+
+describe('findTables', () => {
+  test('returns cell texts without markers', () => {
+    expect(findTables('Intro\n\n| **A** | B |\n|---|---|\n| 1<br>2 | x \\| y |')).toEqual([
+      [
+        ['A', 'B'],
+        ['1\n2', 'x | y'],
+      ],
+    ]);
+  });
+
+  test('ignores a table inside fenced code', () => {
+    expect(findTables('```\n\n| a |\n|---|\n\n```')).toEqual([]);
+  });
+
+  test('agrees with a whole parse', () => {
+    fc.assert(
+      fc.property(createMarkdownArbitrary(FRAGMENTS), (markdown) => {
+        const tables = getLeafBlocks(parseWholeDocument(markdown)).filter(({ kind }) => kind === 'table');
+        expect(findTables(markdown)).toEqual(tables.map(getCellTexts));
+      }),
+      { seed: 1, numRuns: 5000 },
+    );
+  });
+});
+
+describe('toPlainText', () => {
+  test('drops heading, emphasis and escape markers', () => {
+    expect(toPlainText('## Scope\n\n**Bold** and 2 \\* 3\\\nnext')).toBe('Scope\n\nBold and 2 * 3\nnext');
+  });
+
+  test('indents nested lists and keeps their numbers', () => {
+    expect(toPlainText('3. a\n   - b\n4. c')).toBe('3. a\n   • b\n4. c');
+  });
+
+  test('keeps the address of a link', () => {
+    expect(toPlainText('[Site](https://a.example) <https://b.example>')).toBe(
+      'Site (https://a.example) https://b.example',
+    );
+  });
+
+  test('aligns table columns, with CJK characters two columns wide', () => {
+    expect(toPlainText('| Item | Cost |\n|---|--:|\n| 屋根 | 5 |\n| a<br>b | 10 |').split('\n')).toEqual([
+      'Item  Cost',
+      '────  ────',
+      '屋根     5',
+      'a       10',
+      'b',
+    ]);
+  });
+});

@@ -1,0 +1,69 @@
+import type { Env, Token } from 'markdown-it';
+import { markdownParser } from './parser';
+
+/*
+ * A section is a part of the source that parses alone as it does in the whole document. One starts after
+ * an empty line, at an unindented line that is not a list item, outside fenced code: no block is open there.
+ */
+const SECTION_BOUNDARY = /\n\n(?=[^\s\d*+-])/g;
+const SECTION_FIRST_CHARACTER = /[^\s\d*+-]/;
+
+export interface Section {
+  /** Block tokens. Their inline content is not parsed. */
+  tokens: Token[];
+  endIndex: number;
+}
+
+/** Applies CommonMark's input rules, which the functions of this module require of `source`. */
+export function normalizeSource(markdown: string): string {
+  return markdown.replace(/\r\n?/g, '\n').replace(/\0/g, '\uFFFD');
+}
+
+function findNextBoundary(source: string, fromIndex: number): number {
+  SECTION_BOUNDARY.lastIndex = fromIndex;
+  return SECTION_BOUNDARY.test(source) ? SECTION_BOUNDARY.lastIndex : source.length;
+}
+
+function findPreviousBoundary(source: string, fromIndex: number, minIndex: number): number {
+  let index = source.lastIndexOf('\n\n', fromIndex - 2);
+  while (index >= minIndex && index > 0) {
+    if (SECTION_FIRST_CHARACTER.test(source.charAt(index + 2))) return index + 2;
+    index = source.lastIndexOf('\n\n', index - 1);
+  }
+  return minIndex;
+}
+
+/** `text` ends with an empty line, which a closed fence does not include. */
+function endsInsideFence(text: string, tokens: Token[]): boolean {
+  const lastToken = tokens[tokens.length - 1];
+  return lastToken?.type === 'fence' && lastToken.map?.[1] === text.split('\n').length - 1;
+}
+
+/** Tokenizes from the section boundary `startIndex` to the first boundary after `minEndIndex`. */
+export function tokenizeSection(source: string, startIndex: number, minEndIndex: number, env: Env): Section {
+  const endIndex = findNextBoundary(source, minEndIndex);
+  const text = source.slice(startIndex, endIndex);
+  const tokens: Token[] = [];
+  markdownParser.block.parse(text, markdownParser, env, tokens);
+  if (endIndex === source.length || !endsInsideFence(text, tokens)) return { tokens, endIndex };
+  // Doubling the length keeps the total time linear in the length of the fenced code.
+  return tokenizeSection(source, startIndex, endIndex + text.length, env);
+}
+
+/**
+ * Tokenizes only the sections that contain a match of `pattern`, a link reference definition or a code
+ * fence. Afterwards `env` holds all link reference definitions of `source`.
+ */
+export function tokenizeMatchingSections(source: string, env: Env, pattern?: RegExp): Token[][] {
+  const search = new RegExp(`\`\`\`|~~~|\\]:${pattern ? `|${pattern.source}` : ''}`, 'gm');
+  const sections: Token[][] = [];
+  let endIndex = 0;
+  for (let match = search.exec(source); match; match = search.exec(source)) {
+    const startIndex = findPreviousBoundary(source, match.index, endIndex);
+    const section = tokenizeSection(source, startIndex, match.index, env);
+    sections.push(section.tokens);
+    endIndex = section.endIndex;
+    search.lastIndex = endIndex;
+  }
+  return sections;
+}

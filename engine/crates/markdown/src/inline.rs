@@ -167,7 +167,7 @@ impl<'a> LineWriter<'a> {
             });
             // The mark that extends furthest goes outside. Ties go to the first of `marks`.
             let outer = openable_marks
-                .map(|&mark| (mark, self.find_closer(mark, index..range.end)))
+                .map(|&mark| (mark, self.find_closer(mark, marks, index..range.end)))
                 .filter(|&(_, end)| end > index)
                 .min_by_key(|&(mark, end)| (mark == Mark::Strikethrough, std::cmp::Reverse(end)));
             let Some((mark, end)) = outer else {
@@ -205,8 +205,15 @@ impl<'a> LineWriter<'a> {
     }
 
     /// Returns the last index in `range` where `mark` can close under the right-flanking rule.
-    fn find_closer(&self, mark: Mark, range: Range<usize>) -> usize {
-        let mut end = self.find_run_end(range.clone(), |span| mark.is_set(span.style));
+    fn find_closer(&self, mark: Mark, marks: &[Mark], range: Range<usize>) -> usize {
+        // Strikethrough is innermost, so it ends where bold or italic starts.
+        let starts_outer_mark = |span: &Span| {
+            mark == Mark::Strikethrough
+                && span.range.start > range.start
+                && marks.iter().any(|&other| other != mark && other.is_set(span.style))
+        };
+        let mut end =
+            self.find_run_end(range.clone(), |span| mark.is_set(span.style) && !starts_outer_mark(span));
         while let Some(last) = self.text[range.start..end].chars().next_back() {
             let last_index = end - last.len_utf8();
             let precedes_boundary = end == range.end || self.text[end..].starts_with(is_word_boundary);

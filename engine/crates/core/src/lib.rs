@@ -1,12 +1,20 @@
 //! The engine's entry points.
 
+mod dispatch;
+mod format;
+mod job_registry;
 mod pdf;
+mod protocol;
 mod result;
+mod stdio;
 
 use plainleaf_model::{Job, Result};
 
+pub use dispatch::run_job;
+pub use job_registry::cancel_job;
 pub use pdf::extract_pdf;
 pub use result::{DocumentResult, PageOutput};
+pub use stdio::serve_stdio;
 
 pub fn extract_office(bytes: &[u8], job: &Job) -> Result<DocumentResult> {
     plainleaf_office::read_office(bytes, job).map(DocumentResult::from)

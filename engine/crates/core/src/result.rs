@@ -3,6 +3,7 @@ use plainleaf_model::{Block, Document, Page, PageMethod};
 use serde::Serialize;
 
 #[derive(Debug, Serialize)]
+#[cfg_attr(test, derive(ts_rs::TS))]
 #[serde(rename_all = "camelCase")]
 pub struct DocumentResult {
     pub title: Option<String>,
@@ -11,9 +12,13 @@ pub struct DocumentResult {
 }
 
 #[derive(Debug, Serialize)]
+#[cfg_attr(test, derive(ts_rs::TS))]
 #[serde(rename_all = "camelCase")]
 pub struct PageOutput {
+    #[cfg_attr(test, ts(type = "PageMethod"))]
     pub method: PageMethod,
+    /// The number of non-whitespace characters in `text`.
+    pub char_count: usize,
     pub text: String,
     pub markdown: String,
     /// Each table as rows of cell texts.
@@ -25,7 +30,8 @@ impl From<Page> for PageOutput {
         let text = serialize_plain_text(&page.blocks);
         let markdown = serialize_markdown(&page.blocks);
         let tables = page.blocks.into_iter().filter_map(take_table_cells).collect();
-        Self { method: page.method, text, markdown, tables }
+        let char_count = text.chars().filter(|character| !character.is_whitespace()).count();
+        Self { method: page.method, char_count, text, markdown, tables }
     }
 }
 

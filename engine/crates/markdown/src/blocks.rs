@@ -1,6 +1,7 @@
-use plainleaf_model::{Block, List, ListItem, ListMarker, RichText, Span, Table};
+use plainleaf_model::{Block, List, ListItem, ListMarker, RichText, Table};
 
 use crate::escape::{create_code_fence, is_blank};
+use crate::flatten::append_text;
 use crate::inline::{Container, write_inline};
 use crate::numeric::is_numeric_column;
 
@@ -106,12 +107,7 @@ impl BlockWriter {
         let mut text = RichText::from(format!("{label} "));
         let mut remaining_blocks = blocks;
         if let Some((Block::Paragraph(first), rest)) = blocks.split_first() {
-            let offset = text.text.len();
-            text.text.push_str(&first.text);
-            text.spans.extend(first.spans.iter().map(|span| Span {
-                range: span.range.start + offset..span.range.end + offset,
-                ..span.clone()
-            }));
+            append_text(&mut text, first);
             remaining_blocks = rest;
         }
         let paragraph = Block::Paragraph(text);

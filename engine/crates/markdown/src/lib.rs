@@ -10,12 +10,15 @@
 
 mod blocks;
 mod escape;
+mod flatten;
 mod inline;
 mod link;
 mod numeric;
 mod plain_text;
 
 use plainleaf_model::Block;
+
+pub use flatten::flatten_blocks;
 
 /// Returns Markdown that ends in a newline, or an empty string when `blocks` have no content.
 pub fn serialize_markdown(blocks: &[Block]) -> String {

@@ -15,14 +15,17 @@ pub(crate) fn write_blocks(output: &mut String, blocks: &[Block], separator: &st
     });
 }
 
+pub(crate) fn format_marker(marker: &ListMarker) -> String {
+    match marker {
+        ListMarker::Bullet => "•".to_owned(),
+        ListMarker::Number(number) => format!("{number}."),
+        ListMarker::Label(label) => label.clone(),
+    }
+}
+
 fn write_list(output: &mut String, list: &List) {
     write_separated(output, &list.items, "\n", |output, item| {
-        match &item.marker {
-            ListMarker::Bullet => output.push('•'),
-            ListMarker::Number(number) => output.push_str(&format!("{number}.")),
-            ListMarker::Label(label) => output.push_str(label),
-        }
-        output.push(' ');
+        output.extend([&format_marker(&item.marker), " "]);
         let mut content = String::new();
         write_blocks(&mut content, &item.blocks, "\n");
         write_separated(output, content.lines(), "\n  ", String::push_str);

@@ -1,17 +1,18 @@
 //! Turns positioned words into blocks in reading order.
+//!
+//! [`analyze_page`] runs the stages that need one page: lines, columns, paragraphs and tables.
+//! [`assemble_document`] runs the stages that compare pages: page furniture, joins across columns and pages,
+//! hyphens, headings and lists. Every word outside repeated page furniture reaches the output once.
+//!
+//! Lengths whose name ends in `_EM` are multiples of the font size.
 
-use plainleaf_model::{Document, OutlineEntry, PageContent};
+mod characters;
+mod document;
+mod element;
+mod line_join;
+mod marker;
+mod page;
 
-/// The result of the per-page stages, compact enough to keep for every page of a document.
-#[derive(Debug, Clone, Default)]
-pub struct PageLayout {}
-
-/// Runs the stages that need one page only. Pages can be analyzed in parallel.
-pub fn analyze_page(_content: &PageContent) -> PageLayout {
-    PageLayout {}
-}
-
-/// Runs the stages that compare pages: page furniture, heading levels, and joins across pages.
-pub fn assemble_document(_pages: Vec<PageLayout>, _outline: &[OutlineEntry]) -> Document {
-    Document::default()
-}
+pub use document::assemble_document;
+pub use element::PageLayout;
+pub use page::analyze_page;

@@ -1,0 +1,193 @@
+//! Turns elements into the document's blocks, nesting list items by their indents and labels.
+
+use plainleaf_model::{Block, List, ListItem, ListMarker, Page, RichText};
+
+use crate::element::{Content, Element, PageLayout, Paragraph, Zone};
+use crate::marker::{Delimiter, Marker, MarkerKind};
+
+/// Labels of one level can differ by the width of a digit when they are right-aligned.
+const INDENT_TOLERANCE_EM: f32 = 0.8;
+/// Word processors offer nine levels.
+const MAX_LIST_DEPTH: usize = 9;
+
+/// A list that later items can still join.
+struct OpenList {
+    list: List,
+    /// The label of the last item.
+    marker: Marker,
+    /// The distances of the last item's label and text from the left edge of its column.
+    marker_indent: f32,
+    text_indent: f32,
+}
+
+struct BlockBuilder<'a> {
+    pages: &'a mut [Page],
+    /// From the outermost list to the innermost.
+    open_lists: Vec<OpenList>,
+    /// The page where the outermost open list starts.
+    list_page_index: usize,
+    /// Footnotes and margin text that wait for the open list to end.
+    deferred_blocks: Vec<Block>,
+}
+
+pub fn build_blocks(layouts: Vec<PageLayout>, pages: &mut [Page]) {
+    let mut builder =
+        BlockBuilder { pages, open_lists: Vec::new(), list_page_index: 0, deferred_blocks: Vec::new() };
+    for (page_index, layout) in layouts.into_iter().enumerate() {
+        for element in layout.elements {
+            builder.push_element(element, page_index);
+        }
+    }
+    builder.close_lists(0);
+}
+
+impl BlockBuilder<'_> {
+    fn push_element(&mut self, element: Element, page_index: usize) {
+        let indent = element.get_indent();
+        let is_in_flow = element.zone == Zone::Body;
+        let (block, em) = match element.content {
+            Content::Paragraph(paragraph) => match (paragraph.heading_level, paragraph.marker) {
+                (Some(level), _) => (Block::Heading { level, text: format_heading(paragraph.text) }, None),
+                (None, Some(marker))
+                    if marker.is_bullet() || (is_in_flow && self.is_list_label(marker, &paragraph)) =>
+                {
+                    return self.push_item(paragraph, marker, indent, page_index);
+                }
+                _ => (Block::Paragraph(paragraph.text), Some(paragraph.font.size)),
+            },
+            Content::Code(text) => {
+                (Block::Code { language: None, text }, Some(element.bounds.height().min(10.0)))
+            }
+            Content::Table { table, .. } => (Block::Table(table), None),
+        };
+        if !is_in_flow && em.is_some() && !self.open_lists.is_empty() {
+            return self.deferred_blocks.push(block);
+        }
+        // A paragraph that lines up with an item's text continues that item.
+        let is_aligned = |open: &OpenList| {
+            em.is_some_and(|em| {
+                indent > open.marker_indent + INDENT_TOLERANCE_EM * em
+                    && indent >= open.text_indent - INDENT_TOLERANCE_EM * em
+                    && (matches!(block, Block::Code { .. })
+                        || indent <= open.text_indent + INDENT_TOLERANCE_EM * em)
+            })
+        };
+        self.close_lists(self.open_lists.iter().rposition(is_aligned).map_or(0, |index| index + 1));
+        self.get_current_blocks(page_index).push(block);
+    }
+
+    /// Clause numbers and initials stay literal text, unless they are nested in a list or start one.
+    fn is_list_label(&self, marker: Marker, paragraph: &Paragraph) -> bool {
+        match marker.kind {
+            MarkerKind::Bullet(_) | MarkerKind::Decimal(Delimiter::Period) => true,
+            MarkerKind::Multilevel { .. } | MarkerKind::Decimal(Delimiter::Brackets) => false,
+            _ => !paragraph.is_contents_entry && (marker.ordinal == 1 || !self.open_lists.is_empty()),
+        }
+    }
+
+    fn push_item(&mut self, paragraph: Paragraph, marker: Marker, indent: f32, page_index: usize) {
+        let marker_indent = indent + paragraph.first_line_indent;
+        let text_indent = indent + paragraph.text_indent;
+        let depth = self.find_depth(marker, marker_indent, INDENT_TOLERANCE_EM * paragraph.font.size);
+        let is_same_list =
+            self.open_lists.get(depth).is_some_and(|open| open.marker.is_bullet() == marker.is_bullet());
+        self.close_lists(depth + usize::from(is_same_list));
+        if self.open_lists.is_empty() {
+            self.list_page_index = page_index;
+        }
+        let mut list = if is_same_list {
+            self.open_lists.pop().map(|open| open.list).unwrap_or_default()
+        } else {
+            List::default()
+        };
+        list.items.push(create_item(paragraph, marker));
+        self.open_lists.push(OpenList { list, marker, marker_indent, text_indent });
+    }
+
+    /// Returns the 0-based nesting depth of an item.
+    fn find_depth(&self, marker: Marker, marker_indent: f32, tolerance: f32) -> usize {
+        let lists = &self.open_lists;
+        if let Some(depth) = lists.iter().rposition(|open| is_successor(open.marker, marker)) {
+            return depth;
+        }
+        let is_aligned = |open: &OpenList| (open.marker_indent - marker_indent).abs() <= tolerance;
+        if let Some(depth) =
+            lists.iter().rposition(|open| open.marker.kind == marker.kind && is_aligned(open))
+        {
+            return depth;
+        }
+        // Without an indent, a new kind of label still starts a sublist of a numbered item.
+        let is_parent = |open: &OpenList| {
+            marker_indent > open.marker_indent + tolerance
+                || (is_aligned(open) && !open.marker.is_bullet() && marker.ordinal <= 1)
+        };
+        lists.iter().rposition(is_parent).map_or(0, |depth| depth + 1).min(MAX_LIST_DEPTH - 1)
+    }
+
+    fn get_current_blocks(&mut self, page_index: usize) -> &mut Vec<Block> {
+        match self.open_lists.last_mut().and_then(|open| open.list.items.last_mut()) {
+            Some(item) => &mut item.blocks,
+            None => &mut self.pages[page_index].blocks,
+        }
+    }
+
+    /// Closes the innermost lists until `remaining_count` are open.
+    fn close_lists(&mut self, remaining_count: usize) {
+        while self.open_lists.len() > remaining_count
+            && let Some(open) = self.open_lists.pop()
+        {
+            self.get_current_blocks(self.list_page_index).push(Block::List(open.list));
+            if self.open_lists.is_empty() {
+                self.pages[self.list_page_index].blocks.append(&mut self.deferred_blocks);
+            }
+        }
+    }
+}
+
+/// Whether `next` is the label after `previous`. "i." follows "h.", and "v." and "x." follow Roman numerals.
+fn is_successor(previous: Marker, next: Marker) -> bool {
+    match (previous.kind, next.kind) {
+        (MarkerKind::Bullet(_), _) => false,
+        (MarkerKind::Letter { .. }, MarkerKind::Roman { .. }) => (previous.ordinal, next.ordinal) == (8, 1),
+        (MarkerKind::Roman { .. }, MarkerKind::Letter { .. }) => {
+            matches!((previous.ordinal, next.ordinal), (1, 10) | (4, 22) | (9, 24))
+        }
+        _ => previous.kind == next.kind && next.ordinal == previous.ordinal + 1,
+    }
+}
+
+fn create_item(mut paragraph: Paragraph, marker: Marker) -> ListItem {
+    let label = paragraph.get_first_word();
+    let (marker, label_length) = match marker.kind {
+        MarkerKind::Bullet(_) => (ListMarker::Bullet, 0),
+        MarkerKind::Decimal(Delimiter::Period) if !label.starts_with('0') => {
+            (ListMarker::Number(marker.ordinal), label.len() + 1)
+        }
+        _ => (ListMarker::Label(label.to_owned()), label.len() + 1),
+    };
+    remove_prefix(&mut paragraph.text, label_length);
+    ListItem { marker, blocks: vec![Block::Paragraph(paragraph.text)] }
+}
+
+fn remove_prefix(text: &mut RichText, length: usize) {
+    let length = length.min(text.text.len());
+    text.text.drain(..length);
+    text.spans.retain_mut(|span| {
+        span.range = span.range.start.saturating_sub(length)..span.range.end.saturating_sub(length);
+        !span.range.is_empty()
+    });
+}
+
+/// A heading is one line, and its level replaces the weight and slant that set it apart.
+fn format_heading(text: RichText) -> RichText {
+    let RichText { text, mut spans } = text;
+    let is_italic =
+        spans.iter().filter(|span| span.style.is_italic).map(|span| span.range.len()).sum::<usize>() * 2
+            > text.len();
+    spans.retain_mut(|span| {
+        span.style.is_bold = false;
+        span.style.is_italic &= !is_italic;
+        span.link.is_some() || span.style != plainleaf_model::TextStyle::default()
+    });
+    RichText { text: text.replace('\n', " "), spans }
+}

@@ -1,0 +1,161 @@
+//! Joins paragraphs, listings and tables that continue in the next column or on the next page.
+
+use super::table_continuation::try_append_table;
+use crate::characters::{ends_sentence, is_hyphen, starts_lowercase};
+use crate::element::{Content, Element, PageLayout, Paragraph, Zone};
+use crate::line_join::append_wrapped;
+use crate::marker::starts_with_caption_label;
+
+/// A paragraph indent is 1 em or more.
+const MIN_INDENT_EM: f32 = 0.6;
+/// Columns of one text flow have the same width, up to their ragged edges.
+const MIN_WIDTH_RATIO: f32 = 0.8;
+/// Parts of one paragraph in one column are at most a double-spaced line apart.
+const MAX_LINE_GAP_EM: f32 = 1.6;
+/// A blank line in a listing, in points. A larger gap separates two listings.
+const MAX_CODE_GAP: f32 = 20.0;
+
+/// The position of an element that a later one may continue.
+#[derive(Clone, Copy)]
+struct OpenElement {
+    page_index: usize,
+    element_index: usize,
+    /// The page of the element's last part, which its `bounds` describe.
+    last_page_index: usize,
+    /// A caption, table or figure stands between the element and the current position.
+    is_interrupted: bool,
+}
+
+pub fn join_continued_elements(pages: &mut [PageLayout]) {
+    let mut open_paragraph: Option<OpenElement> = None;
+    let mut last_element: Option<OpenElement> = None;
+    for page_index in 0..pages.len() {
+        let elements = std::mem::take(&mut pages[page_index].elements);
+        pages[page_index].elements.reserve_exact(elements.len());
+        for mut element in elements {
+            if element.zone != Zone::Body {
+                pages[page_index].elements.push(element);
+                continue;
+            }
+            let is_joined = [&mut last_element, &mut open_paragraph].into_iter().flatten().any(|open| {
+                let target = &mut pages[open.page_index].elements[open.element_index];
+                let is_joined = page_index - open.last_page_index <= 1
+                    && try_append(target, &mut element, open, page_index);
+                if is_joined {
+                    (open.last_page_index, open.is_interrupted) = (page_index, false);
+                }
+                is_joined
+            });
+            if is_joined {
+                if open_paragraph.is_some_and(|open| !open.is_interrupted) {
+                    last_element = open_paragraph.take();
+                }
+                continue;
+            }
+            let previous =
+                last_element.map(|open| (open, &pages[open.page_index].elements[open.element_index]));
+            let interrupted = open_paragraph
+                .or(previous.filter(|(_, element)| is_running_text(element)).map(|(open, _)| open));
+            open_paragraph = interrupted
+                .filter(|open| is_float(&element, &pages[open.page_index].elements[open.element_index]))
+                .map(|open| OpenElement { is_interrupted: true, ..open });
+            let element_index = pages[page_index].elements.len();
+            last_element = Some(OpenElement {
+                page_index,
+                element_index,
+                last_page_index: page_index,
+                is_interrupted: false,
+            });
+            pages[page_index].elements.push(element);
+        }
+    }
+}
+
+fn is_running_text(element: &Element) -> bool {
+    element.as_paragraph().is_some_and(|paragraph| {
+        paragraph.heading_level.is_none() && !starts_with_caption_label(&paragraph.text.text)
+    })
+}
+
+/// Whether `element` is a table, caption or label, which can float into the middle of the paragraph `open`.
+fn is_float(element: &Element, open: &Element) -> bool {
+    match (&element.content, open.as_paragraph()) {
+        (Content::Table { .. }, _) => true,
+        (Content::Paragraph(paragraph), Some(open)) => {
+            paragraph.heading_level.is_none()
+                && (starts_with_caption_label(&paragraph.text.text)
+                    || open.font.is_larger_than(&paragraph.font))
+        }
+        _ => false,
+    }
+}
+
+/// Moves the content of `next` to the end of `target` if it continues there.
+fn try_append(target: &mut Element, next: &mut Element, open: &OpenElement, page_index: usize) -> bool {
+    let is_next_page = page_index > open.last_page_index;
+    let is_next_column =
+        is_next_page || (next.bounds.top < target.bounds.bottom && next.bounds.left >= target.bounds.right);
+    let gap = next.bounds.top - target.bounds.bottom;
+    let has_same_measure = target.column.width().min(next.column.width())
+        >= MIN_WIDTH_RATIO * target.column.width().max(next.column.width());
+    let is_below = target.bounds.horizontal_overlap(&next.bounds) > 0.0;
+    let is_joined = match (&mut target.content, &mut next.content) {
+        (Content::Paragraph(first), Content::Paragraph(second)) => {
+            let is_adjacent = is_next_column
+                || open.is_interrupted
+                || (is_below && gap <= MAX_LINE_GAP_EM * second.font.size);
+            let is_flow_break = is_next_column && has_same_measure && !open.is_interrupted;
+            let is_continued = is_adjacent && continues_paragraph(first, second, is_flow_break);
+            if is_continued {
+                append_wrapped(&mut first.text, std::mem::take(&mut second.text));
+                first.line_count += second.line_count;
+                first.is_last_line_full = second.is_last_line_full;
+            }
+            is_continued
+        }
+        (Content::Code(first), Content::Code(second))
+            if is_next_column || (is_below && gap <= MAX_CODE_GAP) =>
+        {
+            first.push_str(if is_next_column { "\n" } else { "\n\n" });
+            first.push_str(second);
+            true
+        }
+        (
+            Content::Table { table, column_edges },
+            Content::Table { table: next_table, column_edges: next_edges },
+        ) => is_next_page && try_append_table(table, column_edges, next_table, next_edges),
+        _ => false,
+    };
+    if is_joined {
+        let target_indent = target.get_indent();
+        target.column = next.column;
+        target.bounds = plainleaf_model::Rect { left: next.column.left + target_indent, ..next.bounds };
+    }
+    is_joined
+}
+
+/// `is_flow_break` states that `first` ends a column and `second` starts the next one of the same width.
+fn continues_paragraph(first: &Paragraph, second: &Paragraph, is_flow_break: bool) -> bool {
+    let is_compatible = first.heading_level.is_none()
+        && second.heading_level.is_none()
+        && first.is_last_line_full
+        && !first.is_contents_entry
+        && !second.is_contents_entry
+        && second.marker.is_none()
+        && first.font.has_size_of(&second.font)
+        && !starts_with_caption_label(&second.text.text);
+    if !is_compatible {
+        return false;
+    }
+    let is_sentence_open = !ends_sentence(&first.text.text);
+    if is_sentence_open && (starts_lowercase(&second.text.text) || first.text.text.ends_with(is_hyphen)) {
+        return true;
+    }
+    let is_indented = second.first_line_indent >= MIN_INDENT_EM * second.font.size;
+    is_flow_break
+        && is_sentence_open
+        && !is_indented
+        && first.line_count > 1
+        && !first.has_tab_gap
+        && first.font.is_bold == second.font.is_bold
+}

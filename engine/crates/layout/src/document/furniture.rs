@@ -1,0 +1,192 @@
+//! Removes running headers, footers and page numbers: text near an edge that repeats on nearby pages.
+
+use std::collections::HashMap;
+use std::hash::{DefaultHasher, Hash, Hasher};
+
+use plainleaf_model::StructureRole;
+
+use crate::characters::parse_page_number;
+use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
+
+/// Furniture lies in the outer fifth of the page, even on a page with trim margins.
+const MARGIN_FRACTION: f32 = 0.2;
+/// Furniture keeps its distance from the edge, allowing for the shift between scanned sheets.
+const POSITION_TOLERANCE_EM: f32 = 1.2;
+/// Left and right pages alternate, and a chapter opening or full-page figure can come between them.
+const MAX_PAGE_DISTANCE: usize = 4;
+/// A header or footer is a few lines long.
+const MAX_LINE_COUNT: u32 = 4;
+/// A header or footer has a few parts. The limit also bounds the work for one page.
+const MAX_CANDIDATE_COUNT: usize = 12;
+/// Only the first numbers of a text are tried as its page number.
+const MAX_NUMBER_COUNT: usize = 8;
+/// Text this much larger than the body is a heading, such as the title of successive slides.
+const MAX_SIZE_RATIO: f32 = 1.25;
+/// Text that is not set apart from the body must repeat on this many pages, and on half of all pages.
+const MIN_UNSEPARATED_PAGE_COUNT: usize = 3;
+
+#[derive(Clone, Copy, PartialEq, Eq, Hash)]
+enum Edge {
+    Top,
+    Bottom,
+    Side,
+}
+
+struct Candidate {
+    page_index: usize,
+    element_index: usize,
+    edge: Edge,
+    edge_distance: f32,
+    em: f32,
+    /// White space sets the element apart from the body.
+    is_separated: bool,
+    /// Two candidates repeat each other when they share a key.
+    keys: Vec<u64>,
+}
+
+pub fn remove_furniture(pages: &mut [PageLayout], body_font: &Font) {
+    let candidates: Vec<Candidate> = pages
+        .iter()
+        .enumerate()
+        .flat_map(|(page_index, page)| find_candidates(page, page_index, body_font))
+        .collect();
+    let is_repeated = find_repeats(&candidates, pages.len());
+    let mut repeated = candidates
+        .iter()
+        .zip(is_repeated)
+        .filter_map(|(candidate, is_repeated)| is_repeated.then_some(candidate))
+        .peekable();
+    for (page_index, page) in pages.iter_mut().enumerate() {
+        let on_page: Vec<&Candidate> =
+            std::iter::from_fn(|| repeated.next_if(|next| next.page_index == page_index)).collect();
+        let mut removed_indexes = select_outermost(page, &on_page);
+        // Identical pages, such as copies of a label, would otherwise lose all their text.
+        if removed_indexes.len() == page.elements.len()
+            && on_page.iter().any(|candidate| !candidate.is_separated)
+        {
+            removed_indexes.clear();
+        }
+        for &element_index in removed_indexes.iter().rev() {
+            page.elements.remove(element_index);
+        }
+    }
+}
+
+fn find_candidates(page: &PageLayout, page_index: usize, body_font: &Font) -> Vec<Candidate> {
+    let create_candidate = |(element_index, element): (usize, &Element)| {
+        let paragraph = element.as_paragraph().filter(|paragraph| paragraph.line_count <= MAX_LINE_COUNT)?;
+        let (edge, edge_distance) = if paragraph.is_rotated {
+            (element.bounds.left <= element.column.left || element.bounds.right >= element.column.right)
+                .then_some((Edge::Side, element.bounds.center_y()))?
+        } else if element.bounds.bottom <= MARGIN_FRACTION * page.height {
+            (Edge::Top, element.bounds.top)
+        } else if element.bounds.top >= (1.0 - MARGIN_FRACTION) * page.height {
+            (Edge::Bottom, page.height - element.bounds.bottom)
+        } else {
+            return None;
+        };
+        let is_artifact = paragraph.role == Some(StructureRole::Artifact);
+        let is_separated = matches!(element.zone, Zone::Header | Zone::Footer) || is_artifact;
+        let is_large = paragraph.font.size > MAX_SIZE_RATIO * body_font.size
+            && paragraph.text.text.chars().any(char::is_alphabetic);
+        if is_large && edge == Edge::Top && !is_artifact {
+            return None;
+        }
+        let keys = create_keys(paragraph, edge, page_index);
+        let is_separated = is_separated || parse_page_number(&paragraph.text.text).is_some();
+        Some(Candidate {
+            page_index,
+            element_index,
+            edge,
+            edge_distance,
+            em: paragraph.font.size,
+            is_separated,
+            keys,
+        })
+    };
+    let mut candidates: Vec<Candidate> =
+        page.elements.iter().enumerate().filter_map(create_candidate).collect();
+    if candidates.len() > MAX_CANDIDATE_COUNT {
+        candidates.sort_by(|first, second| first.edge_distance.total_cmp(&second.edge_distance));
+        candidates.truncate(MAX_CANDIDATE_COUNT);
+        candidates.sort_by_key(|candidate| candidate.element_index);
+    }
+    candidates
+}
+
+fn compute_hash(value: impl Hash) -> u64 {
+    let mut hasher = DefaultHasher::new();
+    value.hash(&mut hasher);
+    hasher.finish()
+}
+
+/// Returns a key for the exact text, and one for each reading of a number in it as the page number.
+fn create_keys(paragraph: &Paragraph, edge: Edge, page_index: usize) -> Vec<u64> {
+    let tokens: Vec<&str> = paragraph
+        .text
+        .text
+        .split(|character: char| !character.is_alphanumeric())
+        .filter(|token| !token.is_empty())
+        .collect();
+    let mut keys = vec![compute_hash((edge, &tokens))];
+    let numbers =
+        tokens.iter().enumerate().filter_map(|(index, token)| Some((index, parse_page_number(token)?)));
+    for (index, number) in numbers.take(MAX_NUMBER_COUNT) {
+        let offset = i64::from(number) - page_index as i64;
+        keys.push(compute_hash((edge, offset, &tokens[..index], &tokens[index + 1..])));
+        // A page number tabbed away from a section title marks a running head, although the title changes.
+        let is_at_line_end = index == 0 || index == tokens.len() - 1;
+        let is_running_head = paragraph.has_tab_gap && paragraph.line_count == 1 && is_at_line_end;
+        if is_running_head || tokens.len() == 1 {
+            keys.push(compute_hash((edge, offset)));
+        }
+    }
+    keys
+}
+
+fn find_repeats(candidates: &[Candidate], page_count: usize) -> Vec<bool> {
+    let mut groups: HashMap<u64, Vec<usize>> = HashMap::new();
+    for (index, candidate) in candidates.iter().enumerate() {
+        for &key in &candidate.keys {
+            groups.entry(key).or_default().push(index);
+        }
+    }
+    let mut is_repeated = vec![false; candidates.len()];
+    for group in groups.values() {
+        let is_frequent = group.len() >= MIN_UNSEPARATED_PAGE_COUNT && 2 * group.len() >= page_count;
+        for (position, &index) in group.iter().enumerate() {
+            let candidate = &candidates[index];
+            for &other_index in &group[position + 1..] {
+                let other = &candidates[other_index];
+                if other.page_index - candidate.page_index > MAX_PAGE_DISTANCE {
+                    break;
+                }
+                if other.page_index != candidate.page_index
+                    && (other.edge_distance - candidate.edge_distance).abs()
+                        <= POSITION_TOLERANCE_EM * candidate.em
+                    && (is_frequent || (candidate.is_separated && other.is_separated))
+                {
+                    (is_repeated[index], is_repeated[other_index]) = (true, true);
+                }
+            }
+        }
+    }
+    is_repeated
+}
+
+/// Returns the element indexes of the `repeated` candidates that no body text separates from their edge.
+fn select_outermost(page: &PageLayout, repeated: &[&Candidate]) -> Vec<usize> {
+    let is_repeated = |index: usize| repeated.iter().any(|candidate| candidate.element_index == index);
+    let is_outermost = |candidate: &&&Candidate| {
+        let bounds = page.elements[candidate.element_index].bounds;
+        !page.elements.iter().enumerate().any(|(index, other)| {
+            let is_further_out = match candidate.edge {
+                Edge::Top => other.bounds.bottom <= bounds.top,
+                Edge::Bottom => other.bounds.top >= bounds.bottom,
+                Edge::Side => false,
+            };
+            is_further_out && other.zone == Zone::Body && !is_repeated(index)
+        })
+    };
+    repeated.iter().filter(is_outermost).map(|candidate| candidate.element_index).collect()
+}

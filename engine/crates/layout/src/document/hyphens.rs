@@ -1,0 +1,140 @@
+//! Decides for each line-end hyphen whether it divides a word or belongs to a compound.
+
+use plainleaf_model::RichText;
+use rustc_hash::FxHashMap;
+
+use crate::characters::LINE_END_HYPHEN;
+use crate::element::{Content, PageLayout};
+
+/// Shorter parts, such as "in" and "for", are syllables as often as they are words.
+const MIN_COMPOUND_PART_LENGTH: usize = 4;
+/// English words that take a hyphen before nearly any second part.
+const COMPOUND_HEADS: [&str; 12] =
+    ["self", "well", "non", "cross", "half", "high", "low", "long", "short", "full", "two", "three"];
+/// Endings that make a closed word of [`COMPOUND_HEADS`], as in "higher" and "crossing".
+const SUFFIXES: [&str; 9] = ["er", "est", "ing", "ly", "ness", "ish", "es", "en", "ered"];
+/// English words that take a hyphen after nearly any first part.
+const COMPOUND_TAILS: [&str; 10] =
+    ["based", "related", "specific", "oriented", "driven", "level", "scale", "free", "known", "owned"];
+
+/// Whether each word of interest occurs unbroken in the document, by its hash.
+type Vocabulary = FxHashMap<u64, bool>;
+
+pub fn resolve_hyphens(pages: &mut [PageLayout]) {
+    let mut vocabulary = Vocabulary::default();
+    visit_texts(pages, |text| {
+        for (offset, _) in text.text.match_indices(LINE_END_HYPHEN) {
+            vocabulary.extend(BrokenWord::read(&text.text, offset).get_hashes().map(|hash| (hash, false)));
+        }
+    });
+    if vocabulary.is_empty() {
+        return;
+    }
+    visit_texts(pages, |text| {
+        let words = text
+            .text
+            .as_bytes()
+            .split(|&byte| byte.is_ascii() && !byte.is_ascii_alphabetic() && byte != b'-');
+        for word in words.filter(|word| word.len() >= MIN_COMPOUND_PART_LENGTH) {
+            if let Some(is_seen) = vocabulary.get_mut(&hash_word(word)) {
+                *is_seen = true;
+            }
+        }
+    });
+    visit_texts(pages, |text| replace_hyphens(text, &vocabulary));
+}
+
+fn visit_texts(pages: &mut [PageLayout], mut visit: impl FnMut(&mut RichText)) {
+    for element in pages.iter_mut().flat_map(|page| &mut page.elements) {
+        match &mut element.content {
+            Content::Paragraph(paragraph) => visit(&mut paragraph.text),
+            Content::Table { table, .. } => table.rows.iter_mut().flatten().for_each(&mut visit),
+            Content::Code(_) => {}
+        }
+    }
+}
+
+fn replace_hyphens(text: &mut RichText, vocabulary: &Vocabulary) {
+    if !text.text.contains(LINE_END_HYPHEN) {
+        return;
+    }
+    let mut result = String::with_capacity(text.text.len());
+    // For each hyphen: the offset after it, and the number of bytes removed up to there.
+    let mut shifts: Vec<(usize, usize)> = Vec::new();
+    let mut start = 0;
+    for (offset, hyphen) in text.text.match_indices(LINE_END_HYPHEN) {
+        result.push_str(&text.text[start..offset]);
+        if BrokenWord::read(&text.text, offset).is_compound(vocabulary) {
+            result.push('-');
+        }
+        start = offset + hyphen.len();
+        shifts.push((start, start - result.len()));
+    }
+    result.push_str(&text.text[start..]);
+    let shift_offset = |offset: usize| {
+        let count = shifts.partition_point(|&(end, _)| end <= offset);
+        offset - shifts[..count].last().map_or(0, |&(_, removed_length)| removed_length)
+    };
+    text.spans.retain_mut(|span| {
+        span.range = shift_offset(span.range.start)..shift_offset(span.range.end);
+        !span.range.is_empty()
+    });
+    text.text = result;
+}
+
+/// The letters, and any other hyphens, on both sides of a line-end hyphen.
+struct BrokenWord<'a> {
+    head: &'a str,
+    tail: &'a str,
+}
+
+impl<'a> BrokenWord<'a> {
+    fn read(text: &'a str, hyphen_offset: usize) -> Self {
+        let is_separator = |character: char| !character.is_alphabetic() && character != '-';
+        Self {
+            head: text[..hyphen_offset].rsplit(is_separator).next().unwrap_or_default(),
+            tail: text[hyphen_offset + LINE_END_HYPHEN.len_utf8()..]
+                .split(is_separator)
+                .next()
+                .unwrap_or_default(),
+        }
+    }
+
+    /// The hashes of the closed word, the hyphenated word, the head and the tail.
+    fn get_hashes(&self) -> [u64; 4] {
+        let (head, tail) = (self.head.as_bytes(), self.tail.as_bytes());
+        [
+            hash_word(head.iter().chain(tail)),
+            hash_word(head.iter().chain(b"-").chain(tail)),
+            hash_word(head),
+            hash_word(tail),
+        ]
+    }
+
+    fn is_compound(&self, vocabulary: &Vocabulary) -> bool {
+        let [is_closed_seen, is_hyphenated_seen, is_head_seen, is_tail_seen] =
+            self.get_hashes().map(|hash| vocabulary.get(&hash) == Some(&true));
+        if is_closed_seen || is_hyphenated_seen {
+            return is_hyphenated_seen;
+        }
+        let Self { head, tail } = *self;
+        let changes_case = head.ends_with(char::is_uppercase) != tail.starts_with(char::is_uppercase);
+        // Typesetters break a compound only at its own hyphens.
+        let has_other_hyphen = head.contains('-') || tail.contains('-');
+        let has_compound_head =
+            COMPOUND_HEADS.iter().any(|word| word.eq_ignore_ascii_case(head)) && !SUFFIXES.contains(&tail);
+        let has_compound_tail = COMPOUND_TAILS.contains(&tail) && head.len() >= MIN_COMPOUND_PART_LENGTH;
+        changes_case
+            || has_other_hyphen
+            || has_compound_head
+            || has_compound_tail
+            || (is_head_seen && is_tail_seen)
+    }
+}
+
+/// FNV-1a, ignoring ASCII case.
+fn hash_word<'a>(bytes: impl IntoIterator<Item = &'a u8>) -> u64 {
+    bytes.into_iter().fold(0xcbf2_9ce4_8422_2325, |hash, byte| {
+        (hash ^ u64::from(byte | 0x20)).wrapping_mul(0x0100_0000_01b3)
+    })
+}

@@ -1,0 +1,77 @@
+//! Merges the parts of a table that a page break divides.
+
+use plainleaf_model::{RichText, Table};
+
+use crate::characters::{ends_sentence, starts_lowercase};
+use crate::line_join::append_wrapped;
+
+/// The edges of a borderless table follow its text, so they move between pages by this fraction of its width.
+const EDGE_TOLERANCE_FRACTION: f32 = 0.06;
+
+/// Moves the rows of `next`, without its repeated header, to the end of `table` if their columns agree.
+pub fn try_append_table(
+    table: &mut Table,
+    column_edges: &[f32],
+    next: &mut Table,
+    next_edges: &[f32],
+) -> bool {
+    if table.rows.first().map(Vec::len) != next.rows.first().map(Vec::len) {
+        return false;
+    }
+    let header_row_count =
+        table.rows.iter().zip(&next.rows).take_while(|(first, second)| has_same_text(first, second)).count();
+    // A table that repeats in full is a copy, as on the pages of a form.
+    if header_row_count == next.rows.len() {
+        return false;
+    }
+    if header_row_count == 0 && (!have_same_columns(column_edges, next_edges) || has_own_header(table, next))
+    {
+        return false;
+    }
+    let mut rows = next.rows.drain(..).skip(header_row_count).peekable();
+    if let Some(last_row) = table.rows.last_mut()
+        && let Some(row) = rows.next_if(|row| continues_row(last_row, row))
+    {
+        for (cell, continuation) in last_row.iter_mut().zip(row).filter(|(_, cell)| !cell.text.is_empty()) {
+            append_wrapped(cell, continuation);
+        }
+    }
+    table.rows.extend(rows);
+    true
+}
+
+fn has_same_text(first: &[RichText], second: &[RichText]) -> bool {
+    first.iter().map(|cell| &cell.text).eq(second.iter().map(|cell| &cell.text))
+}
+
+/// Compares the edges relative to the first, since left and right pages have different margins.
+fn have_same_columns(first: &[f32], second: &[f32]) -> bool {
+    let (Some(first_left), Some(first_right), Some(second_left)) =
+        (first.first(), first.last(), second.first())
+    else {
+        return false;
+    };
+    let tolerance = EDGE_TOLERANCE_FRACTION * (first_right - first_left);
+    first
+        .iter()
+        .zip(second)
+        .all(|(first, second)| ((first - first_left) - (second - second_left)).abs() <= tolerance)
+}
+
+/// Whether `next` starts with a bold row, which the last row of `table` is not.
+fn has_own_header(table: &Table, next: &Table) -> bool {
+    let is_bold_row = |row: &Vec<RichText>| {
+        row.iter()
+            .filter(|cell| !cell.text.is_empty())
+            .all(|cell| cell.spans.iter().any(|span| span.style.is_bold))
+    };
+    next.rows.first().is_some_and(is_bold_row) && !table.rows.last().is_some_and(is_bold_row)
+}
+
+/// Whether `row` holds only the remaining lines of cells in `last_row`.
+fn continues_row(last_row: &[RichText], row: &[RichText]) -> bool {
+    let mut pairs = last_row.iter().zip(row).filter(|(_, cell)| !cell.text.is_empty());
+    row.first().is_some_and(|cell| cell.text.is_empty())
+        && pairs.clone().all(|(above, _)| !above.text.is_empty())
+        && pairs.any(|(above, cell)| !ends_sentence(&above.text) && starts_lowercase(&cell.text))
+}

@@ -1,0 +1,260 @@
+//! Classifies the break between each two lines of a stack: a wrap, a hard break, or a new paragraph.
+
+use plainleaf_model::{Rect, StructureRole};
+
+use super::lines::{Line, MIN_TAB_GAP_EM, PageLines};
+use super::stacks::{PITCH_TOLERANCE, find_median};
+use crate::characters::{ends_sentence, is_cjk, is_hyphen, parse_page_number, starts_lowercase};
+use crate::marker::{MarkerKind, is_bullet_glyph, starts_with_caption_label};
+
+/// A paragraph indent is 1 em or more. Smaller offsets are side bearings, hung quotes or OCR jitter.
+pub const MIN_INDENT_EM: f32 = 0.6;
+/// The room that a word needs beyond its own width to be sure to fit: a space, and the slack of ragged setting.
+const FIT_MARGIN_EM: f32 = 1.0;
+/// A stack narrower than this, in a column twice as wide, is an address or a list of names unless it reads on.
+const MAX_SHORT_STACK_WIDTH_EM: f32 = 22.0;
+/// Lines this far apart with a forced break between them are separate paragraphs.
+const MAX_HARD_BREAK_PITCH_EM: f32 = 1.7;
+/// A line under this fraction of the measure was ended on purpose, even in mid-sentence.
+const MAX_SHORT_LINE_FRACTION: f32 = 0.55;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum Break {
+    Wrap,
+    Hard,
+    Paragraph,
+}
+
+/// The lines of one stack, with the measures that their breaks are judged against.
+pub struct StackLines<'a> {
+    pub page_lines: &'a PageLines<'a>,
+    pub lines: Vec<&'a Line>,
+    pub bounds: Rect,
+    pub column: Rect,
+}
+
+impl StackLines<'_> {
+    /// Returns the break before each line.
+    pub fn classify_breaks(&self) -> Vec<Break> {
+        let mut pitches: Vec<f32> =
+            self.lines.windows(2).map(|pair| pair[1].baseline - pair[0].baseline).collect();
+        let pitch = find_median(&mut pitches).unwrap_or_default();
+        let mut breaks = vec![Break::Paragraph];
+        let mut start_index = 0;
+        for index in 1..self.lines.len() {
+            let kind = self.classify_break(start_index, index, pitch);
+            if kind == Break::Paragraph {
+                start_index = index;
+            }
+            breaks.push(kind);
+        }
+        breaks
+    }
+
+    /// Classifies the break before the line at `index`, in the paragraph that starts at `start_index`.
+    fn classify_break(&self, start_index: usize, index: usize, stack_pitch: f32) -> Break {
+        let (first, previous, line) = (self.lines[start_index], self.lines[index - 1], self.lines[index]);
+        let previous_text = self.get_ending(previous);
+        let text = self.page_lines.get_first_text(line);
+        let pitch = line.baseline - previous.baseline;
+        let is_spaced = pitch > PITCH_TOLERANCE * stack_pitch;
+        let is_sentence_end = ends_sentence(previous_text);
+        let reads_on = !is_sentence_end && starts_lowercase(text) && line.marker.is_none();
+        let is_forced = self.is_break_forced(previous, line, reads_on);
+
+        if is_contents_entry(self.page_lines, previous) {
+            return if is_spaced || line.marker.is_some() || first.marker.is_some() {
+                Break::Paragraph
+            } else {
+                Break::Hard
+            };
+        }
+        if line.marker.is_some()
+            && self.starts_list_item(first, line, is_forced || is_sentence_end || is_spaced)
+        {
+            return Break::Paragraph;
+        }
+        if (reads_on || previous_text.ends_with(is_hyphen)) && !is_forced {
+            return Break::Wrap;
+        }
+        let is_boundary = is_forced || is_sentence_end;
+        if is_spaced
+            || self.changes_element(previous, line)
+            || (self.changes_style(previous, line)
+                && (is_boundary || (previous.font.is_bold && first.font.is_bold)))
+            || self.changes_indent(start_index, index, is_boundary)
+            || (is_boundary && self.starts_labelled_paragraph(line))
+        {
+            return Break::Paragraph;
+        }
+        if !is_forced {
+            return if previous.has_tab_gap && line.has_tab_gap && line.marker == first.marker {
+                Break::Hard
+            } else {
+                Break::Wrap
+            };
+        }
+        let is_loose = pitch > MAX_HARD_BREAK_PITCH_EM * line.font.size;
+        let is_after_prose =
+            is_sentence_end && (index - start_index > 1 || !self.is_short_stack(line.font.size));
+        if is_after_prose || is_loose { Break::Paragraph } else { Break::Hard }
+    }
+
+    /// Returns the last word of `line`, skipping a note reference.
+    fn get_ending(&self, line: &Line) -> &str {
+        let mut words = self.page_lines.iter_words(line).rev();
+        let word =
+            words.find(|word| !word.is_attached || line.baseline - word.baseline < 0.2 * line.font.size);
+        word.map_or("", |word| self.page_lines.page.get_word_text(word))
+    }
+
+    fn is_short_stack(&self, em: f32) -> bool {
+        self.bounds.width() < MAX_SHORT_STACK_WIDTH_EM * em && 2.0 * self.bounds.width() < self.column.width()
+    }
+
+    /// Whether the first word of `line` would have fitted on `previous`.
+    fn is_break_forced(&self, previous: &Line, line: &Line, reads_on: bool) -> bool {
+        let em = line.font.size;
+        let measure = self.bounds.width();
+        if reads_on
+            && (previous.bounds.width() > MAX_SHORT_LINE_FRACTION * measure || self.is_short_stack(em))
+        {
+            return false;
+        }
+        let room = if is_centered(previous, line) {
+            measure - previous.bounds.width()
+        } else if self.is_short_stack(em) {
+            self.column.width() - previous.bounds.width()
+        } else if self.lines.len() == 2 && line.bounds.width() < previous.bounds.width() {
+            // The longer of two lines says nothing about the measure.
+            (self.column.right - previous.bounds.right)
+                - (1.0 - MAX_SHORT_LINE_FRACTION) * self.column.width() / 2.0
+        } else {
+            self.bounds.right - previous.bounds.right
+        };
+        room > self.measure_first_word(line) + FIT_MARGIN_EM * em
+    }
+
+    /// Returns the width of the unbreakable start of `line`.
+    fn measure_first_word(&self, line: &Line) -> f32 {
+        if self.page_lines.get_first_text(line).starts_with(is_cjk) {
+            return 2.0 * line.font.size;
+        }
+        let attached_words = self.page_lines.iter_words(line).skip(1).take_while(|word| word.is_attached);
+        self.page_lines.get_first_word(line).bounds.width()
+            + attached_words.map(|word| word.bounds.width()).sum::<f32>()
+    }
+
+    /// A number or dash can also start a wrapped line, as in "see section / 3. The".
+    fn starts_list_item(&self, first: &Line, line: &Line, is_boundary: bool) -> bool {
+        let Some(marker) = line.marker else { return false };
+        let em = line.font.size;
+        let is_bullet_glyph =
+            matches!(marker.kind, MarkerKind::Bullet(glyph) if is_bullet_glyph(glyph) || glyph > '\u{fff0}');
+        let is_sibling = first.marker.is_some_and(|open| {
+            open.kind == marker.kind
+                && (marker.ordinal == open.ordinal + 1
+                    || (line.bounds.left - first.bounds.left).abs() < MIN_INDENT_EM * em)
+        });
+        let label_right = self.page_lines.mirror(self.page_lines.get_first_word(line).bounds).right;
+        let is_tabbed = line.text_left - label_right > MIN_INDENT_EM * em;
+        let is_outdented = first.marker.is_some()
+            && line.bounds.left < first.text_left - MIN_INDENT_EM * em
+            && line.bounds.left < first.bounds.left + em;
+        // An initial, as in "J. Smith", follows a period without starting a list.
+        let is_initial =
+            matches!(marker.kind, MarkerKind::Letter { is_uppercase: true, .. }) && marker.ordinal > 1;
+        is_bullet_glyph
+            || is_sibling
+            || is_tabbed
+            || (!is_initial && (is_boundary || (is_outdented && marker.ordinal > 0)))
+    }
+
+    fn changes_element(&self, previous: &Line, line: &Line) -> bool {
+        match (self.page_lines.get_last_word(previous).tag, self.page_lines.get_first_word(line).tag) {
+            (Some(before), Some(after)) => {
+                let is_heading = |role| matches!(role, StructureRole::Title | StructureRole::Heading(_));
+                before.element_id != after.element_id && (is_heading(before.role) || is_heading(after.role))
+            }
+            _ => false,
+        }
+    }
+
+    /// Whether a line set wholly in one style meets text in another, as at a heading.
+    fn changes_style(&self, previous: &Line, line: &Line) -> bool {
+        let (last_word, first_word) =
+            (self.page_lines.get_last_word(previous), self.page_lines.get_first_word(line));
+        let is_style_continued = last_word.font_id == first_word.font_id
+            && last_word.color == first_word.color
+            && last_word.style.is_bold == first_word.style.is_bold;
+        let has_link = last_word.link_index.is_some() || first_word.link_index.is_some();
+        let is_other_face = (previous.font.id, previous.font.color) != (line.font.id, line.font.color);
+        !is_style_continued
+            && (previous.font.is_bold != line.font.is_bold
+                || (is_other_face && previous.font.is_uniform && !has_link))
+    }
+
+    fn changes_indent(&self, start_index: usize, index: usize, is_boundary: bool) -> bool {
+        let (first, previous, line) = (self.lines[start_index], self.lines[index - 1], self.lines[index]);
+        let tolerance = MIN_INDENT_EM * line.font.size;
+        let offset = line.bounds.left - previous.bounds.left;
+        if offset.abs() < tolerance || is_centered(previous, line) {
+            return false;
+        }
+        if index - start_index > 1 {
+            // The second line fixes the paragraph's edge, unless the text flows around a picture.
+            let is_kept = self
+                .lines
+                .get(index + 1)
+                .is_some_and(|next| (next.bounds.left - line.bounds.left).abs() < tolerance);
+            return is_boundary || (offset < 0.0 && !is_kept);
+        }
+        // A first line may be indented or hang, so only a break that the text itself makes counts.
+        let is_hanging = first.marker.is_some() && (line.bounds.left - first.text_left).abs() < tolerance;
+        let returns_to_edge = self
+            .lines
+            .get(index + 1)
+            .is_some_and(|next| (next.bounds.left - previous.bounds.left).abs() < tolerance);
+        let is_full = self.bounds.right - line.bounds.right < tolerance;
+        !is_hanging
+            && is_boundary
+            && ((offset > 0.0 && returns_to_edge && is_full) || self.is_break_forced(previous, line, false))
+    }
+
+    /// Whether `line` starts with a caption label or a raised note number.
+    fn starts_labelled_paragraph(&self, line: &Line) -> bool {
+        let first_word = self.page_lines.get_first_word(line);
+        if line.baseline - first_word.baseline > 0.2 * line.font.size && !line.font.is_estimated {
+            return true;
+        }
+        let Some(second_word) = self.page_lines.iter_words(line).nth(1) else { return false };
+        let page = self.page_lines.page;
+        let number = page.get_word_text(second_word);
+        number.ends_with([':', '.'])
+            && starts_with_caption_label(&format!("{} {number}", page.get_word_text(first_word)))
+    }
+}
+
+fn is_centered(first: &Line, second: &Line) -> bool {
+    let tolerance = MIN_INDENT_EM * second.font.size;
+    (first.bounds.center_x() - second.bounds.center_x()).abs() < tolerance / 2.0
+        && (first.bounds.left - second.bounds.left).abs() >= tolerance
+}
+
+/// Whether `line` ends in a page number after a dot leader or a tab.
+pub fn is_contents_entry(page_lines: &PageLines, line: &Line) -> bool {
+    let last_text = page_lines.get_last_text(line);
+    let (leader, number) = last_text.rsplit_once(['.', '…']).unwrap_or(("", last_text));
+    if parse_page_number(number).is_none() {
+        return false;
+    }
+    let mut preceding_words = page_lines.iter_words(line).rev().skip(1);
+    let Some(preceding) = preceding_words.next() else { return leader.ends_with("..") };
+    let preceding_text = page_lines.page.get_word_text(preceding);
+    let gap = -preceding.bounds.horizontal_overlap(&page_lines.get_last_word(line).bounds);
+    leader.ends_with("..")
+        || preceding_text.ends_with("..")
+        || preceding_text.ends_with("……")
+        || (preceding_text == "." && !preceding.is_attached)
+        || (leader.is_empty() && gap > MIN_TAB_GAP_EM * line.font.size)
+}

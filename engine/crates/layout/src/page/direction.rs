@@ -1,0 +1,66 @@
+//! Puts the words of right-to-left and mixed lines in logical order.
+
+use plainleaf_model::PageContent;
+
+use crate::characters::{contains_right_to_left, is_right_to_left};
+
+#[derive(Clone, Copy, PartialEq, Eq)]
+enum Direction {
+    LeftToRight,
+    RightToLeft,
+    /// Digits and punctuation, which follow the words around them.
+    Neutral,
+}
+
+/// Whether most letters of `text` belong to a right-to-left script.
+pub fn is_mostly_right_to_left(text: &str) -> bool {
+    if !contains_right_to_left(text) {
+        return false;
+    }
+    let letters = text.chars().filter(|character| character.is_alphabetic());
+    letters.map(|letter| if is_right_to_left(letter) { 1 } else { -1 }).sum::<i64>() > 0
+}
+
+fn get_direction(text: &str) -> Direction {
+    if contains_right_to_left(text) {
+        Direction::RightToLeft
+    } else if text.chars().any(char::is_alphabetic) {
+        Direction::LeftToRight
+    } else {
+        Direction::Neutral
+    }
+}
+
+/// Reorders `word_indexes`, one line from left to right, into reading order.
+pub fn sort_logically(page: &PageContent, word_indexes: &mut [u32], is_page_right_to_left: bool) {
+    let get_text = |index: u32| page.get_word_text(&page.words[index as usize]);
+    if !word_indexes.iter().any(|&index| contains_right_to_left(get_text(index))) {
+        return;
+    }
+    let get_center = |index: u32| page.words[index as usize].bounds.center_x();
+    word_indexes.sort_by(|&first, &second| get_center(first).total_cmp(&get_center(second)));
+    let mut directions: Vec<Direction> =
+        word_indexes.iter().map(|&index| get_direction(get_text(index))).collect();
+    let count_words = |expected| directions.iter().filter(|&&direction| direction == expected).count();
+    if is_page_right_to_left || count_words(Direction::RightToLeft) > count_words(Direction::LeftToRight) {
+        word_indexes.reverse();
+        directions.reverse();
+        reverse_runs(word_indexes, &directions, Direction::LeftToRight);
+    } else {
+        reverse_runs(word_indexes, &directions, Direction::RightToLeft);
+    }
+}
+
+/// Reverses each run of words in the `embedded` direction, with the neutral words inside it.
+fn reverse_runs(word_indexes: &mut [u32], directions: &[Direction], embedded: Direction) {
+    let mut offset = 0;
+    for run in directions.split(|&direction| direction != embedded && direction != Direction::Neutral) {
+        let is_embedded = |&direction: &Direction| direction == embedded;
+        if let (Some(first), Some(last)) =
+            (run.iter().position(is_embedded), run.iter().rposition(is_embedded))
+        {
+            word_indexes[offset + first..=offset + last].reverse();
+        }
+        offset += run.len() + 1;
+    }
+}

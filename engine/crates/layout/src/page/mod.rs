@@ -1,0 +1,160 @@
+//! The stages that need one page only.
+
+mod breaks;
+mod code;
+mod direction;
+mod figures;
+mod font;
+mod fragments;
+mod inline_text;
+mod line_starts;
+mod lines;
+mod margins;
+mod neighbors;
+mod paragraphs;
+mod reading_order;
+mod rotated_text;
+mod stacks;
+mod table_cells;
+
+use plainleaf_model::{PageContent, PageMethod, Rect};
+use plainleaf_tables::{TableRegion, find_tables};
+
+use self::breaks::StackLines;
+use self::lines::PageLines;
+use self::reading_order::{ReadingOrder, Region, get_extent};
+use self::rotated_text::RotatedText;
+use self::stacks::Stack;
+use crate::element::{Content, Element, Font, PageLayout, Zone, find_body_font};
+
+/// A chart's labels are a few words long. Wider text over a drawing is running text on a background.
+const MAX_LABEL_WIDTH_EM: f32 = 16.0;
+
+/// What a [`Region`] stands for.
+enum Source {
+    Stack(Stack),
+    Table(TableRegion),
+    RotatedText(RotatedText),
+}
+
+/// Runs the stages that need one page only. Pages can be analyzed in parallel.
+pub fn analyze_page(content: &PageContent) -> PageLayout {
+    let tables = find_tables(content);
+    let mut is_in_table = vec![false; content.words.len()];
+    for &word_index in tables.iter().flat_map(|table| table.rows.iter().flatten().flatten()) {
+        is_in_table[word_index as usize] = true;
+    }
+    let mut page_lines =
+        PageLines::build(content, &is_in_table, direction::is_mostly_right_to_left(&content.text));
+    line_starts::attach_drop_caps(&mut page_lines);
+    line_starts::detect_markers(&mut page_lines);
+
+    let mut sources: Vec<Source> =
+        stacks::build_stacks(&page_lines.lines).into_iter().map(Source::Stack).collect();
+    sources.extend(tables.into_iter().map(Source::Table));
+    sources.extend(
+        rotated_text::collect_rotated_text(content, &is_in_table).into_iter().map(Source::RotatedText),
+    );
+
+    let elements = build_elements(&page_lines, sources);
+    PageLayout { method: content.method, height: content.height, elements }
+}
+
+fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Element> {
+    let page = page_lines.page;
+    let body_font = find_body_font(page_lines.lines.iter().map(|line| (&line.font, line.words.len())));
+    let em = body_font.size;
+    let mut regions: Vec<Region> =
+        sources.iter().enumerate().map(|(index, source)| create_region(page_lines, index, source)).collect();
+    let text_area = get_text_area(&regions, page.width);
+
+    let header_count = margins::partition_header(&mut regions, page.height, em);
+    let (header, rest) = regions.split_at_mut(header_count);
+    let footer_count = margins::partition_footer(rest, page.height, em);
+    let (footer, body) = rest.split_at_mut(footer_count);
+
+    let reading_order = ReadingOrder { em, is_draw_order_original: page.method == PageMethod::Text };
+    let builder = ElementBuilder {
+        page_lines,
+        body_font,
+        figures: figures::find_figures(page).into_iter().map(|bounds| page_lines.mirror(bounds)).collect(),
+        is_code_marked: code::is_code_marked(page),
+    };
+    let mut elements = Vec::with_capacity(2 * sources.len());
+    for (zone, regions) in [(Zone::Header, header), (Zone::Body, body), (Zone::Footer, footer)] {
+        reading_order.sort(regions, text_area);
+        let start = elements.len();
+        for region in regions {
+            builder.push_elements(&mut sources[region.index], region, zone, &mut elements);
+        }
+        if zone == Zone::Body {
+            margins::move_footnotes(&mut elements[start..], &body_font, page.height);
+        }
+    }
+    elements.shrink_to_fit();
+    elements
+}
+
+/// A page of short lines does not show its measure, so the right margin is taken to be no wider than the left.
+fn get_text_area(regions: &[Region], page_width: f32) -> Rect {
+    let extent = get_extent(regions);
+    let is_narrow = 2.0 * extent.width() < page_width - 2.0 * extent.left;
+    if is_narrow { Rect { right: page_width - extent.left, ..extent } } else { extent }
+}
+
+fn create_region(page_lines: &PageLines, index: usize, source: &Source) -> Region {
+    let (bounds, (first_draw_index, last_draw_index)) = match source {
+        Source::Stack(stack) => (
+            stack.bounds,
+            find_range(stack.line_indexes.iter().map(|&index| page_lines.lines[index].draw_index)),
+        ),
+        Source::Table(table) => {
+            (page_lines.mirror(table.bounds), find_range(table.rows.iter().flatten().flatten().copied()))
+        }
+        Source::RotatedText(text) => (page_lines.mirror(text.bounds), (text.draw_index, text.draw_index)),
+    };
+    Region { index, bounds, first_draw_index, last_draw_index, column: bounds }
+}
+
+fn find_range(values: impl Iterator<Item = u32>) -> (u32, u32) {
+    values.fold((u32::MAX, 0), |(min, max), value| (min.min(value), max.max(value)))
+}
+
+struct ElementBuilder<'a> {
+    page_lines: &'a PageLines<'a>,
+    body_font: Font,
+    figures: Vec<Rect>,
+    is_code_marked: bool,
+}
+
+impl ElementBuilder<'_> {
+    fn push_elements(&self, source: &mut Source, region: &Region, zone: Zone, elements: &mut Vec<Element>) {
+        let Region { bounds, column, .. } = *region;
+        let page_lines = self.page_lines;
+        match source {
+            Source::Stack(stack) => {
+                let lines = stack.line_indexes.iter().map(|&index| &page_lines.lines[index]).collect();
+                let is_label = bounds.width() <= MAX_LABEL_WIDTH_EM * self.body_font.size
+                    && self.figures.iter().any(|figure| figure.contains_center_of(&bounds));
+                let zone = if is_label && zone == Zone::Body { Zone::Figure } else { zone };
+                let stack = StackLines { page_lines, lines, bounds, column };
+                paragraphs::push_stack_elements(&stack, zone, self.is_code_marked, elements);
+            }
+            Source::Table(region) => {
+                let table = table_cells::build_table(
+                    page_lines.page,
+                    region,
+                    page_lines.is_right_to_left,
+                    self.is_code_marked,
+                );
+                let content =
+                    Content::Table { table, column_edges: std::mem::take(&mut region.column_edges) };
+                elements.push(Element { bounds, column, zone: Zone::Body, content });
+            }
+            Source::RotatedText(text) => {
+                let content = Content::Paragraph(std::mem::take(&mut text.paragraph));
+                elements.push(Element { bounds, column, zone: Zone::Figure, content });
+            }
+        }
+    }
+}

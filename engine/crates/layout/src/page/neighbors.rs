@@ -1,0 +1,160 @@
+//! Decides which horizontally adjacent fragments belong to one line, and which a gutter separates.
+
+use plainleaf_model::{PageContent, Rect};
+
+use super::fragments::{Fragment, MAX_SIZE_RATIO, MAX_WORD_GAP_EM};
+use crate::characters::parse_page_number;
+use crate::marker::{parse_marker, parse_section_depth};
+
+/// Fragments on one line overlap by at least half the height of the smaller one.
+const MIN_ROW_OVERLAP_EM: f32 = 0.5;
+/// Kerning and italic overhang let neighbors overlap slightly.
+const MAX_KERNING_EM: f32 = 0.4;
+/// The tab after a list label or section number is half an inch or so, about 4 em.
+const MAX_LABEL_GAP_EM: f32 = 5.0;
+/// A text column holds at least about 18 characters a line. Labels and amounts are narrower.
+const MIN_COLUMN_WIDTH_EM: f32 = 9.0;
+/// Wide spaces in justified text line up on two lines by chance, but rarely on three.
+const MIN_ALIGNED_LINE_COUNT: usize = 3;
+/// The lines of a column start at the same x, allowing for side bearings and OCR jitter.
+const ALIGNMENT_TOLERANCE_EM: f32 = 0.3;
+/// A gutter extends past its aligned lines by a short paragraph or a heading.
+const GUTTER_EXTENSION_EM: f32 = 4.0;
+/// Bounds the neighbor search, which keeps a page of any density linear in time.
+const MAX_CANDIDATE_COUNT: usize = 400;
+
+/// The white space between two fragments that are each other's nearest neighbor.
+struct Gap {
+    left_index: usize,
+    right_index: usize,
+    /// Has no height: `top` and `bottom` are the baseline.
+    bounds: Rect,
+    em: f32,
+}
+
+/// Returns, for each fragment, the index of the fragment that continues its line to the right.
+/// `fragments` is sorted by baseline.
+pub fn link_fragments(page: &PageContent, fragments: &[Fragment]) -> Vec<Option<usize>> {
+    let mut gaps = find_gaps(fragments);
+    gaps.sort_unstable_by(|first, second| first.bounds.right.total_cmp(&second.bounds.right));
+    let gutters = find_gutters(fragments, &gaps);
+    let mut next_indexes = vec![None; fragments.len()];
+    let mut has_previous = vec![false; fragments.len()];
+    for gap in &gaps {
+        let (left, right) = (&fragments[gap.left_index], &fragments[gap.right_index]);
+        let width_em = gap.bounds.width() / gap.em;
+        let is_drawn_in_sequence = left.words.end == right.words.start || right.words.end == left.words.start;
+        let is_label =
+            || !has_previous[gap.left_index] && width_em <= MAX_LABEL_GAP_EM && is_label(page, left);
+        let is_gutter = || gutters.iter().any(|gutter| gutter.intersects(&gap.bounds));
+        if width_em <= MAX_WORD_GAP_EM || is_label() || (is_drawn_in_sequence && !is_gutter()) {
+            next_indexes[gap.left_index] = Some(gap.right_index);
+            has_previous[gap.right_index] = true;
+        }
+    }
+    link_page_numbers(page, fragments, &gaps, &mut next_indexes);
+    next_indexes
+}
+
+fn find_gaps(fragments: &[Fragment]) -> Vec<Gap> {
+    let mut nearest_right = vec![(f32::INFINITY, usize::MAX); fragments.len()];
+    let mut nearest_left = nearest_right.clone();
+    for (index, fragment) in fragments.iter().enumerate() {
+        let candidates = fragments.iter().enumerate().skip(index + 1).take(MAX_CANDIDATE_COUNT);
+        for (other_index, other) in candidates {
+            if other.baseline - fragment.baseline > fragment.font_size {
+                break;
+            }
+            let em = fragment.font_size.min(other.font_size);
+            let distance = -fragment.bounds.horizontal_overlap(&other.bounds);
+            if distance < -MAX_KERNING_EM * em
+                || fragment.font_size.max(other.font_size) > MAX_SIZE_RATIO * em
+                || fragment.get_overlap_em(other.baseline, other.font_size) < MIN_ROW_OVERLAP_EM
+            {
+                continue;
+            }
+            let is_left = fragment.bounds.center_x() <= other.bounds.center_x();
+            let (left_index, right_index) = if is_left { (index, other_index) } else { (other_index, index) };
+            if distance < nearest_right[left_index].0 {
+                nearest_right[left_index] = (distance, right_index);
+            }
+            if distance < nearest_left[right_index].0 {
+                nearest_left[right_index] = (distance, left_index);
+            }
+        }
+    }
+    let create_gap = |(left_index, &(_, right_index)): (usize, &(f32, usize))| {
+        let (left, right) = (&fragments[left_index], fragments.get(right_index)?);
+        (nearest_left[right_index].1 == left_index).then(|| Gap {
+            left_index,
+            right_index,
+            bounds: Rect::new(left.bounds.right, right.baseline, right.bounds.left, right.baseline),
+            em: left.font_size.min(right.font_size),
+        })
+    };
+    nearest_right.iter().enumerate().filter_map(create_gap).collect()
+}
+
+/// Splits `gaps`, sorted by their right edge, into runs that end at the same x.
+fn group_aligned_gaps(gaps: &[Gap]) -> impl Iterator<Item = &[Gap]> {
+    gaps.chunk_by(|first, second| {
+        second.bounds.right - first.bounds.right <= ALIGNMENT_TOLERANCE_EM * first.em
+    })
+}
+
+/// Finds the vertical lines where text columns meet, which matter when a page is drawn row by row.
+fn find_gutters(fragments: &[Fragment], gaps: &[Gap]) -> Vec<Rect> {
+    let is_wide = |gap: &&Gap| gap.bounds.width() > MAX_WORD_GAP_EM * gap.em;
+    let separates_columns = |gap: &&Gap| {
+        let narrower_width =
+            fragments[gap.left_index].bounds.width().min(fragments[gap.right_index].bounds.width());
+        narrower_width >= MIN_COLUMN_WIDTH_EM * gap.em
+    };
+    let create_gutter = |aligned_gaps: &[Gap]| {
+        let wide_gaps = || aligned_gaps.iter().filter(is_wide);
+        let column_gap_count = wide_gaps().filter(separates_columns).count();
+        if column_gap_count < MIN_ALIGNED_LINE_COUNT || 2 * column_gap_count < wide_gaps().count() {
+            return None;
+        }
+        let first = wide_gaps().find(separates_columns)?;
+        let extent = wide_gaps().fold(first.bounds, |extent, gap| extent.union(&gap.bounds));
+        let x = first.bounds.right - ALIGNMENT_TOLERANCE_EM * first.em;
+        let extension = GUTTER_EXTENSION_EM * first.em;
+        Some(Rect::new(x, extent.top - extension, x, extent.bottom + extension))
+    };
+    group_aligned_gaps(gaps).filter_map(create_gutter).take(MAX_CANDIDATE_COUNT).collect()
+}
+
+/// A table of contents may draw its page numbers apart from its entries. They end their line, one above another.
+fn link_page_numbers(
+    page: &PageContent,
+    fragments: &[Fragment],
+    gaps: &[Gap],
+    next_indexes: &mut [Option<usize>],
+) {
+    let mut number_gaps: Vec<&Gap> = gaps
+        .iter()
+        .filter(|gap| next_indexes[gap.left_index].is_none() && next_indexes[gap.right_index].is_none())
+        .filter(|gap| get_only_word(page, &fragments[gap.right_index]).and_then(parse_page_number).is_some())
+        .filter(|gap| get_only_word(page, &fragments[gap.left_index]).and_then(parse_page_number).is_none())
+        .filter(|gap| {
+            (fragments[gap.left_index].baseline - gap.bounds.top).abs() < ALIGNMENT_TOLERANCE_EM * gap.em
+        })
+        .collect();
+    let get_right_edge = |gap: &Gap| fragments[gap.right_index].bounds.right;
+    number_gaps.sort_unstable_by(|first, second| get_right_edge(first).total_cmp(&get_right_edge(second)));
+    let columns =
+        number_gaps.chunk_by(|first, second| get_right_edge(second) - get_right_edge(first) <= first.em);
+    for gap in columns.filter(|column| column.len() >= MIN_ALIGNED_LINE_COUNT).flatten() {
+        next_indexes[gap.left_index] = Some(gap.right_index);
+    }
+}
+
+fn get_only_word<'a>(page: &'a PageContent, fragment: &Fragment) -> Option<&'a str> {
+    (fragment.words.len() == 1).then(|| page.get_word_text(&page.words[fragment.words.start as usize]))
+}
+
+fn is_label(page: &PageContent, fragment: &Fragment) -> bool {
+    get_only_word(page, fragment)
+        .is_some_and(|word| parse_marker(word).is_some() || parse_section_depth(word).is_some())
+}

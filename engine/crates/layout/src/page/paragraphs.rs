@@ -1,0 +1,106 @@
+//! Turns a stack of lines into paragraphs and code blocks.
+
+use plainleaf_model::Rect;
+
+use super::breaks::{Break, StackLines, is_contents_entry};
+use super::code::{format_code, is_code_line};
+use super::inline_text::TextBuilder;
+use super::line_starts::get_bullet_length;
+use super::lines::Line;
+use crate::element::{Content, Element, Font, Paragraph, Zone};
+
+/// A ragged line falls short of the measure by up to one long word.
+const MAX_FULL_LINE_SLACK_EM: f32 = 5.0;
+/// A shorter line is a label, however much of its column it fills.
+const MIN_FULL_LINE_WIDTH_EM: f32 = 8.0;
+
+pub fn push_stack_elements(
+    stack: &StackLines,
+    zone: Zone,
+    is_code_marked: bool,
+    elements: &mut Vec<Element>,
+) {
+    let mut breaks = stack.classify_breaks();
+    let is_code = find_code_lines(stack, &breaks, is_code_marked);
+    for index in 1..breaks.len() {
+        if is_code[index] || is_code[index - 1] {
+            breaks[index] = if is_code[index] == is_code[index - 1] { Break::Hard } else { Break::Paragraph };
+        }
+    }
+    let mut start = 0;
+    for run in breaks.chunk_by(|_, next| *next != Break::Paragraph) {
+        let lines = &stack.lines[start..start + run.len()];
+        let bounds = lines.iter().fold(lines[0].bounds, |bounds, line| bounds.union(&line.bounds));
+        let content = if is_code[start] {
+            Content::Code(format_code(stack.page_lines, lines, bounds.left))
+        } else {
+            Content::Paragraph(build_paragraph(stack, lines, run, bounds, is_code_marked))
+        };
+        elements.push(Element { bounds, column: stack.column, zone, content });
+        start += run.len();
+    }
+}
+
+/// A fixed-pitch line is inline code, such as a long URL, when a line of prose wraps into it.
+fn find_code_lines(stack: &StackLines, breaks: &[Break], is_code_marked: bool) -> Vec<bool> {
+    let mut is_code = vec![false; stack.lines.len()];
+    for (index, line) in stack.lines.iter().enumerate() {
+        let continues_prose = breaks[index] == Break::Wrap && !is_code[index - 1];
+        is_code[index] = is_code_marked && !continues_prose && is_code_line(stack.page_lines, line);
+    }
+    is_code
+}
+
+fn build_paragraph(
+    stack: &StackLines,
+    lines: &[&Line],
+    breaks: &[Break],
+    bounds: Rect,
+    is_code_marked: bool,
+) -> Paragraph {
+    let page_lines = stack.page_lines;
+    let (first, last) = (lines[0], lines[lines.len() - 1]);
+    let capacity =
+        lines.iter().flat_map(|line| page_lines.iter_words(line)).map(|word| word.text_range.len() + 1).sum();
+    let mut builder = TextBuilder::new(page_lines.page, is_code_marked, capacity);
+    for (line, kind) in lines.iter().zip(breaks) {
+        if *kind == Break::Hard {
+            builder.push_hard_break();
+        }
+        if let Some(word_index) = line.drop_cap {
+            builder.push_drop_cap(word_index);
+        }
+        let skipped_length = if *kind == Break::Paragraph { get_bullet_length(line.marker) } else { 0 };
+        builder.push_line(page_lines.get_word_indexes(line), skipped_length);
+    }
+    let em = last.font.size;
+    let right_edge = if stack.lines.len() > 2 { stack.bounds.right } else { stack.column.right };
+    Paragraph {
+        text: builder.finish(),
+        font: combine_fonts(lines),
+        line_count: lines.len() as u32,
+        marker: first.marker,
+        first_line_indent: first.bounds.left - bounds.left,
+        text_indent: first.text_left - bounds.left,
+        is_last_line_full: right_edge - last.bounds.right <= MAX_FULL_LINE_SLACK_EM * em
+            && last.bounds.width() >= MIN_FULL_LINE_WIDTH_EM * em,
+        is_contents_entry: is_contents_entry(page_lines, last),
+        has_tab_gap: lines.iter().any(|line| line.has_tab_gap),
+        is_rotated: false,
+        role: page_lines.get_last_word(first).tag.map(|tag| tag.role),
+        heading_level: None,
+    }
+}
+
+/// Returns the font of the middle line, with the flags that all `lines` share.
+fn combine_fonts(lines: &[&Line]) -> Font {
+    let font = lines[(lines.len() - 1) / 2].font;
+    let fonts = || lines.iter().map(|line| &line.font);
+    Font {
+        is_bold: fonts().all(|other| other.is_bold),
+        is_italic: fonts().all(|other| other.is_italic),
+        is_monospaced: fonts().all(|other| other.is_monospaced),
+        is_uniform: fonts().all(|other| other.is_uniform && (other.id, other.color) == (font.id, font.color)),
+        ..font
+    }
+}

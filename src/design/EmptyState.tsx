@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button } from './Button';
+import type { IconGlyph } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Tone } from './tokens';
+
+interface EmptyStateProps {
+  icon: IconGlyph;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+}
+
+/** An empty, error or permission state, centred in the remaining space, with one next step. */
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <IconTile glyph={icon} size="large" tone={tone} />
+      <Text variant="title" role="heading" isCentered style={styles.title}>
+        {title}
+      </Text>
+      <Text color="onSurfaceMuted" isCentered style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button label={action.label} onPress={action.onPress} containerStyle={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: theme.spacing.xl },
+  title: { marginTop: theme.spacing.lg },
+  message: { marginTop: 6, maxWidth: 300 },
+  action: { marginTop: theme.spacing.xl, minWidth: 216 },
+}));

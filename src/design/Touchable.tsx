@@ -1,0 +1,55 @@
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+import { motion } from './tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress: () => void;
+  /** The look of the surface that scales while pressed. */
+  style?: StyleProp<ViewStyle>;
+  /** How the control sits in its parent, such as `flex`. */
+  containerStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: it scales while pressed and gives a light haptic. */
+export function Touchable({
+  onPress,
+  style,
+  containerStyle,
+  children,
+  ...props
+}: TouchableProps): ReactElement {
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ flexGrow: 1, transform: [{ scale: scale.get() }] }));
+
+  function handlePress(): void {
+    // Haptics are decoration, so a phone without them is not an error.
+    impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      onPress={handlePress}
+      onPressIn={() => scale.set(withSpring(motion.pressedScale, motion.spring))}
+      onPressOut={() => scale.set(withSpring(1, motion.spring))}
+      style={containerStyle}
+      {...props}
+    >
+      {({ pressed }) => (
+        <Animated.View style={scaleStyle}>
+          <View style={[styles.surface, style, pressed && styles.pressed]}>{children}</View>
+        </Animated.View>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flexGrow: 1 },
+  pressed: { opacity: 0.85 },
+});

@@ -1,0 +1,4 @@
+export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';
+export { RootLayout as default } from '@/shell/RootLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

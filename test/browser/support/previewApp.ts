@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import type { Extraction, PageResult } from '@/domain/model';
+import type { FileSystem } from '@/services/fileSystem';
+import { createNodeFileSystem } from '../../../dev/node/nodeFileSystem';
+import type { PreviewControls } from '../../../dev/preview/controls';
+import { getPreviewDirectory } from '../../../dev/previewDirectory';
+import { buildExtraction } from '../../fakes/buildExtraction';
+
+export { expect };
+
+export function getFixturePath(name: string) {
+  return resolve(__dirname, '../../fixtures', name);
+}
+
+/** A fresh install of the app in the preview. */
+export class PreviewApp {
+  /** The app's files, for seeding before `open` and for reading what it stored. */
+  readonly fileSystem: FileSystem;
+  readonly directory: string;
+  private readonly profileId = randomUUID();
+
+  constructor(
+    readonly page: Page,
+    port: string,
+  ) {
+    this.directory = join(getPreviewDirectory(port), this.profileId);
+    this.fileSystem = createNodeFileSystem(this.directory);
+  }
+
+  /** Writes a finished extraction and returns its ID. Call it before `open`. */
+  async seedExtraction(fields: Partial<Extraction> = {}, pages: Omit<PageResult, 'extractionId'>[] = []) {
+    const extraction = buildExtraction({ id: randomUUID(), createdAt: new Date().toISOString(), ...fields });
+    const pageResults = pages.map((page) => ({ ...page, extractionId: extraction.id }));
+    const file = { version: 1, extraction, pages: pageResults, tables: [], exportRecords: [] };
+    await this.fileSystem.write(this.getExtractionUri(extraction.id), JSON.stringify(file));
+    return extraction.id;
+  }
+
+  /** Sets an AsyncStorage record, unless the app has stored one. Call it before `open`. */
+  async seedRecord(key: string, value: unknown) {
+    await this.page.addInitScript(
+      ([key, json]) => localStorage.getItem(key!) ?? localStorage.setItem(key!, json!),
+      [key, typeof value === 'string' ? value : JSON.stringify(value)],
+    );
+  }
+
+  async seedUsedCount(count: number) {
+    await this.seedRecord('dailyUsage', { localDate: new Date().toLocaleDateString('sv'), count });
+  }
+
+  async open(path = '/', controls: Partial<PreviewControls> = {}) {
+    await this.seedRecord('previewProfileId', this.profileId);
+    await this.seedRecord('previewControls', controls);
+    await this.page.goto(path);
+  }
+
+  async openAsPro(path = '/') {
+    const lastVerifiedAt = new Date().toISOString();
+    await this.seedRecord('entitlement', { isPro: true, productId: 'pro', expiresAt: null, lastVerifiedAt });
+    await this.open(path, { ownedPeriod: 'year' });
+  }
+
+  async setControls(controls: Partial<PreviewControls>) {
+    await this.page.waitForFunction('window.previewControls');
+    await this.page.evaluate(`previewControls.setState(${JSON.stringify(controls)})`);
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Presses the button `buttonName` and answers its picker with fixture names or absolute paths. */
+  async pickFiles(buttonName: string, ...names: string[]) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.getButton(buttonName).click();
+    await (await chooser).setFiles(names.map(getFixturePath));
+  }
+
+  /** Waits for the Editor and returns the ID of its extraction. */
+  async waitForEditor() {
+    await this.page.waitForURL(/\/editor\//);
+    return new URL(this.page.url()).pathname.split('/').at(-1)!;
+  }
+
+  async readExtractionFile(id: string) {
+    return JSON.parse(await this.fileSystem.readText(this.getExtractionUri(id)));
+  }
+
+  async listExtractionFiles() {
+    return this.fileSystem.list(`${this.fileSystem.documentDirectory}extractions/`);
+  }
+
+  private getExtractionUri(id: string) {
+    return `${this.fileSystem.documentDirectory}extractions/${id}.json`;
+  }
+}
+
+export const test = baseTest.extend<{ app: PreviewApp }>({
+  app: async ({ page, baseURL }, provide) => {
+    const app = new PreviewApp(page, new URL(baseURL!).port);
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    await provide(app);
+    await page.close();
+    await rm(app.directory, { recursive: true, force: true, maxRetries: 3 });
+    expect(pageErrors).toEqual([]);
+  },
+});

@@ -1,0 +1,83 @@
+//! Finds the sets of connected rulings that enclose columns.
+
+use plainleaf_model::Rect;
+
+use crate::page::{PageIndex, RULING_TOLERANCE, Segment};
+
+/// A vertical ruling this close to the outer edge is part of the border, since no text fits between them.
+const MIN_COLUMN_WIDTH: f32 = 8.0;
+/// Double borders and cell spacing leave gaps wider than a line width at the joints.
+const JOINT_TOLERANCE: f32 = RULING_TOLERANCE * 1.5;
+
+/// Connected rulings, at least one of which divides columns.
+#[derive(Debug, Clone, Default)]
+pub struct Frame {
+    pub bounds: Rect,
+    /// The vertical rulings inside the border, from left to right.
+    pub dividers: Vec<Segment>,
+    /// The ascending y of the horizontal rulings.
+    pub row_edges: Vec<f32>,
+}
+
+/// Returns the frames of `page` from the smallest to the largest, so that a table precedes a box around it.
+pub fn find_frames(page: &PageIndex) -> Vec<Frame> {
+    let (horizontal, vertical) = (&page.horizontal_rulings.segments, &page.vertical_rulings.segments);
+    if horizontal.is_empty() || vertical.is_empty() {
+        return Vec::new();
+    }
+    let roots = connect_rulings(page);
+    let mut indexes: Vec<usize> = (0..roots.len()).collect();
+    indexes.sort_by_key(|&index| roots[index]);
+    let mut frames: Vec<Frame> = indexes
+        .chunk_by(|&first, &second| roots[first] == roots[second])
+        .filter_map(|members| {
+            let (rows, columns) =
+                members.split_at(members.partition_point(|&index| index < horizontal.len()));
+            if rows.is_empty() || columns.is_empty() {
+                return None;
+            }
+            build_frame(
+                rows.iter().map(|&index| horizontal[index]).collect(),
+                columns.iter().map(|&index| vertical[index - horizontal.len()]).collect(),
+            )
+        })
+        .collect();
+    frames.sort_by(|first, second| first.bounds.area().total_cmp(&second.bounds.area()));
+    frames
+}
+
+/// Returns the component of each horizontal segment, followed by that of each vertical segment.
+fn connect_rulings(page: &PageIndex) -> Vec<usize> {
+    let horizontal_count = page.horizontal_rulings.segments.len();
+    let mut parents: Vec<usize> = (0..horizontal_count + page.vertical_rulings.segments.len()).collect();
+    for (index, segment) in page.vertical_rulings.segments.iter().enumerate() {
+        let positions = segment.start - JOINT_TOLERANCE..segment.end + JOINT_TOLERANCE;
+        let extent = segment.position - JOINT_TOLERANCE..segment.position + JOINT_TOLERANCE;
+        for horizontal_index in page.horizontal_rulings.find_indexes(positions, extent) {
+            let root = find_root(&mut parents, horizontal_index);
+            parents[root] = horizontal_count + index;
+        }
+    }
+    (0..parents.len()).map(|index| find_root(&mut parents, index)).collect()
+}
+
+fn find_root(parents: &mut [usize], mut index: usize) -> usize {
+    while parents[index] != index {
+        parents[index] = parents[parents[index]];
+        index = parents[index];
+    }
+    index
+}
+
+fn build_frame(horizontal: Vec<Segment>, mut vertical: Vec<Segment>) -> Option<Frame> {
+    let rows = horizontal.iter().map(|row| Rect::new(row.start, row.position, row.end, row.position));
+    let columns =
+        vertical.iter().map(|column| Rect::new(column.position, column.start, column.position, column.end));
+    let bounds = rows.chain(columns).reduce(|sum, bounds| sum.union(&bounds))?;
+    vertical.retain(|column| {
+        (bounds.left + MIN_COLUMN_WIDTH..bounds.right - MIN_COLUMN_WIDTH).contains(&column.position)
+    });
+    let mut row_edges: Vec<f32> = horizontal.iter().map(|row| row.position).collect();
+    row_edges.dedup();
+    (!vertical.is_empty()).then_some(Frame { bounds, dividers: vertical, row_edges })
+}

@@ -1,0 +1,161 @@
+//! Finds tables inside frames of connected rulings.
+
+mod frames;
+mod sections;
+
+use std::ops::Range;
+
+use plainleaf_model::Rect;
+
+use crate::grid::Grid;
+use crate::page::{Line, PageIndex, Phrase, compute_bounds, group_lines};
+use crate::statistics::compute_share;
+use crate::{TableRegion, validation};
+pub use frames::Frame;
+
+/// A row outside the frame is no farther from it than one blank line.
+const MAX_OUTSIDE_ROW_GAP_EM: f32 = 1.2;
+
+/// Returns the framed tables and removes their phrases from `lines`.
+pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegion> {
+    let frames = frames::find_frames(page);
+    if frames.is_empty() {
+        return Vec::new();
+    }
+    let mut pool = PhrasePool { lines, is_claimed: vec![false; page.content.words.len()], frames: &frames };
+    let mut tables = Vec::new();
+    for frame in &frames {
+        let inside = group_lines(pool.collect(frame.bounds));
+        for (mut section, mut section_lines) in sections::split_frame(page, frame, inside) {
+            if pool.has_columns_beside(page, frame, &section_lines) {
+                continue;
+            }
+            pool.add_outside_rows(page, frame, &mut section, &mut section_lines);
+            let Some(grid) = Grid::build(page, &section_lines, section.bounds, Some(&section)) else {
+                continue;
+            };
+            if validation::is_framed_table(page, &grid) {
+                for phrase in section_lines.iter().flat_map(|line| &line.phrases) {
+                    pool.is_claimed[phrase.start] = true;
+                }
+                tables.push(grid.into_region(page));
+            }
+        }
+    }
+    if !tables.is_empty() {
+        let phrases = pool.lines.iter().flat_map(|line| &line.phrases);
+        *lines = group_lines(phrases.filter(|phrase| !pool.is_claimed[phrase.start]).copied().collect());
+    }
+    tables
+}
+
+/// The phrases of the page that no table has taken yet.
+struct PhrasePool<'a> {
+    lines: &'a [Line],
+    /// Indexed by [`Phrase::start`].
+    is_claimed: Vec<bool>,
+    frames: &'a [Frame],
+}
+
+impl PhrasePool<'_> {
+    fn find_line_range(&self, top: f32, bottom: f32) -> Range<usize> {
+        let start = self.lines.partition_point(|line| line.baseline < top);
+        start..start + self.lines[start..].partition_point(|line| line.baseline <= bottom)
+    }
+
+    /// Returns the unclaimed phrases of `line` that overlap the x range of `bounds`.
+    fn iter_overlapping<'b>(&'b self, line: &'b Line, bounds: Rect) -> impl Iterator<Item = &'b Phrase> {
+        let start = line.phrases.partition_point(|phrase| phrase.bounds.right < bounds.left);
+        line.phrases[start..]
+            .iter()
+            .take_while(move |phrase| phrase.bounds.left <= bounds.right)
+            .filter(|phrase| !self.is_claimed[phrase.start])
+    }
+
+    fn collect(&self, bounds: Rect) -> Vec<Phrase> {
+        /// A line's baseline is this close to the center of each of its phrases, at any usual font size.
+        const BASELINE_MARGIN: f32 = 20.0;
+        self.lines[self.find_line_range(bounds.top - BASELINE_MARGIN, bounds.bottom + BASELINE_MARGIN)]
+            .iter()
+            .flat_map(|line| self.iter_overlapping(line, bounds))
+            .filter(|phrase| bounds.contains_center_of(&phrase.bounds))
+            .copied()
+            .collect()
+    }
+
+    /// Whether most rows go on outside `frame`, which then only highlights part of a wider table.
+    fn has_columns_beside(&self, page: &PageIndex, frame: &Frame, rows: &[Line]) -> bool {
+        let continues_outside = |row: &Line| {
+            let tolerance = row.font_size * 0.15;
+            let mut phrases = self.lines
+                [self.find_line_range(row.baseline - tolerance, row.baseline + tolerance)]
+            .iter()
+            .flat_map(|line| {
+                let before = line.phrases.partition_point(|phrase| phrase.bounds.right < frame.bounds.left);
+                let after = line.phrases.partition_point(|phrase| phrase.bounds.left < frame.bounds.right);
+                line.phrases[..before].last().into_iter().chain(line.phrases.get(after))
+            });
+            phrases.any(|phrase| {
+                !self.is_claimed[phrase.start] && !page.is_prose(phrase) && !self.is_in_frame(phrase)
+            })
+        };
+        compute_share(rows, continues_outside) > 0.7
+    }
+
+    fn is_in_frame(&self, phrase: &Phrase) -> bool {
+        /// Bounds the work on pages with very many frames. Tables are among the largest.
+        const MAX_FRAME_COUNT: usize = 32;
+        self.frames
+            .iter()
+            .rev()
+            .take(MAX_FRAME_COUNT)
+            .any(|frame| frame.bounds.contains_center_of(&phrase.bounds))
+    }
+
+    /// Adds the lines next to `frame` that keep its columns: an unboxed header, or rows under a boxed header.
+    fn add_outside_rows(&self, page: &PageIndex, frame: &Frame, section: &mut Frame, rows: &mut Vec<Line>) {
+        let (Some(first), Some(last)) = (rows.first(), rows.last()) else { return };
+        let inside = self.find_line_range(first.bounds.top, last.bounds.bottom);
+        if section.bounds.bottom == frame.bounds.bottom {
+            rows.extend(self.take_rows(page, section, self.lines[inside.end..].iter()));
+        }
+        if section.bounds.top == frame.bounds.top {
+            let above = self.take_rows(page, section, self.lines[..inside.start].iter().rev());
+            rows.splice(..0, above.into_iter().rev());
+        }
+        let text_bounds = compute_bounds(rows);
+        section.bounds.top = section.bounds.top.min(text_bounds.top);
+        section.bounds.bottom = section.bounds.bottom.max(text_bounds.bottom);
+    }
+
+    fn take_rows<'b>(
+        &self,
+        page: &PageIndex,
+        frame: &Frame,
+        lines: impl Iterator<Item = &'b Line>,
+    ) -> Vec<Line> {
+        let mut rows = Vec::new();
+        let mut previous = frame.bounds;
+        for line in lines {
+            if -previous.vertical_overlap(&line.bounds) > line.font_size * MAX_OUTSIDE_ROW_GAP_EM {
+                break;
+            }
+            let Some(row) = Line::new(self.iter_overlapping(line, frame.bounds).copied().collect()) else {
+                continue;
+            };
+            let fits_column = |phrase: &Phrase| {
+                let Rect { left, right, .. } = phrase.bounds;
+                !frame.dividers.iter().any(|divider| left < divider.position && divider.position < right)
+                    && !frame.bounds.contains_center_of(&phrase.bounds)
+                    && !self.is_in_frame(phrase)
+                    && !page.is_caption_or_note(phrase)
+            };
+            if !row.has_gutter() || !row.phrases.iter().all(fits_column) {
+                break;
+            }
+            previous = row.bounds;
+            rows.push(row);
+        }
+        rows
+    }
+}

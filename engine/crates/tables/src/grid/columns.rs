@@ -1,0 +1,175 @@
+//! Finds the column edges of a candidate from its vertical rulings and its whitespace.
+
+use plainleaf_model::Rect;
+
+use crate::framed::Frame;
+use crate::page::{Line, PageIndex, Phrase};
+use crate::statistics::compute_share;
+
+/// Spanning headers and overlong labels cross a gutter in fewer lines than this share of its columns' lines.
+const MAX_CROSSING_SHARE: f32 = 0.4;
+/// A narrower channel is an accident of word spacing.
+const MIN_GUTTER_WIDTH_EM: f32 = 0.25;
+/// Where rulings divide the columns, a further gutter must show in this many lines.
+const MIN_UNRULED_GUTTER_LINE_COUNT: usize = 3;
+
+/// The x range between two columns: a gutter, or one or more vertical rulings.
+#[derive(Debug, Clone, Copy, PartialEq)]
+pub struct Edge {
+    pub left: f32,
+    pub right: f32,
+    pub is_ruled: bool,
+}
+
+impl Edge {
+    pub fn center(&self) -> f32 {
+        (self.left + self.right) / 2.0
+    }
+
+    pub fn is_ruled_at(&self, page: &PageIndex, y: f32) -> bool {
+        self.is_ruled && page.vertical_rulings.crosses(self.left, self.right, y)
+    }
+}
+
+/// Returns the edges between the columns of `lines`, from left to right.
+pub fn find_edges(page: &PageIndex, lines: &[Line], frame: Option<&Frame>) -> Vec<Edge> {
+    let mut gutters = find_gutters(lines);
+    let Some(frame) = frame else {
+        remove_indentation_gutters(page, lines, &mut gutters);
+        return gutters;
+    };
+    let mut edges = find_ruled_edges(lines, frame);
+    gutters.retain(|gutter| divides_ruled_column(page, lines, gutter, &edges));
+    edges.extend(gutters);
+    edges.sort_by(|first, second| first.left.total_cmp(&second.left));
+    edges
+}
+
+/// Rulings with no text between them, such as a double rule, form one edge.
+fn find_ruled_edges(lines: &[Line], frame: &Frame) -> Vec<Edge> {
+    let mut positions: Vec<f32> = frame.dividers.iter().map(|divider| divider.position).collect();
+    positions.dedup();
+    let mut has_text = vec![false; positions.len() + 1];
+    let mut crossing = Vec::new();
+    for phrase in lines.iter().flat_map(|line| &line.phrases) {
+        let inset = (phrase.font_size / 2.0).min(phrase.bounds.width() / 2.0);
+        let first = positions.partition_point(|&x| x < phrase.bounds.left + inset);
+        let last = positions.partition_point(|&x| x < phrase.bounds.right - inset);
+        if last <= first {
+            has_text[first] = true;
+        } else {
+            crossing.push(first..=last);
+        }
+    }
+    for columns in crossing {
+        if !has_text[columns.clone()].contains(&true) {
+            has_text[*columns.start()] = true;
+        }
+    }
+    let text_columns: Vec<usize> = (0..has_text.len()).filter(|&column| has_text[column]).collect();
+    text_columns
+        .windows(2)
+        .map(|pair| Edge { left: positions[pair[0]], right: positions[pair[1] - 1], is_ruled: true })
+        .collect()
+}
+
+/// Returns the valleys of the profile that counts the phrases covering each x.
+fn find_gutters(lines: &[Line]) -> Vec<Edge> {
+    let profile = compute_profile(lines);
+    let min_width = lines.first().map_or(0.0, |line| line.font_size) * MIN_GUTTER_WIDTH_EM;
+    let mut gutters = Vec::new();
+    let mut peak = 0;
+    // The lowest step since `peak`, with its depth.
+    let mut valley: Option<(Edge, i32)> = None;
+    for pair in profile.windows(2) {
+        let ((left, depth), (right, _)) = (pair[0], pair[1]);
+        let is_valley_between =
+            |floor: i32, peak: i32| floor as f32 <= peak.min(depth) as f32 * MAX_CROSSING_SHARE;
+        if let Some((edge, floor)) = valley
+            && depth > floor
+            && is_valley_between(floor, peak)
+        {
+            gutters.push(edge);
+            (peak, valley) = (depth, None);
+        } else if depth >= peak {
+            (peak, valley) = (depth, None);
+        } else if right - left >= min_width
+            && valley.is_none_or(|(edge, floor)| {
+                depth < floor || (depth == floor && right - left > edge.right - edge.left)
+            })
+        {
+            valley = Some((Edge { left, right, is_ruled: false }, depth));
+        }
+    }
+    gutters
+}
+
+/// Returns each x at which the number of covering phrases changes, with the new number.
+/// A phrase alone in its line may span columns, so it does not count.
+fn compute_profile(lines: &[Line]) -> Vec<(f32, i32)> {
+    let phrases = lines.iter().filter(|line| line.has_gutter()).flat_map(|line| &line.phrases);
+    let mut steps: Vec<(f32, i32)> =
+        phrases.flat_map(|phrase| [(phrase.bounds.left, 1), (phrase.bounds.right, -1)]).collect();
+    steps.sort_unstable_by(|first, second| first.0.total_cmp(&second.0));
+    let mut depth = 0;
+    for step in &mut steps {
+        depth += step.1;
+        step.1 = depth;
+    }
+    steps
+}
+
+/// Returns the phrases of `line` on either side of `gutter` that lie between `left` and `right`.
+fn find_neighbors<'a>(
+    line: &'a Line,
+    gutter: &Edge,
+    left: f32,
+    right: f32,
+) -> (Option<&'a Phrase>, Option<&'a Phrase>) {
+    let index = line.phrases.partition_point(|phrase| phrase.bounds.center_x() < gutter.center());
+    let is_inside = |phrase: &&Phrase| (left..right).contains(&phrase.bounds.center_x());
+    (line.phrases[..index].last().filter(is_inside), line.phrases.get(index).filter(is_inside))
+}
+
+/// Removes the gutters between entries of one column that are aligned differently, such as a left-aligned header
+/// over right-aligned amounts. No line has text on both sides of those, but that also holds for debit and credit
+/// columns, which are told apart by having values on both sides.
+fn remove_indentation_gutters(page: &PageIndex, lines: &[Line], gutters: &mut Vec<Edge>) {
+    let mut index = 0;
+    while index < gutters.len() {
+        let left = index.checked_sub(1).map_or(f32::MIN, |previous| gutters[previous].center());
+        let right = gutters.get(index + 1).map_or(f32::MAX, Edge::center);
+        let neighbors = || lines.iter().map(|line| find_neighbors(line, &gutters[index], left, right));
+        let is_quantity = |phrase: Option<&Phrase>| phrase.is_some_and(|phrase| page.is_quantity(phrase));
+        let is_column_edge = neighbors().any(|(before, after)| before.is_some() && after.is_some())
+            || (neighbors().any(|(before, _)| is_quantity(before))
+                && neighbors().any(|(_, after)| is_quantity(after)));
+        if is_column_edge {
+            index += 1;
+        } else {
+            gutters.remove(index);
+        }
+    }
+}
+
+/// Whether `gutter` separates columns inside one ruled column, as where rulings only divide groups of columns.
+fn divides_ruled_column(page: &PageIndex, lines: &[Line], gutter: &Edge, ruled_edges: &[Edge]) -> bool {
+    let index = ruled_edges.partition_point(|edge| edge.right < gutter.left);
+    let left = index.checked_sub(1).map_or(f32::MIN, |previous| ruled_edges[previous].right);
+    let right = ruled_edges.get(index).map_or(f32::MAX, |edge| edge.left);
+    if right <= gutter.right {
+        return false;
+    }
+    let neighbors = || lines.iter().map(|line| find_neighbors(line, gutter, left, right));
+    let pairs: Vec<(&Phrase, &Phrase)> =
+        neighbors().filter_map(|(before, after)| before.zip(after)).collect();
+    let line_count = neighbors().filter(|(before, after)| before.or(*after).is_some()).count();
+    let is_label =
+        |phrase: &Phrase| phrase.word_count() == 1 && crate::text::is_list_label(page.get_text(phrase.start));
+    let is_list = compute_share(&pairs, |(before, after)| is_label(before) && !page.is_value(after)) > 0.5;
+    let is_wide = |before: Rect, after: Rect| after.left - before.right >= before.height();
+    pairs.iter().filter(|(before, after)| is_wide(before.bounds, after.bounds)).count()
+        >= MIN_UNRULED_GUTTER_LINE_COUNT
+        && pairs.len() * 2 > line_count
+        && !is_list
+}

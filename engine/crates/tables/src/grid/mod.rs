@@ -1,0 +1,106 @@
+//! Divides the lines of a candidate into columns, rows and cells.
+
+mod columns;
+mod fragments;
+mod header;
+mod rows;
+mod separators;
+mod spans;
+mod wrapping;
+
+use plainleaf_model::Rect;
+
+use crate::TableRegion;
+use crate::framed::Frame;
+use crate::page::{Line, PageIndex};
+use columns::Edge;
+use fragments::GridLine;
+pub use fragments::{Column, Fragment};
+use separators::Separator;
+
+/// The lines of a cell from top to bottom.
+pub type Cell = Vec<Fragment>;
+pub type Row = Vec<Cell>;
+
+/// The horizontal structure of a candidate.
+pub struct Layout {
+    /// One fewer than `columns`.
+    edges: Vec<Edge>,
+    pub columns: Vec<Column>,
+    is_framed: bool,
+}
+
+/// A candidate divided into cells. It has at least two columns.
+pub struct Grid {
+    pub bounds: Rect,
+    pub layout: Layout,
+    pub rows: Vec<Row>,
+    pub header_row_count: usize,
+    /// The number of rulings that separate lines across all columns.
+    pub separator_count: usize,
+}
+
+impl Grid {
+    /// Returns `None` when `lines` have a single column, or more columns than a page can show.
+    pub fn build(page: &PageIndex, lines: &[Line], bounds: Rect, frame: Option<&Frame>) -> Option<Self> {
+        let edges = columns::find_edges(page, lines, frame);
+        if !(1..Separator::MAX_COLUMN_COUNT).contains(&edges.len()) {
+            return None;
+        }
+        let columns = fragments::measure_columns(page, lines, &edges);
+        let layout = Layout { edges, columns, is_framed: frame.is_some() };
+        let mut lines: Vec<GridLine> = lines
+            .iter()
+            .map(|line| fragments::split_line(page, line, &layout.edges, &layout.columns))
+            .collect();
+        let separators = separators::find_separators(page, &lines, &layout.columns);
+        if layout.is_framed {
+            lines.iter_mut().for_each(|line| spans::widen_to_rulings(page, &layout, line));
+        }
+
+        let header_line_count = header::count_header_lines(page, &layout, &lines, &separators);
+        if layout.edges.iter().any(|edge| !edge.is_ruled) {
+            for index in 1..header_line_count {
+                spans::widen_header(&layout, &mut lines[index - 1], &separators[index]);
+            }
+        }
+        let (header_lines, body_lines) = lines.split_at(header_line_count);
+        let (header_separators, body_separators) = separators.split_at(header_line_count);
+        let mut rows = header::stack_header(&layout, header_lines, header_separators);
+        let header_row_count = rows.len();
+        rows.extend(rows::build_rows(page, &layout, body_lines, body_separators));
+        let separator_count = separators.iter().filter(|separator| separator.covers_all_columns).count();
+        Some(Self { bounds, layout, rows, header_row_count, separator_count })
+    }
+
+    pub fn column_count(&self) -> usize {
+        self.layout.columns.len()
+    }
+
+    pub fn iter_fragments(&self) -> impl Iterator<Item = &Fragment> {
+        self.rows.iter().flatten().flatten()
+    }
+
+    /// Returns the cells of `column` that have text.
+    pub fn iter_column(&self, column: usize) -> impl Iterator<Item = &Cell> {
+        self.rows.iter().map(move |row| &row[column]).filter(|cell| !cell.is_empty())
+    }
+
+    pub fn into_region(self, page: &PageIndex) -> TableRegion {
+        let list_words = |cell: &Cell| -> Vec<u32> {
+            cell.iter().flat_map(|fragment| page.get_word_indexes(&fragment.phrase)).copied().collect()
+        };
+        let inner_edges = self.layout.edges.iter().map(Edge::center);
+        TableRegion {
+            bounds: self.bounds,
+            column_edges: [self.bounds.left]
+                .into_iter()
+                .chain(inner_edges)
+                .chain([self.bounds.right])
+                .collect(),
+            rows: self.rows.iter().map(|row| row.iter().map(list_words).collect()).collect(),
+            header_row_count: self.header_row_count,
+            filler_words: Vec::new(),
+        }
+    }
+}

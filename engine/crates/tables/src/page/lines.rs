@@ -1,0 +1,64 @@
+//! Groups phrases by baseline.
+
+use plainleaf_model::Rect;
+
+use super::Phrase;
+
+/// Baselines of one line differ by OCR jitter or mixed fonts. Vertically centered cells are offset by half a
+/// line, about 0.6 em, and stay apart.
+const MAX_BASELINE_OFFSET_EM: f32 = 0.4;
+
+/// Phrases that share a baseline.
+#[derive(Debug, Clone)]
+pub struct Line {
+    /// From left to right, and never empty.
+    pub phrases: Vec<Phrase>,
+    pub bounds: Rect,
+    pub baseline: f32,
+    pub font_size: f32,
+}
+
+impl Line {
+    /// Returns `None` when `phrases` is empty.
+    pub fn new(mut phrases: Vec<Phrase>) -> Option<Self> {
+        let Phrase { baseline, font_size, .. } = *phrases.get(phrases.len() / 2)?;
+        phrases.sort_by(|first, second| first.bounds.left.total_cmp(&second.bounds.left));
+        let bounds = phrases.iter().map(|phrase| phrase.bounds).reduce(|sum, bounds| sum.union(&bounds))?;
+        Some(Self { phrases, bounds, baseline, font_size })
+    }
+
+    /// The y halfway up a lowercase letter. No rule that separates lines passes through it.
+    pub fn middle(&self) -> f32 {
+        self.baseline - self.font_size * 0.3
+    }
+
+    pub fn has_gutter(&self) -> bool {
+        self.phrases.len() > 1
+    }
+
+    /// The blank height between this line and `other`, in em.
+    pub fn measure_gap_em(&self, other: &Self) -> f32 {
+        -self.bounds.vertical_overlap(&other.bounds) / self.font_size.min(other.font_size)
+    }
+}
+
+/// Returns the lines of `phrases` from top to bottom.
+pub fn group_lines(mut phrases: Vec<Phrase>) -> Vec<Line> {
+    phrases.sort_by(|first, second| first.baseline.total_cmp(&second.baseline));
+    let mut lines = Vec::new();
+    let mut remaining = phrases.as_slice();
+    while let Some(first) = remaining.first() {
+        let shares_baseline = |phrase: &&Phrase| {
+            phrase.baseline - first.baseline
+                <= first.font_size.max(phrase.font_size).min(first.font_size * 1.5) * MAX_BASELINE_OFFSET_EM
+        };
+        let (line, rest) = remaining.split_at(1 + remaining[1..].iter().take_while(shares_baseline).count());
+        lines.extend(Line::new(line.to_vec()));
+        remaining = rest;
+    }
+    lines
+}
+
+pub fn compute_bounds(lines: &[Line]) -> Rect {
+    lines.iter().map(|line| line.bounds).reduce(|sum, bounds| sum.union(&bounds)).unwrap_or_default()
+}

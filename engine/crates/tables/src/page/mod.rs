@@ -1,0 +1,130 @@
+//! The page in the terms that table detection uses: phrases, lines and rulings.
+
+mod lines;
+mod phrases;
+mod rulings;
+mod shading;
+
+use std::ops::Range;
+
+use plainleaf_model::{PageContent, Rect, StructureRole, Word};
+
+use crate::{TableRegion, text};
+pub use lines::{Line, compute_bounds, group_lines};
+pub use phrases::Phrase;
+pub use rulings::{RULING_TOLERANCE, Rulings, Segment};
+
+/// A line of running text has at least this many words and this width. Most cells have fewer.
+const MIN_PROSE_WORD_COUNT: usize = 4;
+const MIN_PROSE_WIDTH_EM: f32 = 10.0;
+
+pub struct PageIndex<'a> {
+    pub content: &'a PageContent,
+    pub horizontal_rulings: Rulings,
+    pub vertical_rulings: Rulings,
+    /// Indexes into [`PageContent::words`], ordered so that the words of a [`Phrase`] are adjacent.
+    word_order: Vec<u32>,
+    /// Sorted by baseline.
+    filler_words: Vec<u32>,
+}
+
+impl<'a> PageIndex<'a> {
+    /// Returns the index and the page's lines from top to bottom.
+    pub fn build(content: &'a PageContent) -> (Self, Vec<Line>) {
+        let mut filler_words = phrases::find_filler_words(content);
+        let (horizontal_rulings, vertical_rulings) = rulings::collect_rulings(content, &filler_words);
+        let chains = phrases::chain_words(content, &filler_words, &vertical_rulings);
+        let mut lines = group_lines(chains);
+        let word_order = phrases::join_neighbors(content, &mut lines, &vertical_rulings);
+        let get_baseline = |index: &u32| content.words[*index as usize].baseline;
+        filler_words.sort_by(|first, second| get_baseline(first).total_cmp(&get_baseline(second)));
+        (Self { content, horizontal_rulings, vertical_rulings, word_order, filler_words }, lines)
+    }
+
+    pub fn get_word_indexes(&self, phrase: &Phrase) -> &[u32] {
+        &self.word_order[phrase.start..phrase.end]
+    }
+
+    /// Returns the word at `position`, which counts like [`Phrase::start`].
+    pub fn get_word(&self, position: usize) -> &'a Word {
+        &self.content.words[self.word_order[position] as usize]
+    }
+
+    pub fn get_text(&self, position: usize) -> &'a str {
+        self.content.get_word_text(self.get_word(position))
+    }
+
+    pub fn iter_words(&self, phrase: &Phrase) -> impl Iterator<Item = &'a Word> {
+        (phrase.start..phrase.end).map(|position| self.get_word(position))
+    }
+
+    pub fn iter_texts(&self, phrase: &Phrase) -> impl Iterator<Item = &'a str> {
+        (phrase.start..phrase.end).map(|position| self.get_text(position))
+    }
+
+    /// Returns the phrase made of the words at `positions`, which must not be empty.
+    pub fn slice_phrase(&self, positions: Range<usize>) -> Phrase {
+        let mut phrase = Phrase::from_word(self.get_word(positions.start), positions.start);
+        for position in positions.skip(1) {
+            phrase.append(&Phrase::from_word(self.get_word(position), position));
+        }
+        phrase
+    }
+
+    pub fn is_value(&self, phrase: &Phrase) -> bool {
+        text::is_value(self.iter_texts(phrase))
+    }
+
+    /// Whether `phrase` is a value other than a year.
+    pub fn is_quantity(&self, phrase: &Phrase) -> bool {
+        self.is_value(phrase) && !self.iter_texts(phrase).any(text::is_year)
+    }
+
+    pub fn is_bold(&self, phrase: &Phrase) -> bool {
+        self.get_word(phrase.start).style.is_bold
+    }
+
+    pub fn is_prose(&self, phrase: &Phrase) -> bool {
+        let width_em = phrase.bounds.width() / phrase.font_size;
+        // Chinese, Japanese and Thai have no spaces, so one word fills a line.
+        let is_unspaced = || self.iter_texts(phrase).any(|word| word.len() >= 30 && !word.is_ascii());
+        width_em >= MIN_PROSE_WIDTH_EM
+            && (phrase.word_count() >= MIN_PROSE_WORD_COUNT || is_unspaced())
+            && self.iter_texts(phrase).filter(|word| text::is_number(word)).count() * 2 < phrase.word_count()
+    }
+
+    pub fn is_tagged_cell(&self, phrase: &Phrase) -> bool {
+        self.get_word(phrase.start).tag.is_some_and(|tag| tag.role == StructureRole::TableCell)
+    }
+
+    pub fn is_caption_or_note(&self, phrase: &Phrase) -> bool {
+        let second = (phrase.word_count() > 1).then(|| self.get_text(phrase.start + 1));
+        text::starts_caption_or_note(self.get_text(phrase.start), second)
+    }
+
+    pub fn iter_filler_words(&self, bounds: Rect) -> impl Iterator<Item = u32> {
+        let get_word = |index: u32| &self.content.words[index as usize];
+        let start = self.filler_words.partition_point(|&index| get_word(index).baseline < bounds.top);
+        self.filler_words[start..]
+            .iter()
+            .copied()
+            .take_while(move |&index| get_word(index).baseline <= bounds.bottom)
+            .filter(move |&index| get_word(index).bounds.horizontal_overlap(&bounds) > 0.0)
+    }
+
+    pub fn attach_filler_words(&self, tables: &mut [TableRegion]) {
+        for table in tables {
+            // A typed rule above or below the table takes one line of its own.
+            let margin = table
+                .rows
+                .iter()
+                .flatten()
+                .flatten()
+                .next()
+                .map_or(0.0, |&index| self.content.words[index as usize].font_size * 1.5);
+            let bounds =
+                Rect { top: table.bounds.top - margin, bottom: table.bounds.bottom + margin, ..table.bounds };
+            table.filler_words = self.iter_filler_words(bounds).collect();
+        }
+    }
+}

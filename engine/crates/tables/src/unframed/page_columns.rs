@@ -1,0 +1,137 @@
+//! Tells a gutter between columns of the page from one between columns of a table.
+
+use plainleaf_model::PageMethod;
+
+use super::growth::{Run, has_rule};
+use crate::page::{Line, PageIndex, Phrase};
+use crate::statistics::compute_share;
+
+/// Fewer lines of prose than this are a wrapped cell and not a column of text.
+const MIN_PROSE_LINE_COUNT: usize = 3;
+/// Bounds the work on wide tables. A page has fewer columns than this.
+const MAX_GUTTER_COUNT: usize = 32;
+
+/// The phrases next to a gutter, on one side, from top to bottom.
+struct Side<'a> {
+    phrases: Vec<&'a Phrase>,
+    is_prose: bool,
+}
+
+/// Returns the x of a gutter of `run` that has independent content on its two sides.
+pub fn find_page_gutter(page: &PageIndex, lines: &[Line], run: &Run) -> Option<f32> {
+    let lines = &lines[run.range.clone()];
+    let (top, bottom) =
+        (lines[0].bounds.top - lines[0].font_size, lines[lines.len() - 1].bounds.bottom + lines[0].font_size);
+    let is_ruled_across = has_rule(
+        page,
+        lines[0].middle(),
+        lines[lines.len() - 1].middle(),
+        run.profile.left(),
+        run.profile.right(),
+    );
+    let gutters = run.profile.bands.windows(2).take(MAX_GUTTER_COUNT).map(|pair| (pair[0], pair[1]));
+    let interleaving: Vec<f32> = gutters
+        .clone()
+        .map(|(left, right)| measure_interleaving(page, lines, (left.right + right.left) / 2.0))
+        .collect();
+    let has_row_order = interleaving.iter().any(|&share| share > 0.5);
+    gutters.zip(interleaving).find_map(|((left_band, right_band), interleaving)| {
+        let x = (left_band.right + right_band.left) / 2.0;
+        if is_ruled_across && page.horizontal_rulings.crosses(top, bottom, x) {
+            return None;
+        }
+        let (left, right) = collect_sides(page, lines, x, left_band.left, right_band.right);
+        let has_prose = left.is_prose || right.is_prose;
+        let is_independent = if page.content.method == PageMethod::Ocr {
+            has_prose && !do_entries_start_together(page, &left, &right)
+        } else if interleaving < 0.2 {
+            let starts_table =
+                compute_share(&right.phrases, |phrase| page.is_value(phrase)) < 0.5 || has_row_order;
+            has_prose
+                || (has_row_order && starts_table)
+                || compute_share(&right.phrases, |phrase| has_baseline(&left, phrase)) < 0.5
+        } else {
+            left.is_prose && right.is_prose && !do_entries_start_together(page, &left, &right)
+        };
+        is_independent.then_some(x)
+    })
+}
+
+/// Returns how often the drawing order returns from the right of `x` to its left, per line with text on both sides.
+/// A table is drawn row by row, which gives nearly 1. A page is drawn column by column, which gives nearly 0.
+fn measure_interleaving(page: &PageIndex, lines: &[Line], x: f32) -> f32 {
+    let (mut max_left_index, mut min_right_index) = (0, u32::MAX);
+    let (mut line_count, mut return_count) = (0, 0);
+    for line in lines {
+        let (left, right) =
+            line.phrases.split_at(line.phrases.partition_point(|phrase| phrase.bounds.center_x() < x));
+        let get_index = |phrase: &Phrase| page.get_word_indexes(phrase)[0];
+        if let Some(phrase) = left.last() {
+            let is_after_right = get_index(phrase) > min_right_index;
+            line_count += usize::from(min_right_index != u32::MAX);
+            return_count += usize::from(is_after_right);
+            max_left_index = get_index(phrase);
+        }
+        if let Some(phrase) = right.first()
+            && get_index(phrase) > max_left_index
+        {
+            min_right_index = min_right_index.min(get_index(phrase));
+        }
+    }
+    return_count as f32 / line_count.max(1) as f32
+}
+
+fn collect_sides<'a>(
+    page: &PageIndex,
+    lines: &'a [Line],
+    x: f32,
+    min_x: f32,
+    max_x: f32,
+) -> (Side<'a>, Side<'a>) {
+    let (mut left, mut right) = (Vec::new(), Vec::new());
+    for line in lines {
+        let index = line.phrases.partition_point(|phrase| phrase.bounds.center_x() < x);
+        left.extend(line.phrases[..index].last().filter(|phrase| phrase.bounds.right > min_x));
+        right.extend(line.phrases.get(index).filter(|phrase| phrase.bounds.left < max_x));
+    }
+    let build_side = |phrases: Vec<&'a Phrase>| {
+        let prose_count = phrases.iter().filter(|phrase| page.is_prose(phrase)).count();
+        Side {
+            is_prose: prose_count >= MIN_PROSE_LINE_COUNT.min(phrases.len()).max(2)
+                && prose_count * 2 >= phrases.len(),
+            phrases,
+        }
+    };
+    (build_side(left), build_side(right))
+}
+
+fn has_baseline(side: &Side, phrase: &Phrase) -> bool {
+    find_at_baseline(side, phrase).is_some()
+}
+
+fn find_at_baseline(side: &Side, phrase: &Phrase) -> Option<usize> {
+    let tolerance = phrase.font_size * 0.3;
+    let index = side.phrases.partition_point(|other| other.baseline < phrase.baseline - tolerance);
+    side.phrases.get(index).filter(|other| other.baseline <= phrase.baseline + tolerance).map(|_| index)
+}
+
+/// Whether the entries of the two sides start on the same lines, as the cells of rows do.
+fn do_entries_start_together(page: &PageIndex, left: &Side, right: &Side) -> bool {
+    let starts_entry = |side: &Side, index: usize| {
+        let Some(above) = index.checked_sub(1).map(|above| side.phrases[above]) else { return true };
+        let phrase = side.phrases[index];
+        !side.is_prose
+            || phrase.baseline - above.baseline > phrase.font_size * 1.6
+            || !crate::text::starts_lowercase(page.get_text(phrase.start))
+    };
+    let (sparse, dense) = if (left.is_prose, left.phrases.len()) <= (right.is_prose, right.phrases.len()) {
+        (left, right)
+    } else {
+        (right, left)
+    };
+    let starts: Vec<usize> = (0..sparse.phrases.len()).filter(|&index| starts_entry(sparse, index)).collect();
+    let is_matched = |&index: &usize| {
+        find_at_baseline(dense, sparse.phrases[index]).is_some_and(|other| starts_entry(dense, other))
+    };
+    starts.len() >= 2 && compute_share(&starts, is_matched) >= 0.7
+}

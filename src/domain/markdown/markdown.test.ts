@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPlainSpan, getCellTexts, getLeafBlocks } from './blocks';
 import { convertTokens, parseBlocks } from './parseBlocks';
 import { markdownParser } from './parser';

@@ -1,0 +1,68 @@
+export type DecimalSeparator = '.' | ',';
+
+export interface Amount {
+  value: number;
+  /** An Excel number format that shows the digits, grouping and unit of the source text. */
+  numberFormat: string;
+}
+
+const AMOUNT = /^(\(?)([-−]?)([$€£¥₹₩₺₪]\s?)?([-−]?)(\d(?:[\d.,'’\s]*\d)?)(\s?[$€£¥₹₩₺₪₽%])?(\)?)$/;
+const DIGITS_BY_SEPARATOR: Record<DecimalSeparator, RegExp> = {
+  '.': /^(0|[1-9]\d*|[1-9]\d{0,2}(?:[,'’ ]\d{3})+|[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(\d+))?$/,
+  ',': /^(0|[1-9]\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)(?:,(\d+))?$/,
+};
+/** Excel keeps 15 significant digits. */
+const MAX_DIGIT_COUNT = 15;
+/** Telephone and account numbers are written as ten or more digits, or in groups with spaces or dots. */
+const IDENTIFIER = /^(\d{10,}|\d+( \d+)+|\d+(\.\d+){2,})$/;
+
+function parseWithSeparator(text: string, separator: DecimalSeparator): Amount | null {
+  const normalizedText = text.replace(/[\u00A0\u2009\u202F]/g, ' ');
+  const match = AMOUNT.exec(normalizedText);
+  if (!match || IDENTIFIER.test(normalizedText)) return null;
+  const [
+    ,
+    opening = '',
+    outerSign = '',
+    prefix = '',
+    innerSign = '',
+    digits = '',
+    suffix = '',
+    closing = '',
+  ] = match;
+  const [, groupedInteger, fraction = ''] = DIGITS_BY_SEPARATOR[separator].exec(digits) ?? [];
+  const signCount = (opening + outerSign + innerSign).length;
+  if (groupedInteger === undefined || signCount > 1 || opening.length !== closing.length) return null;
+  const integer = groupedInteger.replace(/\D/g, '');
+  // "(1)" is a footnote or a clause label as often as it is a negative amount.
+  if (integer.length + fraction.length > MAX_DIGIT_COUNT || text === `(${integer})`) return null;
+
+  const isPercentage = suffix.endsWith('%');
+  const magnitude = Number(`${integer}.${fraction}e${isPercentage ? -2 : 0}`);
+  const quote = (unit: string): string => (unit === '' || unit.endsWith('%') ? unit : `"${unit}"`);
+  const digitFormat =
+    (integer === groupedInteger ? '0' : '#,##0') + (fraction && `.${'0'.repeat(fraction.length)}`);
+  const format = quote(prefix) + digitFormat + quote(suffix);
+  return {
+    value: signCount > 0 ? -magnitude : magnitude,
+    numberFormat: opening ? `${format};(${format})` : format,
+  };
+}
+
+/**
+ * Returns the amount that each text of one column stands for, or null where it must stay text.
+ * "1,234" reads as two different values, so it counts only where the column shows its decimal separator.
+ */
+export function parseAmounts(texts: string[]): (Amount | null)[] {
+  const readings = texts.map((text) => ({
+    dot: parseWithSeparator(text, '.'),
+    comma: parseWithSeparator(text, ','),
+  }));
+  const usesDot = readings.some(({ dot, comma }) => dot && !comma);
+  const usesComma = readings.some(({ dot, comma }) => comma && !dot);
+  return readings.map(({ dot, comma }) => {
+    if (!dot || !comma || dot.value === comma.value) return dot ?? comma;
+    if (usesDot === usesComma) return null;
+    return usesDot ? dot : comma;
+  });
+}

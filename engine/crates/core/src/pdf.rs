@@ -1,9 +1,95 @@
-use std::path::Path;
+//! PDF extraction in two steps, so that OCR results can replace pages between them.
 
-use plainleaf_model::{EngineError, Job, Result};
+use std::panic::{AssertUnwindSafe, catch_unwind};
+use std::path::Path;
+use std::sync::atomic::{AtomicUsize, Ordering};
+
+use plainleaf_layout::{PageLayout, analyze_page, assemble_document};
+use plainleaf_model::{EngineError, Job, OutlineEntry, PageMethod, PageProgress, Result};
+use plainleaf_pdf::{PageReader, PdfFile};
+use rayon::iter::{IntoParallelIterator, ParallelIterator};
 
 use crate::DocumentResult;
 
-pub fn extract_pdf(_path: &Path, _password: Option<&str>, _job: &Job) -> Result<DocumentResult> {
-    Err(EngineError::Corrupt)
+/// The result of the per-page stages for a whole document.
+pub struct PdfAnalysis {
+    pub pages: Vec<AnalyzedPage>,
+    pub outline: Vec<OutlineEntry>,
+    /// The title in the file's metadata.
+    pub title: Option<String>,
+}
+
+pub struct AnalyzedPage {
+    /// For a page routed to OCR, the layout of its short text layer. It is empty when that does not decode.
+    pub layout: PageLayout,
+    pub method: PageMethod,
+    /// The number of non-whitespace characters in the page's text.
+    pub char_count: usize,
+}
+
+impl PdfAnalysis {
+    pub fn assemble(self) -> DocumentResult {
+        let (layouts, methods): (Vec<_>, Vec<_>) =
+            self.pages.into_iter().map(|page| (page.layout, page.method)).unzip();
+        let mut document = assemble_document(layouts, &self.outline);
+        for (page, method) in document.pages.iter_mut().zip(methods) {
+            page.method = method;
+        }
+        document.title = document.title.or(self.title);
+        document.into()
+    }
+}
+
+/// Extracts the text layer. A page that needs OCR is marked, and holds only the little text that its layer has.
+pub fn extract_pdf(path: &Path, password: Option<&str>, job: &Job) -> Result<DocumentResult> {
+    catch_panic(|| Ok(analyze_pdf(&PdfFile::open(path, password)?, false, job)?.assemble()))
+}
+
+/// Reads and analyzes the pages in parallel. With `force_ocr`, every page is routed to OCR.
+pub fn analyze_pdf(file: &PdfFile, force_ocr: bool, job: &Job) -> Result<PdfAnalysis> {
+    let next_page_index = AtomicUsize::new(0);
+    let run_worker = |_| {
+        catch_panic(|| analyze_pending_pages(file, &next_page_index, force_ocr, job))
+            // The other workers stop at their next page.
+            .inspect_err(|_| next_page_index.store(file.get_page_count(), Ordering::Relaxed))
+    };
+    // Each worker has its own font cache, so there is one a thread, and none is started for a single page.
+    let worker_count =
+        if file.get_page_count() > 1 { rayon::current_num_threads().min(file.get_page_count()) } else { 1 };
+    let batches: Vec<_> = match worker_count {
+        1 => vec![run_worker(0)?],
+        _ => (0..worker_count).into_par_iter().map(run_worker).collect::<Result<_>>()?,
+    };
+    job.check_cancelled()?;
+    let mut indexed_pages: Vec<_> = batches.into_iter().flatten().collect();
+    indexed_pages.sort_by_key(|(page_index, _)| *page_index);
+    let pages = indexed_pages.into_iter().map(|(_, page)| page).collect();
+    Ok(PdfAnalysis { pages, outline: file.read_outline(), title: file.read_title() })
+}
+
+/// Takes pages from `next_page_index` until none is left, and returns them with their indices.
+fn analyze_pending_pages(
+    file: &PdfFile,
+    next_page_index: &AtomicUsize,
+    force_ocr: bool,
+    job: &Job,
+) -> Result<Vec<(usize, AnalyzedPage)>> {
+    let page_count = file.get_page_count();
+    let mut reader = PageReader::new(file, job);
+    let mut pages = Vec::new();
+    loop {
+        let page_index = next_page_index.fetch_add(1, Ordering::Relaxed);
+        if page_index >= page_count {
+            return Ok(pages);
+        }
+        let page = reader.read_page(page_index)?;
+        let method = if force_ocr { PageMethod::Ocr } else { page.method };
+        let char_count = page.content.text.chars().count();
+        pages.push((page_index, AnalyzedPage { layout: analyze_page(&page.content), method, char_count }));
+        job.report_progress(PageProgress { page_index, page_count, method });
+    }
+}
+
+fn catch_panic<T>(operation: impl FnOnce() -> Result<T>) -> Result<T> {
+    catch_unwind(AssertUnwindSafe(operation)).unwrap_or(Err(EngineError::Corrupt))
 }

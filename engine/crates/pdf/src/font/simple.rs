@@ -1,0 +1,175 @@
+//! Type 1, TrueType and Type 3 fonts: one byte a code.
+
+use encoding_rs::{Encoding, MACINTOSH, WINDOWS_1252};
+use hayro_syntax::object::{Array, Dict, Name, Object};
+use plainleaf_model::Result;
+use skrifa::raw::ps::agl::name_to_chars;
+
+use super::Code;
+use super::program::FontProgram;
+use super::symbols::SymbolFont;
+use crate::stream::StreamDecoder;
+
+/// The mean advance of Latin text, in em.
+const TYPICAL_GLYPH_WIDTH: f32 = 0.55;
+/// A Type 3 font whose mean advance is in this range uses the usual em square.
+const PLAUSIBLE_MEAN_WIDTHS: std::ops::RangeInclusive<f32> = 0.2..=1.3;
+/// Fewer glyphs can have equal widths by chance, and the ten digits have them in every font.
+const MIN_FIXED_PITCH_LETTER_COUNT: usize = 6;
+
+#[derive(Clone, Copy, PartialEq, Eq)]
+enum BaseEncoding {
+    WinAnsi,
+    MacRoman,
+    Standard,
+    /// The encoding in the font program.
+    BuiltIn,
+}
+
+pub struct SimpleCodes {
+    first_code: usize,
+    /// At a font size of 1.
+    widths: Vec<f32>,
+    missing_width: f32,
+    is_type3: bool,
+    base_encoding: BaseEncoding,
+    /// The glyph names that differ from the base encoding. The last entry for a code applies.
+    differences: Vec<(u8, Vec<u8>)>,
+}
+
+impl SimpleCodes {
+    pub fn read(font: &Dict, descriptor: &Dict) -> Self {
+        let is_type3 = font.get::<Name>("Subtype").as_deref() == Some(b"Type3");
+        let scale = font.get::<[f32; 6]>("FontMatrix").filter(|_| is_type3).map_or(0.001, |matrix| matrix[0]);
+        let (encoding_name, differences) = match font.get::<Object>("Encoding") {
+            Some(Object::Dict(encoding)) => {
+                (encoding.get::<Name>("BaseEncoding"), read_differences(&encoding))
+            }
+            encoding => (encoding.and_then(Object::into_name), Vec::new()),
+        };
+        let widths = font.get::<Array>("Widths");
+        Self {
+            first_code: font.get("FirstChar").unwrap_or(0),
+            widths: widths.iter().flat_map(Array::iter::<f32>).take(256).map(|width| width * scale).collect(),
+            missing_width: descriptor.get::<f32>("MissingWidth").unwrap_or(0.0) * scale,
+            is_type3,
+            base_encoding: match encoding_name.as_deref() {
+                Some(b"WinAnsiEncoding" | b"PDFDocEncoding") => BaseEncoding::WinAnsi,
+                Some(b"MacRomanEncoding") => BaseEncoding::MacRoman,
+                Some(b"StandardEncoding") => BaseEncoding::Standard,
+                _ => BaseEncoding::BuiltIn,
+            },
+            differences,
+        }
+    }
+
+    /// Returns `None` when the dictionary has no widths, which the 14 standard fonts may omit.
+    pub fn get_width(&self, code: u8) -> Option<f32> {
+        let width = usize::from(code).checked_sub(self.first_code).and_then(|index| self.widths.get(index));
+        (!self.widths.is_empty()).then(|| width.copied().unwrap_or(self.missing_width))
+    }
+
+    /// A Type 3 font has no em square: bitmap fonts, for example, measure in pixels at a font size of 1.
+    pub fn estimate_size_scale(&self) -> f32 {
+        let used_widths = || self.widths.iter().filter(|width| **width > 0.0);
+        let mean_width = used_widths().sum::<f32>() / used_widths().count() as f32;
+        if self.is_type3 && mean_width.is_finite() && !PLAUSIBLE_MEAN_WIDTHS.contains(&mean_width) {
+            mean_width / TYPICAL_GLYPH_WIDTH
+        } else {
+            1.0
+        }
+    }
+
+    /// Returns whether all letters are equally wide, or `None` when too few have a width to tell.
+    pub fn has_uniform_widths(&self) -> Option<bool> {
+        let letter_codes = (b'A'..=b'Z').chain(b'a'..=b'z');
+        let widths: Vec<f32> =
+            letter_codes.filter_map(|code| self.get_width(code)).filter(|width| *width > 0.0).collect();
+        let is_uniform = widths.iter().all(|width| *width == widths[0] && *width < 0.75);
+        (widths.len() >= MIN_FIXED_PITCH_LETTER_COUNT).then_some(is_uniform)
+    }
+
+    pub fn decode_text(
+        &self,
+        code: Code,
+        symbol_font: Option<SymbolFont>,
+        program: &mut FontProgram,
+        decoder: &mut StreamDecoder,
+    ) -> Result<Option<String>> {
+        let byte = code.value as u8;
+        if let Some((_, name)) =
+            self.differences.iter().rfind(|(difference_code, _)| *difference_code == byte)
+        {
+            let name = str::from_utf8(name).unwrap_or_default();
+            if let Some(text) = convert_glyph_name(name) {
+                return Ok(Some(text));
+            }
+            let text = if self.is_type3 { None } else { program.read_text(code, decoder)? };
+            return Ok(text.or_else(|| parse_numbered_glyph_name(name, byte)));
+        }
+        if let Some(character) = symbol_font.and_then(|font| font.decode_byte(byte)) {
+            return Ok(Some(character.into()));
+        }
+        let glyph_name = match self.base_encoding {
+            BaseEncoding::WinAnsi => return Ok(decode_byte(WINDOWS_1252, byte)),
+            BaseEncoding::MacRoman => return Ok(decode_byte(MACINTOSH, byte)),
+            BaseEncoding::Standard => None,
+            BaseEncoding::BuiltIn => program.find_built_in_glyph_name(byte, decoder)?,
+        };
+        if let Some(text) = glyph_name.and_then(convert_glyph_name) {
+            return Ok(Some(text));
+        }
+        Ok(program.read_text(code, decoder)?.or_else(|| decode_byte(WINDOWS_1252, byte)))
+    }
+}
+
+fn read_differences(encoding: &Dict) -> Vec<(u8, Vec<u8>)> {
+    let mut differences = Vec::new();
+    let mut next_code = 0;
+    for entry in encoding.get::<Array>("Differences").iter().flat_map(Array::iter::<Object>) {
+        match entry {
+            Object::Number(code) => next_code = code.as_i64(),
+            Object::Name(name) => {
+                differences.extend(u8::try_from(next_code).ok().map(|code| (code, name.to_vec())));
+                next_code = next_code.saturating_add(1);
+            }
+            _ => {}
+        }
+    }
+    differences
+}
+
+fn decode_byte(charset: &'static Encoding, byte: u8) -> Option<String> {
+    let text = charset.decode_without_bom_handling(&[byte]).0.into_owned();
+    match text.chars().next()? {
+        // WinAnsiEncoding shows a bullet for its unused codes above the space.
+        '\u{7F}'..='\u{9F}' => Some("•".to_owned()),
+        character if character.is_control() && !character.is_whitespace() => None,
+        _ => Some(text),
+    }
+}
+
+fn convert_glyph_name(name: &str) -> Option<String> {
+    Some(name_to_chars(name).collect::<String>()).filter(|text| !text.is_empty())
+}
+
+/// Converters name the glyphs of bitmap fonts after their codes, as in "a65", "G41" or "#41".
+/// The codes below the space are those of TeX's text encodings.
+fn parse_numbered_glyph_name(name: &str, byte: u8) -> Option<String> {
+    let is_code = |radix: u32| {
+        let prefix_lengths = 0..name.len().min(5);
+        prefix_lengths
+            .filter_map(|length| name.get(length..))
+            .any(|digits| u8::from_str_radix(digits, radix) == Ok(byte))
+    };
+    if !is_code(10) && !is_code(16) {
+        return None;
+    }
+    match byte {
+        11 | 27 => Some("ff".to_owned()),
+        12 | 28 => Some("fi".to_owned()),
+        13 | 29 => Some("fl".to_owned()),
+        14 | 30 => Some("ffi".to_owned()),
+        _ => decode_byte(WINDOWS_1252, byte),
+    }
+}

@@ -1,0 +1,104 @@
+//! Bold, italic and monospace, from a font's name and descriptor.
+
+use std::hash::BuildHasher;
+
+use hayro_syntax::object::Dict;
+use plainleaf_model::TextStyle;
+use rustc_hash::FxBuildHasher;
+
+const FIXED_PITCH_FLAG: u32 = 1;
+const ITALIC_FLAG: u32 = 1 << 6;
+const FORCE_BOLD_FLAG: u32 = 1 << 18;
+const MIN_BOLD_WEIGHT: f32 = 600.0;
+/// Regular text faces have stems of 60 to 100 thousandths of an em, and bold ones 130 or more.
+const MIN_BOLD_STEM_WIDTH: f32 = 130.0;
+const MIN_ITALIC_ANGLE: f32 = 4.0;
+
+/// "-medi" is the bold of the URW fonts that TeX uses for Times; "medium" is excluded below.
+const BOLD_MARKERS: &[&str] =
+    &["bold", "black", "heavy", "demi", "-medi", "-bd", "-blk", "-sb", "-smbd", "negrita"];
+const REGULAR_MARKERS: &[&str] = &["regu", "light", "book", "roman", "thin", "medium", "normal"];
+const ITALIC_MARKERS: &[&str] = &["ital", "obli", "slant", "kursiv", "-it"];
+const MONOSPACE_MARKERS: &[&str] = &[
+    "mono",
+    "courier",
+    "consol",
+    "menlo",
+    "monaco",
+    "typewriter",
+    "nimbusmon",
+    "lettergothic",
+    "sourcecode",
+    "firacode",
+    "cascadia",
+];
+/// The prefixes of TeX's font names, which abbreviate the style.
+const TEX_BOLD_PREFIXES: &[&str] =
+    &["cmb", "cmssbx", "cmssdc", "cmmib", "sfbx", "sfbi", "sfsx", "ecbx", "linlibertinetb"];
+const TEX_ITALIC_PREFIXES: &[&str] =
+    &["cmti", "cmsl", "cmbxti", "cmssi", "sfti", "sfsl", "sfbi", "ecti", "linlibertineti"];
+const TEX_MONOSPACE_PREFIXES: &[&str] = &["cmtt", "cmsltt", "cmitt", "sftt", "ectt", "txtt", "t1xtt"];
+/// Mathematical fonts are slanted by convention, not for emphasis.
+const MATH_MARKERS: &[&str] = &["cmmi", "cmsy", "cmex", "math", "txmi", "txsy", "mtmi", "mtsy", "symbol"];
+
+/// A PostScript name in lower case, without its subset prefix and spaces.
+pub struct FontName(String);
+
+impl FontName {
+    pub fn new(base_font: &[u8]) -> Self {
+        let name = if base_font.get(6) == Some(&b'+') { &base_font[7..] } else { base_font };
+        Self(
+            name.iter()
+                .filter(|byte| **byte != b' ')
+                .map(|byte| char::from(byte.to_ascii_lowercase()))
+                .collect(),
+        )
+    }
+
+    pub fn compute_id(&self) -> u32 {
+        if self.0.is_empty() { 0 } else { FxBuildHasher.hash_one(&self.0) as u32 }
+    }
+
+    pub fn contains_any(&self, markers: &[&str]) -> bool {
+        markers.iter().any(|marker| self.0.contains(marker))
+    }
+
+    pub fn starts_with_any(&self, prefixes: &[&str]) -> bool {
+        prefixes.iter().any(|prefix| self.0.starts_with(prefix))
+    }
+
+    /// `has_uniform_widths` is `None` when the font's widths do not tell.
+    pub fn infer_style(&self, descriptor: &Dict, has_uniform_widths: Option<bool>) -> TextStyle {
+        let flags = descriptor.get::<u32>("Flags").unwrap_or(0);
+        let is_slanted = self.contains_any(ITALIC_MARKERS)
+            || self.starts_with_any(TEX_ITALIC_PREFIXES)
+            || flags & ITALIC_FLAG != 0
+            || descriptor.get::<f32>("ItalicAngle").is_some_and(|angle| angle.abs() >= MIN_ITALIC_ANGLE);
+        let has_monospace_name = (self.contains_any(MONOSPACE_MARKERS) && !self.contains_any(&["monotype"]))
+            || self.starts_with_any(TEX_MONOSPACE_PREFIXES);
+        // CJK text fonts and symbol fonts set the fixed-pitch flag too, so it needs the widths to confirm it.
+        let is_fixed_pitch = flags & FIXED_PITCH_FLAG != 0 && has_uniform_widths == Some(true);
+        TextStyle {
+            is_bold: self.is_bold(descriptor, flags),
+            is_italic: is_slanted && !self.contains_any(MATH_MARKERS),
+            is_code: has_monospace_name || is_fixed_pitch,
+            is_strikethrough: false,
+        }
+    }
+
+    fn is_bold(&self, descriptor: &Dict, flags: u32) -> bool {
+        let has_bold_name = (self.contains_any(BOLD_MARKERS)
+            && !self.contains_any(&["-medium", "demilight"]))
+            || (self.starts_with_any(TEX_BOLD_PREFIXES) && !self.starts_with_any(&["cmbr"]))
+            || self.0.ends_with(".b")
+            || self.0.ends_with(".bi");
+        if has_bold_name {
+            return true;
+        }
+        if let Some(weight) = descriptor.get::<f32>("FontWeight") {
+            return weight >= MIN_BOLD_WEIGHT && !self.contains_any(REGULAR_MARKERS);
+        }
+        let has_wide_stems = descriptor.get::<f32>("StemV").is_some_and(|width| width >= MIN_BOLD_STEM_WIDTH);
+        (flags & FORCE_BOLD_FLAG != 0 || has_wide_stems) && !self.contains_any(REGULAR_MARKERS)
+    }
+}

@@ -1,0 +1,105 @@
+use hayro_syntax::object::{Array, Dict};
+use hayro_syntax::page::Page;
+use plainleaf_model::{EngineError, Job, PageContent, PageMethod, Rect, Result, ShapeKind};
+
+use crate::PdfFile;
+use crate::annotations::{AnnotationReader, PageLinks};
+use crate::content::{DocumentCaches, Walker};
+use crate::glyph::PageGlyphs;
+use crate::matrix::Matrix;
+use crate::orientation::turn_page_upright;
+use crate::routing::{choose_method, is_undecodable};
+use crate::words::build_words;
+
+/// The largest page side that PDF allows, in points.
+const MAX_PAGE_SIDE: f32 = 14_400.0;
+
+pub struct PdfPage {
+    /// The text layer. A page that needs OCR keeps its few words, unless they do not decode.
+    pub content: PageContent,
+    /// [`PageMethod::Ocr`] when the text layer does not hold the page's content.
+    pub method: PageMethod,
+}
+
+/// Reads pages on one thread, and keeps fonts and buffers from one page to the next.
+pub struct PageReader<'a> {
+    file: &'a PdfFile,
+    job: &'a Job,
+    caches: DocumentCaches<'a>,
+    page_glyphs: PageGlyphs,
+    are_appearances_stale: bool,
+}
+
+impl<'a> PageReader<'a> {
+    pub fn new(file: &'a PdfFile, job: &'a Job) -> Self {
+        let form = file.get_catalog().get::<Dict>("AcroForm");
+        let are_appearances_stale = form.and_then(|form| form.get("NeedAppearances")).unwrap_or(false);
+        Self {
+            file,
+            job,
+            caches: DocumentCaches::new(),
+            page_glyphs: PageGlyphs::default(),
+            are_appearances_stale,
+        }
+    }
+
+    /// Fails with [`EngineError::Corrupt`] when the page's content is damaged and nothing of it can be read.
+    ///
+    /// # Panics
+    ///
+    /// When `page_index` is not below [`PdfFile::get_page_count`].
+    pub fn read_page(&mut self, page_index: usize) -> Result<PdfPage> {
+        self.job.check_cancelled()?;
+        let page = &self.file.pdf.pages()[page_index];
+        let (page_matrix, page_bounds) = compute_page_geometry(page);
+        self.caches.trim();
+        self.page_glyphs.clear();
+
+        let mut walker =
+            Walker::new(self.file, self.job, &mut self.caches, &mut self.page_glyphs, page_bounds);
+        walker.draw_page(page, page_matrix)?;
+        let annotation_reader = AnnotationReader {
+            optional_content: self.file.get_optional_content(),
+            page_matrix,
+            are_appearances_stale: self.are_appearances_stale,
+        };
+        let links = match page.raw().get::<Array>("Annots") {
+            Some(annotations) => annotation_reader.read_annotations(&annotations, &mut walker)?,
+            None => PageLinks::default(),
+        };
+        let (graphics, is_damaged) = walker.finish();
+        self.file.budget.add_glyphs(self.page_glyphs.glyphs.len())?;
+
+        let mut content = PageContent {
+            width: page_bounds.right,
+            height: page_bounds.bottom,
+            rules: graphics.rules,
+            shapes: graphics.shapes,
+            links: links.urls,
+            ..PageContent::default()
+        };
+        let glyph_counts = build_words(&mut self.page_glyphs, &links.areas, &mut content);
+        turn_page_upright(&mut content, glyph_counts);
+        let method = choose_method(&content, &self.page_glyphs);
+        let has_images = content.shapes.iter().any(|shape| shape.kind == ShapeKind::Image);
+        if is_damaged && method == PageMethod::Ocr && !has_images {
+            return Err(EngineError::Corrupt);
+        }
+        if is_undecodable(&self.page_glyphs) {
+            content.words.clear();
+            content.text.clear();
+        }
+        Ok(PdfPage { content, method })
+    }
+}
+
+/// Returns the transform from user space to the displayed page, and that page's bounds.
+/// An oversized page is scaled down, which bounds every coordinate that layout analysis sees.
+fn compute_page_geometry(page: &Page) -> (Matrix, Rect) {
+    let (width, height) = page.render_dimensions();
+    let (width, height) = (width.min(f32::MAX), height.min(f32::MAX));
+    let scale = (MAX_PAGE_SIDE / width.max(height)).min(1.0);
+    let matrix =
+        Matrix(page.initial_transform(true).as_coeffs().map(|coefficient| coefficient as f32 * scale));
+    (matrix, Rect::new(0.0, 0.0, (width * scale).max(1.0), (height * scale).max(1.0)))
+}

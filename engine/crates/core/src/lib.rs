@@ -11,8 +11,9 @@ mod stdio;
 use plainleaf_model::{Job, Result};
 
 pub use dispatch::run_job;
+pub use format::{SourceFormat, detect_format};
 pub use job_registry::cancel_job;
-pub use pdf::extract_pdf;
+pub use pdf::{AnalyzedPage, PdfAnalysis, analyze_pdf, extract_pdf};
 pub use result::{DocumentResult, PageOutput};
 pub use stdio::serve_stdio;
 

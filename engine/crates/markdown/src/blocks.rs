@@ -107,6 +107,9 @@ impl BlockWriter {
         let mut text = RichText::from(format!("{label} "));
         let mut remaining_blocks = blocks;
         if let Some((Block::Paragraph(first), rest)) = blocks.split_first() {
+            if first.text.starts_with(' ') {
+                text.text.pop();
+            }
             append_text(&mut text, first);
             remaining_blocks = rest;
         }

@@ -1,9 +1,9 @@
 //! Serializes the document model as Markdown and plain text.
 //!
 //! The Markdown is CommonMark with GFM pipe tables and strikethrough. Users edit it raw, so a character is
-//! escaped only where a parser could misread it. That is why no library writes it: `comrak` escapes by
-//! character without context, `pulldown-cmark-to-cmark` leaves text that parses as markup, and both write
-//! delimiters that do not parse next to punctuation.
+//! escaped only where a parser could misread it. That is why no library writes it: `comrak` and
+//! `pulldown-cmark-to-cmark` both escape `AT&T` and `[1]`, and both write a letter that follows emphasized
+//! punctuation as a character reference (`**Note:**&#65;`).
 //!
 //! Text always survives a round trip. Style is dropped from an edge character of a span where CommonMark
 //! cannot express it: bold `Note:` directly before a letter becomes `**Note**:`.

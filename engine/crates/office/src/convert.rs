@@ -90,7 +90,14 @@ impl Converter {
     }
 
     fn convert_list(&mut self, list: source::List) -> List {
-        let items = list.items.into_iter().enumerate().map(|(index, item)| {
+        let mut items: Vec<ListItem> = Vec::with_capacity(list.items.len());
+        for (index, item) in list.items.into_iter().enumerate() {
+            let mut blocks = self.convert_blocks(item.blocks);
+            // OpenDocument wraps a deeper level in an item of its own, which shows no marker.
+            if let (Some(previous), [Block::List(_)]) = (items.last_mut(), blocks.as_slice()) {
+                previous.blocks.append(&mut blocks);
+                continue;
+            }
             let ordinal = list.start.saturating_add(index as u64);
             let marker = match (item.marker_label, list.marker, u32::try_from(ordinal)) {
                 (Some(label), ..) => ListMarker::Label(label),
@@ -98,9 +105,9 @@ impl Converter {
                 (None, MarkerKind::Decimal, Ok(number)) => ListMarker::Number(number),
                 (None, kind, _) => ListMarker::Label(kind.label(ordinal)),
             };
-            ListItem { marker, blocks: self.convert_blocks(item.blocks) }
-        });
-        List { items: items.collect() }
+            items.push(ListItem { marker, blocks });
+        }
+        List { items }
     }
 
     fn convert_inlines(&mut self, inlines: Vec<Inline>) -> RichText {

@@ -4,7 +4,9 @@
 const MAX_UNIT_LETTER_COUNT: usize = 3;
 
 /// Labels that open a caption when a number follows them.
-const CAPTION_LABELS: [&str; 14] = [
+const CAPTION_LABELS: [&str; 16] = [
+    "example",
+    "listing",
     "table",
     "tab.",
     "figure",
@@ -124,6 +126,17 @@ pub fn starts_lowercase(word: &str) -> bool {
 /// Whether `character` occurs in formulas but rarely in cells.
 pub fn is_mathematical(character: char) -> bool {
     matches!(character, '=' | '←'..='⇿' | '∀'..='∑' | '∓'..='≣' | '≦'..='⋿' | '⟨'..='⟿' | '\u{1d400}'..='\u{1d7ff}')
+}
+
+pub fn ends_sentence(word: &str) -> bool {
+    word.ends_with(['.', '?', '!']) && !is_number(word)
+}
+
+/// Whether `word` can be a page number, alone or in an index entry's list.
+pub fn is_page_number(word: &str) -> bool {
+    let word = word.trim_end_matches(',');
+    is_roman_numeral(word)
+        || (word.len() <= 4 && word.bytes().all(|byte| byte.is_ascii_digit()) && !is_year(word))
 }
 
 #[cfg(test)]

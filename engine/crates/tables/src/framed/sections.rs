@@ -8,12 +8,17 @@ use crate::page::{Line, PageIndex, RULING_TOLERANCE};
 /// A row that spans the table is a label of one or two lines. More lines are a paragraph.
 const MAX_SPANNING_ROW_LINE_COUNT: usize = 2;
 
+/// One column's ruling shifts between rows by no more than the cell padding.
+const MAX_DIVIDER_SHIFT: f32 = 7.0;
+
 /// The lines between two consecutive horizontal rulings.
 struct Band<'a> {
     lines: &'a [Line],
     top: f32,
     bottom: f32,
     has_columns: bool,
+    /// The ascending x of the vertical rulings beside the first line.
+    divider_positions: Vec<f32>,
 }
 
 /// Returns the parts of `frame` that can be tables, each with its share of `lines`.
@@ -25,7 +30,7 @@ pub fn split_frame(page: &PageIndex, frame: &Frame, lines: Vec<Line>) -> Vec<(Fr
                 || page.is_caption_or_note(&band.lines[0].phrases[0]))
     };
     let mut sections = Vec::new();
-    for mut section in bands.split(is_paragraph) {
+    for mut section in bands.split(is_paragraph).flat_map(split_at_new_columns) {
         while let [first, rest @ ..] = section
             && !first.has_columns
             && first.lines.len() > 1
@@ -61,6 +66,12 @@ fn split_bands<'a>(page: &PageIndex, frame: &Frame, lines: &'a [Line]) -> Vec<Ba
             let gutter_count = lines.iter().filter(|line| line.has_gutter()).count();
             Band {
                 lines,
+                divider_positions: frame
+                    .dividers
+                    .iter()
+                    .filter(|divider| divider.covers(lines[0].middle()))
+                    .map(|divider| divider.position)
+                    .collect(),
                 top: index.checked_sub(1).map_or(frame.bounds.top, |index| frame.row_edges[index]),
                 bottom: frame.row_edges.get(index).copied().unwrap_or(frame.bounds.bottom),
                 has_columns: lines.iter().any(is_divided) || (!is_caption && gutter_count * 3 >= lines.len()),
@@ -76,4 +87,30 @@ fn crop_frame(frame: &Frame, bounds: Rect) -> Frame {
         .filter(|divider| divider.measure_overlap(bounds.top, bounds.bottom) > RULING_TOLERANCE * 2.0);
     let row_edges = frame.row_edges.iter().filter(|edge| (bounds.top..=bounds.bottom).contains(edge));
     Frame { bounds, dividers: dividers.copied().collect(), row_edges: row_edges.copied().collect() }
+}
+
+/// Splits `bands` where the vertical rulings move, as between the address boxes and the items of an invoice.
+/// Merged cells only leave rulings out.
+fn split_at_new_columns<'a>(bands: &'a [Band<'a>]) -> Vec<&'a [Band<'a>]> {
+    let mut parts = Vec::new();
+    let mut start = 0;
+    // The band with the most rulings since `start`, and the last band with any.
+    let (mut fullest, mut last_divided): (&[f32], usize) = (&[], 0);
+    for (index, band) in bands.iter().enumerate().filter(|(_, band)| !band.divider_positions.is_empty()) {
+        let positions = band.divider_positions.as_slice();
+        let is_shared = |x: &&f32| {
+            fullest
+                .get(fullest.partition_point(|other| *other < **x - MAX_DIVIDER_SHIFT))
+                .is_some_and(|other| *other <= **x + MAX_DIVIDER_SHIFT)
+        };
+        if positions.iter().filter(is_shared).count() * 2 < positions.len().min(fullest.len()) {
+            parts.push(&bands[start..=last_divided]);
+            (start, fullest) = (last_divided + 1, positions);
+        } else if positions.len() > fullest.len() {
+            fullest = positions;
+        }
+        last_divided = index;
+    }
+    parts.push(&bands[start..]);
+    parts
 }

@@ -13,6 +13,9 @@ const MIN_GUTTER_WIDTH_EM: f32 = 0.25;
 /// Where rulings divide the columns, a further gutter must show in this many lines.
 const MIN_UNRULED_GUTTER_LINE_COUNT: usize = 3;
 
+/// Spanning headers take no more lines than this.
+const MAX_SPANNING_HEADER_LINE_COUNT: usize = 3;
+
 /// The x range between two columns: a gutter, or one or more vertical rulings.
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub struct Edge {
@@ -105,11 +108,21 @@ fn find_gutters(lines: &[Line]) -> Vec<Edge> {
 }
 
 /// Returns each x at which the number of covering phrases changes, with the new number.
-/// A phrase alone in its line may span columns, so it does not count.
+/// Phrases that may span columns do not count: one alone in its line, and a header over a gap of the fullest line.
 fn compute_profile(lines: &[Line]) -> Vec<(f32, i32)> {
-    let phrases = lines.iter().filter(|line| line.has_gutter()).flat_map(|line| &line.phrases);
-    let mut steps: Vec<(f32, i32)> =
-        phrases.flat_map(|phrase| [(phrase.bounds.left, 1), (phrase.bounds.right, -1)]).collect();
+    let top_lines = &lines[..lines.len().min(MAX_SPANNING_HEADER_LINE_COUNT + 1)];
+    let fullest_index =
+        (0..top_lines.len()).rev().max_by_key(|&index| lines[index].phrases.len()).unwrap_or(0);
+    let is_spanning_header = |index: usize, phrase: &Phrase| {
+        let below = lines[fullest_index].phrases.iter();
+        index < fullest_index
+            && below.filter(|other| other.bounds.horizontal_overlap(&phrase.bounds) > 0.0).count() > 1
+    };
+    let mut steps: Vec<(f32, i32)> = Vec::new();
+    for (index, line) in lines.iter().enumerate().filter(|(_, line)| line.has_gutter()) {
+        let phrases = line.phrases.iter().filter(|phrase| !is_spanning_header(index, phrase));
+        steps.extend(phrases.flat_map(|phrase| [(phrase.bounds.left, 1), (phrase.bounds.right, -1)]));
+    }
     steps.sort_unstable_by(|first, second| first.0.total_cmp(&second.0));
     let mut depth = 0;
     for step in &mut steps {

@@ -5,8 +5,6 @@ use crate::page::{Line, PageIndex, Phrase};
 use crate::statistics::compute_median;
 use crate::text;
 
-/// A space wider than this, on a column edge, separates cells. A word space is about 0.3 em.
-const MIN_CELL_GAP_EM: f32 = 0.45;
 /// Entries of one column line up within this distance.
 const ALIGNMENT_TOLERANCE_EM: f32 = 0.3;
 
@@ -37,6 +35,8 @@ pub struct GridLine {
     pub baseline: f32,
     pub middle: f32,
     pub font_size: f32,
+    /// Whether any fragment starts with a lowercase letter, as wrapped text does.
+    pub starts_lowercase: bool,
 }
 
 impl GridLine {
@@ -125,7 +125,15 @@ pub fn split_line(page: &PageIndex, line: &Line, edges: &[Edge], columns: &[Colu
         push(remaining);
     }
     fragments.sort_by_key(|fragment| fragment.first_column);
-    GridLine { fragments, baseline: line.baseline, middle: line.middle(), font_size: line.font_size }
+    let starts_lowercase =
+        fragments.iter().any(|fragment| text::starts_lowercase(page.get_text(fragment.phrase.start)));
+    GridLine {
+        fragments,
+        starts_lowercase,
+        baseline: line.baseline,
+        middle: line.middle(),
+        font_size: line.font_size,
+    }
 }
 
 /// Returns the first and the last column that `phrase` reaches into.
@@ -160,7 +168,6 @@ fn find_cell_break(
             || (after.left - columns[1].left).abs() < tolerance;
         let are_numbers =
             text::is_number(page.get_text(position - 1)) && text::is_number(page.get_text(position));
-        after.left - before.right >= phrase.font_size * MIN_CELL_GAP_EM && line.has_gutter()
-            || (line.has_gutter() && (is_aligned || are_numbers))
+        line.has_gutter() && (is_aligned || are_numbers)
     })
 }

@@ -79,7 +79,7 @@ fn count_unruled_header_lines(page: &PageIndex, layout: &Layout, lines: &[GridLi
             return false;
         }
         let is_wrapped = index > 0 && line.measure_pitch_em(&lines[index - 1]) < MAX_LABEL_PITCH_EM;
-        is_bold(line) || (has_values && (!follows_full_line || (is_wrapped && !is_bold(&lines[0]))))
+        is_bold(line) || (has_values && (!follows_full_line || (is_wrapped && !is_bold(&lines[index - 1]))))
     };
     let count = (0..lines.len()).take_while(|&index| is_header(index)).count();
     if count < lines.len() && count <= MAX_HEADER_LINE_COUNT { count } else { 0 }

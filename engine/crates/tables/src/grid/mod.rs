@@ -1,10 +1,14 @@
 //! Divides the lines of a candidate into columns, rows and cells.
 
+mod centering;
 mod columns;
+mod continuation;
 mod fragments;
 mod header;
+mod pieces;
 mod rows;
 mod separators;
+mod spacing;
 mod spans;
 mod wrapping;
 
@@ -43,6 +47,8 @@ pub struct Grid {
 impl Grid {
     /// Returns `None` when `lines` have a single column, or more columns than a page can show.
     pub fn build(page: &PageIndex, lines: &[Line], bounds: Rect, frame: Option<&Frame>) -> Option<Self> {
+        let lines: &[Line] =
+            &lines.iter().map(|line| pieces::split_at_narrow_gutters(page, line)).collect::<Vec<_>>();
         let edges = columns::find_edges(page, lines, frame);
         if !(1..Separator::MAX_COLUMN_COUNT).contains(&edges.len()) {
             return None;
@@ -60,8 +66,9 @@ impl Grid {
 
         let header_line_count = header::count_header_lines(page, &layout, &lines, &separators);
         if layout.edges.iter().any(|edge| !edge.is_ruled) {
-            for index in 1..header_line_count {
-                spans::widen_header(&layout, &mut lines[index - 1], &separators[index]);
+            for index in (1..header_line_count).rev() {
+                let (above, below) = lines.split_at_mut(index);
+                spans::widen_header(&layout, &mut above[index - 1], &below[0], &separators[index]);
             }
         }
         let (header_lines, body_lines) = lines.split_at(header_line_count);

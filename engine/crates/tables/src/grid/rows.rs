@@ -4,7 +4,8 @@ use std::ops::Range;
 
 use super::fragments::GridLine;
 use super::separators::Separator;
-use super::wrapping::{RowBreak, Spacing, find_row_breaks};
+use super::spacing::Spacing;
+use super::wrapping::{RowBreak, find_row_breaks};
 use super::{Cell, Layout, Row};
 use crate::page::PageIndex;
 
@@ -19,7 +20,7 @@ pub fn build_rows(
     lines: &[GridLine],
     separators: &[Separator],
 ) -> Vec<Row> {
-    let spacing = Spacing::measure(lines, layout.columns.len());
+    let spacing = Spacing::measure(lines, layout.columns.len(), page.content.method);
     let bands = split_before(0..lines.len(), |index| separators[index].is_present());
     let mut row_ranges = Vec::new();
     for band in &bands {
@@ -62,16 +63,19 @@ fn split_before(range: Range<usize>, starts_part: impl Fn(usize) -> bool) -> Vec
 /// Whether a band between two rulings, whose lines have `breaks`, is a group of rows and not one row.
 fn has_unruled_rows(layout: &Layout, breaks: &[RowBreak], band_count: usize, body_line_count: usize) -> bool {
     let count = |kind: RowBreak| breaks.iter().filter(|&&row_break| row_break == kind).count();
-    let (record_count, gap_count) = (count(RowBreak::Record), count(RowBreak::Gap));
-    let is_most_of_body = breaks.len() * 2 > body_line_count;
-    if band_count < MIN_RULED_ROW_COUNT || is_most_of_body {
-        let is_tall = count(RowBreak::Weak) >= 3
-            && layout.columns.len() > 2
-            && is_most_of_body
-            && band_count < MIN_RULED_ROW_COUNT;
-        return !layout.is_framed || record_count + gap_count > 0 || is_tall;
+    let (gap_count, weak_count) = (count(RowBreak::Gap), count(RowBreak::Weak));
+    let labeled_count = count(RowBreak::Labeled) + gap_count;
+    let is_main_band = band_count < MIN_RULED_ROW_COUNT || breaks.len() * 2 > body_line_count;
+    // Two cells that each hold a list also have lines side by side, but one list runs out first.
+    let is_regular =
+        labeled_count >= 2 && (weak_count == 0 || (layout.columns.len() > 2 && weak_count < labeled_count));
+    if is_main_band {
+        !layout.is_framed || count(RowBreak::Record) > 0 || is_regular || gap_count > weak_count
+    } else {
+        count(RowBreak::Record) > 0
+            || gap_count > usize::from(layout.is_framed)
+            || (is_regular && (labeled_count >= 4 || !layout.is_framed))
     }
-    record_count > 0 || gap_count > usize::from(layout.is_framed)
 }
 
 /// Moves the text of each cell of `column` that spans rows into its top row. Such a cell interrupts the rulings.

@@ -30,7 +30,12 @@ pub fn widen_to_rulings(page: &PageIndex, layout: &Layout, line: &mut GridLine) 
 }
 
 /// Extends each fragment of the header line `line` to the columns that it is ruled off from or centered over.
-pub fn widen_header(layout: &Layout, line: &mut GridLine, separator_below: &Separator) {
+pub fn widen_header(
+    layout: &Layout,
+    line: &mut GridLine,
+    line_below: &GridLine,
+    separator_below: &Separator,
+) {
     for index in 0..line.fragments.len() {
         let (min_column, max_column) = find_free_columns(&line.fragments, index, layout.columns.len());
         let fragment = line.fragments[index];
@@ -50,8 +55,14 @@ pub fn widen_header(layout: &Layout, line: &mut GridLine, separator_below: &Sepa
             // A rule under the whole header also covers the row labels, which no spanning header does.
             (first > 0).then(|| (first, covered.next_back().unwrap_or(first)))
         });
-        let span =
-            ruled_span.or_else(|| find_centered_span(layout, &fragment, min_column.max(1), max_column));
+        let is_over_span = line_below
+            .fragments
+            .iter()
+            .any(|below| below.is_spanning() && below.shares_column_with(&fragment));
+        let can_span = fragment.is_spanning() || is_over_span || !is_aligned_with_column(layout, &fragment);
+        let span = ruled_span.or_else(|| {
+            find_centered_span(layout, &fragment, min_column.max(1), max_column).filter(|_| can_span)
+        });
         if let Some((first, last)) = span {
             (line.fragments[index].first_column, line.fragments[index].last_column) = (first, last);
         }
@@ -66,25 +77,24 @@ fn find_free_columns(fragments: &[Fragment], index: usize, column_count: usize) 
     (min_column, max_column)
 }
 
-/// Returns the widest range of columns that `fragment` is centered over, unless it lines up with one column.
+fn is_aligned_with_column(layout: &Layout, fragment: &Fragment) -> bool {
+    let column = &layout.columns[fragment.first_column];
+    fragment.phrase.measure_misalignment_em(column.left, column.right) < CENTERING_TOLERANCE_EM
+}
+
+/// Returns the widest range of columns that `fragment` is centered over.
 fn find_centered_span(
     layout: &Layout,
     fragment: &Fragment,
     min_column: usize,
     max_column: usize,
 ) -> Option<(usize, usize)> {
-    let (bounds, font_size) = (fragment.phrase.bounds, fragment.phrase.font_size);
-    let column = &layout.columns[fragment.first_column];
-    let offsets =
-        [bounds.left - column.left, bounds.right - column.right, bounds.center_x() - column.center()];
-    if !fragment.is_spanning() && offsets.iter().any(|offset| offset.abs() < font_size) {
-        return None;
-    }
     (min_column..=fragment.first_column)
         .flat_map(|first| (fragment.last_column..=max_column).map(move |last| (first, last)))
         .filter(|&(first, last)| {
             let center = (layout.columns[first].left + layout.columns[last].right) / 2.0;
-            (center - bounds.center_x()).abs() < font_size * CENTERING_TOLERANCE_EM
+            (center - fragment.phrase.bounds.center_x()).abs()
+                < fragment.phrase.font_size * CENTERING_TOLERANCE_EM
         })
         .max_by_key(|(first, last)| last - first)
 }

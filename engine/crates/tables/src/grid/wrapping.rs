@@ -1,17 +1,17 @@
 //! Decides which lines start a row where no ruling tells.
 
 use super::Layout;
+use super::centering::find_centered_row_starts;
+use super::continuation::{Continuation, OpenCell, weigh_continuation};
 use super::fragments::{Fragment, GridLine};
+use super::spacing::{MAX_OVERLAP_PITCH_EM, Spacing};
 use crate::page::PageIndex;
-use crate::statistics::compute_median;
 use crate::text;
 
-/// Lines closer than this overlap, so they are cells of one row that are centered vertically.
-const MAX_OVERLAP_PITCH_EM: f32 = 0.85;
-/// The widest leading of wrapped text in a cell.
-const MAX_LEADING_EM: f32 = 1.65;
-/// Cell padding makes the pitch between rows at least this multiple of the leading.
-const MIN_PADDED_PITCH_RATIO: f32 = 1.17;
+/// A blank gap between rows adds at least this to the leading.
+const MIN_BLANK_GAP_EM: f32 = 0.5;
+/// Labels of one level start within this distance of each other.
+const INDENT_TOLERANCE_EM: f32 = 0.2;
 
 /// How a line relates to the line above it.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -20,49 +20,12 @@ pub enum RowBreak {
     None,
     /// Nothing suggests that the line continues the row.
     Weak,
+    /// The line also has a label of its own and further cells.
+    Labeled,
     /// The line has a label of its own and follows a blank gap.
     Gap,
     /// The line has a label and values of its own.
     Record,
-}
-
-/// The vertical rhythm of a table's body.
-pub struct Spacing {
-    /// A greater pitch than this separates rows.
-    max_leading_em: f32,
-    /// Whether the rows are farther apart than the lines of a cell, so that the pitch alone tells them apart.
-    is_padded: bool,
-}
-
-impl Spacing {
-    pub fn measure(lines: &[GridLine], column_count: usize) -> Self {
-        let mut previous: Vec<Option<&GridLine>> = vec![None; column_count];
-        let mut pitches = Vec::new();
-        for line in lines {
-            let above =
-                line.fragments.iter().filter_map(|fragment| previous[fragment.first_column].replace(line));
-            pitches.extend(above.map(|above| line.measure_pitch_em(above)).reduce(f32::min));
-        }
-        let tightest =
-            pitches.iter().copied().filter(|&pitch| pitch > MAX_OVERLAP_PITCH_EM).fold(f32::MAX, f32::min);
-        let leading = compute_median(
-            pitches.iter().copied().filter(|&pitch| pitch < tightest * MIN_PADDED_PITCH_RATIO),
-        );
-        let max_leading_em = (leading.unwrap_or(tightest) * MIN_PADDED_PITCH_RATIO).min(MAX_LEADING_EM);
-
-        let is_full = |line: &GridLine| line.has_stub() && line.fragments.len() * 2 > column_count;
-        let (mut tight_count, mut padded_count) = (0, 0);
-        for pair in lines.windows(2) {
-            if pair[1].measure_pitch_em(&pair[0]) > max_leading_em {
-                padded_count += 1;
-            } else if is_full(&pair[1])
-                && (is_full(&pair[0]) || pair[1].fragments[1..].iter().any(|fragment| fragment.is_value))
-            {
-                tight_count += 1;
-            }
-        }
-        Self { max_leading_em, is_padded: padded_count > tight_count * 2 }
-    }
 }
 
 /// Returns the break above each of `lines`. That of the first line is [`RowBreak::None`].
@@ -72,136 +35,140 @@ pub fn find_row_breaks(
     spacing: &Spacing,
     lines: &[GridLine],
 ) -> Vec<RowBreak> {
+    if let Some(starts) = find_centered_row_starts(layout, lines) {
+        let to_break =
+            |(index, starts_row)| if starts_row && index > 0 { RowBreak::Record } else { RowBreak::None };
+        return starts.into_iter().enumerate().map(to_break).collect();
+    }
+    let mut row = OpenRow { page, layout, spacing, cells: vec![None; layout.columns.len()] };
     let mut breaks = Vec::with_capacity(lines.len());
-    // The lowest fragment of the current row in each column.
-    let mut row: Vec<Option<&Fragment>> = vec![None; layout.columns.len()];
     for (index, line) in lines.iter().enumerate() {
-        let row_break = match index.checked_sub(1) {
-            Some(above) => {
-                classify_break(page, layout, spacing, &row, line, line.measure_pitch_em(&lines[above]))
-            }
-            None => RowBreak::None,
-        };
+        let row_break = index.checked_sub(1).map_or(RowBreak::None, |above| {
+            row.classify_break(line, line.measure_pitch_em(&lines[above]), lines.get(index + 1))
+        });
         if row_break != RowBreak::None {
-            row.fill(None);
+            row.cells.fill(None);
         }
         for fragment in &line.fragments {
-            row[fragment.first_column] = Some(fragment);
+            row.cells[fragment.first_column]
+                .get_or_insert(OpenCell { first: fragment, last: fragment })
+                .last = fragment;
         }
         breaks.push(row_break);
     }
     breaks
 }
 
-fn classify_break(
-    page: &PageIndex,
-    layout: &Layout,
-    spacing: &Spacing,
-    row: &[Option<&Fragment>],
-    line: &GridLine,
-    pitch_em: f32,
-) -> RowBreak {
-    let iter_pairs = || line.fragments.iter().filter_map(|below| Some((row[below.first_column]?, below)));
-    let is_value_pair = |(above, below): &(&Fragment, &Fragment)| {
-        above.is_value
-            && below.is_value
-            && layout.columns[below.first_column].has_values
-            && !text::ends_incomplete(page.get_text(above.phrase.end - 1))
-    };
-    let has_second_value = iter_pairs().any(|pair| is_value_pair(&pair));
-    let is_labeled = line.has_stub() && line.fragments.len() > 1;
-    let is_spaced = pitch_em > spacing.max_leading_em;
-    let stub_evidence =
-        row[0].zip(line.get_fragment(0)).map(|(above, below)| weigh_continuation(page, layout, above, below));
+/// The row that the lines so far end with.
+struct OpenRow<'a> {
+    page: &'a PageIndex<'a>,
+    layout: &'a Layout,
+    spacing: &'a Spacing,
+    cells: Vec<Option<OpenCell<'a>>>,
+}
 
-    if has_second_value && (is_spaced || !spacing.is_padded || is_labeled) {
-        let has_own_values = iter_pairs().any(|pair| pair.1.first_column > 0 && is_value_pair(&pair));
-        let is_wrapped_stub = stub_evidence == Some(Continuation::Certain) && !is_spaced;
-        return if is_labeled && has_own_values && !is_wrapped_stub {
-            RowBreak::Record
-        } else {
-            RowBreak::Weak
-        };
+impl OpenRow<'_> {
+    fn weigh(&self, fragment: &Fragment) -> Option<Continuation> {
+        self.cells[fragment.first_column]
+            .map(|cell| weigh_continuation(self.page, self.layout, cell, fragment))
     }
-    if is_spaced {
-        return if is_labeled && row[0].is_some() && stub_evidence != Some(Continuation::Certain) {
+
+    /// Whether `fragment` is a value under a complete value. A cell holds only one.
+    fn is_second_value(&self, fragment: &Fragment) -> bool {
+        fragment.is_value
+            && self.layout.columns[fragment.first_column].has_values
+            && self.cells[fragment.first_column].is_some_and(|cell| {
+                cell.last.is_value && !text::ends_incomplete(self.page.get_text(cell.last.phrase.end - 1))
+            })
+    }
+
+    fn classify_break(&self, line: &GridLine, pitch_em: f32, next_line: Option<&GridLine>) -> RowBreak {
+        let is_spaced = pitch_em > self.spacing.max_leading_em;
+        let is_labeled = line.has_stub() && line.fragments.len() > 1;
+        let label = &line.fragments[0];
+        let has_new_label =
+            (is_labeled || !label.is_value) && self.weigh(label) != Some(Continuation::Certain);
+        if line.fragments.iter().any(|fragment| self.is_second_value(fragment)) {
+            if has_new_label && line.fragments[1..].iter().any(|fragment| self.is_second_value(fragment)) {
+                return RowBreak::Record;
+            }
+            if !self.spacing.is_padded {
+                return RowBreak::Weak;
+            }
+        }
+        if !is_spaced && self.is_continued_by(line, pitch_em, next_line) {
+            RowBreak::None
+        } else if !is_labeled || !has_new_label || text::is_bullet(self.page.get_text(label.phrase.start)) {
+            RowBreak::Weak
+        } else if pitch_em > self.spacing.max_leading_em + MIN_BLANK_GAP_EM && self.cells[0].is_some() {
             RowBreak::Gap
         } else {
-            RowBreak::Weak
+            RowBreak::Labeled
+        }
+    }
+
+    fn is_continued_by(&self, line: &GridLine, pitch_em: f32, next_line: Option<&GridLine>) -> bool {
+        let stub_evidence = line.get_fragment(0).and_then(|stub| self.weigh(stub));
+        let other_evidence = || {
+            line.fragments
+                .iter()
+                .filter(|fragment| fragment.first_column > 0)
+                .filter_map(|fragment| self.weigh(fragment))
         };
-    }
-    if pitch_em < MAX_OVERLAP_PITCH_EM || (spacing.is_padded && stub_evidence != Some(Continuation::Excluded))
-    {
-        return RowBreak::None;
-    }
-    let row_has_cells = row[1..].iter().any(Option::is_some);
-    let is_continued = match stub_evidence {
-        None if line.has_stub() => iter_pairs()
-            .all(|(above, below)| weigh_continuation(page, layout, above, below) >= Continuation::Possible),
-        None => {
-            iter_pairs().count() * 2 <= row.len()
-                || iter_pairs().any(|(above, below)| {
-                    weigh_continuation(page, layout, above, below) >= Continuation::Possible
-                })
+        if pitch_em < MAX_OVERLAP_PITCH_EM {
+            return true;
         }
-        Some(Continuation::Excluded | Continuation::Unlikely) => false,
-        Some(Continuation::Certain) => true,
-        Some(Continuation::Likely) if !is_labeled || !row_has_cells => true,
-        Some(Continuation::Possible) if !is_labeled || !row_has_cells => false,
-        // A line that fills fewer cells than the row, each continuing the text above it, is wrapped text.
-        Some(_) => {
-            let is_shorter = line.fragments.len() < row.iter().flatten().count();
-            let min_evidence = if is_shorter { Continuation::Possible } else { Continuation::Likely };
-            iter_pairs()
-                .filter(|(_, below)| below.first_column > 0)
-                .all(|(above, below)| weigh_continuation(page, layout, above, below) >= min_evidence)
-                && (is_shorter || iter_pairs().any(|(above, _)| page.is_prose(&above.phrase)))
+        if stub_evidence == Some(Continuation::Excluded) {
+            return false;
         }
-    };
-    if is_continued { RowBreak::None } else { RowBreak::Weak }
+        if self.spacing.is_padded {
+            return true;
+        }
+        let cell_count = self.cells.iter().flatten().count();
+        let is_label_only = line.fragments.len() == 1 || cell_count == 1;
+        match stub_evidence {
+            None if line.has_stub() => other_evidence().all(|evidence| evidence >= Continuation::Possible),
+            None => {
+                other_evidence().count() * 2 <= self.cells.len()
+                    || other_evidence().any(|evidence| evidence >= Continuation::Possible)
+            }
+            Some(Continuation::Certain) => true,
+            Some(Continuation::Likely) if is_label_only => true,
+            // The entries under a section label are indented too, and there are several of them.
+            Some(Continuation::Indented) if is_label_only => {
+                line.fragments.len() == 1 || !next_line.is_some_and(|next| has_same_indent(line, next))
+            }
+            Some(Continuation::Possible) if is_label_only => {
+                cell_count > 1
+                    && !next_line.is_some_and(|next| is_indented_under(line, next))
+                    && self.is_stub_wrapped()
+            }
+            Some(Continuation::Unlikely) if is_label_only => false,
+            _ => {
+                other_evidence().any(|evidence| evidence == Continuation::Certain)
+                    && other_evidence().all(|evidence| evidence >= Continuation::Possible)
+                    || (stub_evidence >= Some(Continuation::Possible)
+                        && line.fragments.len() < cell_count
+                        && other_evidence().all(|evidence| evidence >= Continuation::Possible))
+            }
+        }
+    }
+
+    /// Whether the row's label fills its column, so that a section label under it would be indistinguishable.
+    fn is_stub_wrapped(&self) -> bool {
+        self.cells[0]
+            .is_some_and(|cell| cell.last.phrase.bounds.width() > self.layout.columns[0].max_width * 0.7)
+    }
 }
 
-/// The evidence that a fragment continues the one above it.
-#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
-enum Continuation {
-    Excluded,
-    Unlikely,
-    Possible,
-    Likely,
-    Certain,
+fn measure_indent_em(line: &GridLine, next: &GridLine) -> f32 {
+    (next.fragments[0].phrase.bounds.left - line.fragments[0].phrase.bounds.left) / line.font_size
 }
 
-fn weigh_continuation(page: &PageIndex, layout: &Layout, above: &Fragment, below: &Fragment) -> Continuation {
-    let (last_word, next_word) = (page.get_word(above.phrase.end - 1), page.get_word(below.phrase.start));
-    if page.is_tagged_cell(&above.phrase)
-        && last_word.tag == next_word.tag
-        && !page.get_word(above.phrase.start).tag.is_none()
-    {
-        return Continuation::Certain;
-    }
-    let (last_text, next_text) = (page.get_text(above.phrase.end - 1), page.get_text(below.phrase.start));
-    if page.is_bold(&below.phrase) && !last_word.style.is_bold {
-        return Continuation::Excluded;
-    }
-    if last_text.ends_with(':') || last_word.style.is_bold != next_word.style.is_bold {
-        return Continuation::Unlikely;
-    }
-    let font_size = above.phrase.font_size;
-    // Text wraps only when the next word does not fit on the line.
-    let needed_width = above.phrase.bounds.width() + font_size * 0.3 + next_word.bounds.width();
-    let is_full = needed_width > layout.columns[above.first_column].max_width;
-    let indent = below.phrase.bounds.left - above.phrase.bounds.left;
-    let starts_lowercase = text::starts_lowercase(next_text) || next_text.starts_with('(');
-    let changes_case = starts_lowercase && !text::starts_lowercase(page.get_text(above.phrase.start));
-    if text::ends_incomplete(last_text) || (changes_case && is_full) {
-        Continuation::Certain
-    } else if changes_case
-        || (is_full && above.phrase.word_count() > 1 && (starts_lowercase || indent > font_size * 0.3))
-    {
-        Continuation::Likely
-    } else if is_full && above.phrase.word_count() > 1 {
-        Continuation::Possible
-    } else {
-        Continuation::Unlikely
-    }
+fn has_same_indent(line: &GridLine, next: &GridLine) -> bool {
+    measure_indent_em(line, next).abs() < INDENT_TOLERANCE_EM
+}
+
+fn is_indented_under(line: &GridLine, next: &GridLine) -> bool {
+    next.has_stub() && measure_indent_em(line, next) >= INDENT_TOLERANCE_EM
 }

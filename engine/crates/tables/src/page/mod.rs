@@ -1,5 +1,6 @@
 //! The page in the terms that table detection uses: phrases, lines and rulings.
 
+mod justification;
 mod lines;
 mod phrases;
 mod rulings;
@@ -34,7 +35,7 @@ impl<'a> PageIndex<'a> {
         let mut filler_words = phrases::find_filler_words(content);
         let (horizontal_rulings, vertical_rulings) = rulings::collect_rulings(content, &filler_words);
         let chains = phrases::chain_words(content, &filler_words, &vertical_rulings);
-        let mut lines = group_lines(chains);
+        let mut lines = group_lines(justification::join_stretched_lines(content, &chains, &vertical_rulings));
         let word_order = phrases::join_neighbors(content, &mut lines, &vertical_rulings);
         let get_baseline = |index: &u32| content.words[*index as usize].baseline;
         filler_words.sort_by(|first, second| get_baseline(first).total_cmp(&get_baseline(second)));
@@ -52,10 +53,6 @@ impl<'a> PageIndex<'a> {
 
     pub fn get_text(&self, position: usize) -> &'a str {
         self.content.get_word_text(self.get_word(position))
-    }
-
-    pub fn iter_words(&self, phrase: &Phrase) -> impl Iterator<Item = &'a Word> {
-        (phrase.start..phrase.end).map(|position| self.get_word(position))
     }
 
     pub fn iter_texts(&self, phrase: &Phrase) -> impl Iterator<Item = &'a str> {

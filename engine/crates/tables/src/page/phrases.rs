@@ -9,6 +9,8 @@ use crate::text;
 const MAX_SPACE_EM: f32 = 0.8;
 /// A monospaced space is 0.6 em, and typed columns are at least two spaces apart.
 const MAX_MONOSPACED_SPACE_EM: f32 = 0.95;
+/// Typists and TeX double the space after a sentence.
+const MAX_SENTENCE_SPACE_EM: f32 = 1.3;
 /// The space that groups the digits of one number is no wider than a word space.
 const MAX_DIGIT_GROUP_SPACE_EM: f32 = 0.45;
 /// A list item hangs at most this far from its bullet.
@@ -48,6 +50,13 @@ impl Phrase {
 
     pub fn word_count(&self) -> usize {
         self.end - self.start
+    }
+
+    /// Returns how far the phrase is from being left-aligned, right-aligned or centered with `left..right`.
+    pub fn measure_misalignment_em(&self, left: f32, right: f32) -> f32 {
+        let (left_offset, right_offset) = (self.bounds.left - left, self.bounds.right - right);
+        left_offset.abs().min(right_offset.abs()).min((left_offset + right_offset).abs() / 2.0)
+            / self.font_size
     }
 
     /// Extends the phrase by `next`, whose words follow its own.
@@ -161,7 +170,14 @@ fn is_word_space(content: &PageContent, left: &Phrase, right: &Phrase, vertical_
     if left.word_count() == 1 && text::is_currency_sign(before_text) && text::is_value([after_text]) {
         return gap_em < MAX_CURRENCY_INDENT_EM;
     }
-    let max_gap_em = if before.style.is_code { MAX_MONOSPACED_SPACE_EM } else { MAX_SPACE_EM };
+    let max_gap_em =
+        if left.word_count() > 3 && text::ends_sentence(before_text) && !text::is_value([after_text]) {
+            MAX_SENTENCE_SPACE_EM
+        } else if before.style.is_code {
+            MAX_MONOSPACED_SPACE_EM
+        } else {
+            MAX_SPACE_EM
+        };
     let starts_amount = text::is_number(after_text) || text::is_currency_sign(after_text);
     let is_between_numbers =
         starts_amount && text::is_number(before_text) && !before_text.ends_with([',', '.']);

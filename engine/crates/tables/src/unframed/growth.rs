@@ -119,10 +119,13 @@ impl Growth<'_> {
             return Some(Role::Row);
         }
         let width = self.profile.right() - self.profile.left();
-        let is_paragraph = line
+        let prose_width: f32 = line
             .phrases
             .iter()
-            .any(|phrase| phrase.bounds.width() > width * 0.75 && self.page.is_prose(phrase));
+            .filter(|phrase| self.page.is_prose(phrase))
+            .map(|phrase| phrase.bounds.width())
+            .sum();
+        let is_paragraph = fit.has_stub && prose_width > width * 0.75;
         (!is_paragraph).then_some(Role::Spanning)
     }
 

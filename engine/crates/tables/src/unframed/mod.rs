@@ -18,6 +18,9 @@ const MAX_DIVISION_DEPTH: usize = 6;
 /// A line of a rejected run may join this many runs in all, which keeps the search linear.
 const MAX_VISIT_COUNT: u8 = 3;
 
+/// Running headers and footers lie within this share of the page's height from its edge.
+const PAGE_MARGIN_SHARE: f32 = 0.09;
+
 pub fn find_tables(page: &PageIndex, mut lines: Vec<Line>) -> Vec<TableRegion> {
     if lines.iter().flat_map(|line| &line.phrases).any(|phrase| phrase.is_rotated) {
         lines = regroup_lines(&lines, |phrase| !phrase.is_rotated);
@@ -64,7 +67,8 @@ fn search_lines(page: &PageIndex, lines: &[Line], depth: usize, tables: &mut Vec
         }
         visit_counts[run.range.clone()].iter_mut().for_each(|count| *count += 1);
         for part in stacking::split_at_headers(page, &lines[run.range.clone()]) {
-            let range = run.range.start + part.start..run.range.start + part.end;
+            let range =
+                trim_page_furniture(page, lines, run.range.start + part.start..run.range.start + part.end);
             if let Some(table) = build_table(page, &lines[range.clone()]) {
                 tables.push(table);
                 visit_counts[range].fill(MAX_VISIT_COUNT);
@@ -89,9 +93,33 @@ fn extend_along_gutter(
 }
 
 fn build_table(page: &PageIndex, lines: &[Line]) -> Option<TableRegion> {
-    if lines.iter().filter(|line| line.has_gutter()).count() < 2 {
+    if lines.iter().filter(|line| line.has_gutter()).count() < 2
+        || validation::has_page_references(page, lines)
+    {
         return None;
     }
     let grid = Grid::build(page, lines, compute_bounds(lines), None)?;
     validation::is_unframed_table(page, &grid).then(|| grid.into_region(page))
+}
+
+/// Removes a running header or footer, whose left and right parts line up with the outer columns of a table.
+fn trim_page_furniture(page: &PageIndex, lines: &[Line], mut range: Range<usize>) -> Range<usize> {
+    let margin = page.content.height * PAGE_MARGIN_SHARE;
+    let is_set_apart = |line: &Line, neighbor: &Line, next: &Line| {
+        line.phrases.len() <= 3
+            && line.measure_gap_em(neighbor) > neighbor.measure_gap_em(next).max(0.4) + 0.6
+    };
+    if let [first, second, third, ..] = &lines[range.clone()]
+        && first.bounds.top < margin
+        && is_set_apart(first, second, third)
+    {
+        range.start += 1;
+    }
+    if let [.., third, second, last] = &lines[range.clone()]
+        && last.bounds.bottom > page.content.height - margin
+        && is_set_apart(last, second, third)
+    {
+        range.end -= 1;
+    }
+    range
 }

@@ -45,10 +45,11 @@ pub fn find_page_gutter(page: &PageIndex, lines: &[Line], run: &Run) -> Option<f
         let is_independent = if page.content.method == PageMethod::Ocr {
             has_prose && !do_entries_start_together(page, &left, &right)
         } else if interleaving < 0.2 {
-            let starts_table =
-                compute_share(&right.phrases, |phrase| page.is_value(phrase)) < 0.5 || has_row_order;
+            let is_text = right.phrases.len() > MIN_PROSE_LINE_COUNT
+                && compute_share(&right.phrases, |phrase| page.is_value(phrase)) < 0.5;
             has_prose
-                || (has_row_order && starts_table)
+                || has_row_order
+                || is_text
                 || compute_share(&right.phrases, |phrase| has_baseline(&left, phrase)) < 0.5
         } else {
             left.is_prose && right.is_prose && !do_entries_start_together(page, &left, &right)

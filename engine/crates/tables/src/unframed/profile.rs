@@ -94,10 +94,7 @@ impl Profile {
 }
 
 fn is_aligned(band: &Band, phrase: &Phrase) -> bool {
-    let bounds = phrase.bounds;
-    [(band.left, band.right), band.latest].iter().any(|(left, right)| {
-        [bounds.left - left, bounds.right - right, bounds.center_x() - (left + right) / 2.0]
-            .iter()
-            .any(|offset| offset.abs() < phrase.font_size * ALIGNMENT_TOLERANCE_EM)
-    })
+    [(band.left, band.right), band.latest]
+        .iter()
+        .any(|&(left, right)| phrase.measure_misalignment_em(left, right) < ALIGNMENT_TOLERANCE_EM)
 }

@@ -1,83 +1,100 @@
 //! Recognizes charts and diagrams, whose labels also line up in rows and columns.
 
-use plainleaf_model::{Rect, Shape, ShapeKind};
+use plainleaf_model::{Rect, ShapeKind};
 
-use crate::grid::Grid;
+use crate::grid::{Fragment, Grid};
 use crate::page::PageIndex;
+use crate::text;
 
-/// A graphic no larger than this in either direction is an icon, a bullet or a check box.
-const MAX_ICON_SIZE_EM: f32 = 2.2;
+/// A graphic no taller than this is an icon, a check box or the rounded background of one line.
+const MAX_ICON_SIZE_EM: f32 = 2.4;
 /// An axis has at least this many labels.
 const MIN_TICK_COUNT: usize = 4;
-/// Bounds the work on drawings with very many shapes.
-const MAX_SHAPE_COUNT: usize = 2000;
+/// Data fills more of a table's cells than this share, and labels fill fewer of a drawing's.
+const MIN_DENSE_FILL_SHARE: f32 = 0.8;
+/// In a drawing, the curves take this multiple of the area of the text, or more.
+const MIN_DRAWING_AREA_RATIO: f32 = 2.0;
+const WHITE: u32 = 0xFF_FF_FF;
 
+/// `fill_share` is the share of the cells of `grid` that have text.
 pub fn is_chart(page: &PageIndex, grid: &Grid, fill_share: f32) -> bool {
     let font_size = grid.iter_fragments().next().map_or(0.0, |fragment| fragment.phrase.font_size);
-    let is_inside = |shape: &&Shape| {
-        grid.bounds.expand(font_size).contains_center_of(&shape.bounds)
-            && !covers(shape.bounds.expand(font_size), grid.bounds)
-    };
-    let shapes: Vec<&Shape> = page.content.shapes.iter().filter(is_inside).take(MAX_SHAPE_COUNT).collect();
-    (fill_share < 0.75 && has_value_axis(page, grid))
-        || has_curves(grid, &shapes, font_size, fill_share)
-        || has_bars(grid, &shapes, font_size)
+    let (mut curves, mut fills) = (Vec::new(), Vec::new());
+    for shape in &page.content.shapes {
+        let surroundings = shape.bounds.expand(font_size / 2.0);
+        let is_background = surroundings.union(&grid.bounds) == surroundings;
+        if is_background || !shape.bounds.intersects(&grid.bounds) {
+            continue;
+        }
+        match shape.kind {
+            ShapeKind::FilledRectangle { color } if color != WHITE => fills.push(shape.bounds),
+            ShapeKind::Path if shape.bounds.width() > font_size && shape.bounds.height() > font_size => {
+                curves.push(shape.bounds)
+            }
+            _ => {}
+        }
+    }
+    let is_sparse = fill_share < MIN_DENSE_FILL_SHARE;
+    ((is_sparse || !curves.is_empty()) && has_axis(page, grid))
+        || is_drawing(grid, &curves, font_size, is_sparse)
+        || has_bars(grid, &fills)
 }
 
-fn covers(outer: Rect, inner: Rect) -> bool {
-    outer.union(&inner) == outer
-}
-
-/// Whether an outer column counts down in equal steps, as the labels of a vertical axis do.
-fn has_value_axis(page: &PageIndex, grid: &Grid) -> bool {
-    [0, grid.column_count() - 1].into_iter().any(|column| {
-        let ticks: Vec<f32> = grid
-            .iter_column(column)
-            .flatten()
-            .filter(|fragment| fragment.is_value)
-            .filter_map(|fragment| {
-                let characters = page.iter_texts(&fragment.phrase).flat_map(str::chars);
-                characters
-                    .filter(|character| character.is_ascii_digit() || *character == '-')
-                    .collect::<String>()
-                    .parse()
-                    .ok()
-            })
-            .collect();
-        let steps: Vec<f32> = ticks.windows(2).map(|pair| pair[0] - pair[1]).collect();
+/// Whether an outer column counts down, or the last row counts up, in equal steps.
+fn has_axis(page: &PageIndex, grid: &Grid) -> bool {
+    let read_column = |column: usize| read_ticks(page, grid.iter_column(column).flatten());
+    let mut last_row = read_ticks(page, grid.rows.last().into_iter().flatten().flatten());
+    last_row.reverse();
+    [read_column(0), read_column(grid.column_count() - 1), last_row].iter().any(|ticks| {
+        let steps: Vec<i64> = ticks.windows(2).map(|pair| pair[0].saturating_sub(pair[1])).collect();
+        // Ranks and grades also count down by one, but stop before zero.
+        let min_step = if ticks.contains(&0) { 1 } else { 2 };
         steps
             .chunk_by(|first, second| first == second)
-            .any(|run| run[0] > 0.0 && run.len() + 1 >= MIN_TICK_COUNT)
+            .any(|run| run[0] >= min_step && run.len() + 1 >= MIN_TICK_COUNT.max(ticks.len() / 3))
     })
 }
 
-/// Whether lines, slices or pictures take up the space between the labels.
-fn has_curves(grid: &Grid, shapes: &[&Shape], font_size: f32, fill_share: f32) -> bool {
-    let row_height = grid.bounds.height() / grid.rows.len() as f32;
-    let mut drawings = shapes.iter().filter(|shape| matches!(shape.kind, ShapeKind::Path | ShapeKind::Image));
-    let is_large =
-        |shape: &&Shape| shape.bounds.width().min(shape.bounds.height()) > font_size * MAX_ICON_SIZE_EM;
-    fill_share < 0.8 && drawings.any(|shape| is_large(shape) && shape.bounds.height() > row_height * 1.5)
+/// Returns the numbers among `fragments`, without their decimal separators and units.
+fn read_ticks<'a>(page: &PageIndex, fragments: impl Iterator<Item = &'a Fragment>) -> Vec<i64> {
+    let read_tick = |fragment: &Fragment| {
+        let word = page.get_text(fragment.phrase.start);
+        let digits = word.bytes().filter(u8::is_ascii_digit);
+        let magnitude =
+            digits.fold(0_i64, |sum, digit| sum.saturating_mul(10).saturating_add(i64::from(digit - b'0')));
+        (text::is_number(word) && !text::is_year(word)).then_some(if word.starts_with(['-', '−']) {
+            -magnitude
+        } else {
+            magnitude
+        })
+    };
+    fragments.filter(|fragment| fragment.is_value).filter_map(read_tick).collect()
+}
+
+/// Whether lines, slices or arrows take up the space between the labels.
+fn is_drawing(grid: &Grid, curves: &[Rect], font_size: f32, is_sparse: bool) -> bool {
+    let is_large = |curve: &&Rect| curve.height() > font_size * MAX_ICON_SIZE_EM;
+    // A rounded card behind a row is as wide as the table.
+    let is_card = |curve: &&Rect| curve.width() > grid.bounds.width() * 0.95;
+    let curve_area: f32 = curves.iter().filter(|curve| !is_card(curve)).map(Rect::area).sum();
+    let text_area: f32 = grid.iter_fragments().map(|fragment| fragment.phrase.bounds.area()).sum();
+    let has_large_curve = curves.iter().any(|curve| is_large(&curve) && !is_card(&curve));
+    curve_area > text_area * MIN_DRAWING_AREA_RATIO
+        || (is_sparse && has_large_curve && curve_area > text_area / MIN_DRAWING_AREA_RATIO)
 }
 
 /// Whether rectangles of one thickness and base differ in length. Shaded cells of one row or column do not.
-fn has_bars(grid: &Grid, shapes: &[&Shape], font_size: f32) -> bool {
-    let fills = || {
-        shapes
-            .iter()
-            .filter(|shape| matches!(shape.kind, ShapeKind::FilledRectangle { color } if color != 0xFF_FF_FF))
-            .map(|shape| shape.bounds)
-    };
-    let is_series = |get_key: fn(Rect) -> [f32; 3]| {
+fn has_bars(grid: &Grid, fills: &[Rect]) -> bool {
+    let min_bar_count = (grid.rows.len() / 2).clamp(3, 5);
+    let is_series = |get_key: fn(&Rect) -> [f32; 3]| {
         let mut bars: Vec<[i32; 3]> =
-            fills().map(|bar| get_key(bar).map(|length| length.round() as i32)).collect();
+            fills.iter().map(|bar| get_key(bar).map(|length| length.round() as i32)).collect();
         bars.sort_unstable();
-        bars.dedup_by(|second, first| {
-            first[..2] == second[..2] && ((second[2] - first[2]) as f32) < font_size * 0.2
-        });
-        bars.chunk_by(|first, second| first[..2] == second[..2])
-            .any(|series| series.len() >= 3.max(grid.rows.len().min(8) / 2))
+        bars.dedup_by(|second, first| first[..2] == second[..2] && second[2].abs_diff(first[2]) < 2);
+        bars.chunk_by(|first, second| first[..2] == second[..2]).any(|series| series.len() >= min_bar_count)
     };
     is_series(|bar| [bar.bottom, bar.width(), bar.height()])
-        || is_series(|bar| [bar.left, bar.height(), bar.width()])
+        || is_series(|bar| [bar.top, bar.width(), bar.height()])
+        || (grid.column_count() <= 3 || grid.header_row_count == 0)
+            && is_series(|bar| [bar.left, bar.height(), bar.width()])
 }

@@ -1,12 +1,14 @@
 //! Decides whether a grid is a table.
 
 mod charts;
+mod contents;
 mod text_blocks;
 
 use crate::grid::{Cell, Grid, Row};
 use crate::page::PageIndex;
 use crate::statistics::compute_share;
 use crate::unframed::has_rule;
+pub use contents::has_page_references;
 
 /// Entries of one column share their left edge, right edge or center within this distance.
 const ALIGNMENT_TOLERANCE_EM: f32 = 0.6;
@@ -17,7 +19,9 @@ pub fn is_framed_table(page: &PageIndex, grid: &Grid) -> bool {
     let is_form = count_cells(&grid.rows[0]) * 3 >= grid.column_count() * 2 && grid.separator_count >= 2;
     let has_rows =
         (full_row_count >= 2 && compute_fill_share(grid) >= 0.25) || (full_row_count >= 1 && is_form);
-    has_rows && !charts::is_chart(page, grid, compute_fill_share(grid))
+    has_rows
+        && !text_blocks::has_bullet_column(page, grid)
+        && !charts::is_chart(page, grid, compute_fill_share(grid))
 }
 
 pub fn is_unframed_table(page: &PageIndex, grid: &Grid) -> bool {
@@ -50,7 +54,9 @@ pub fn is_unframed_table(page: &PageIndex, grid: &Grid) -> bool {
         && compute_fill_share(grid) >= if is_ruled { 0.25 } else { 0.4 }
         && compute_aligned_share(grid) >= if is_ruled { 0.5 } else { 0.7 }
         && !is_plain_text
-        && !text_blocks::is_contents(page, grid)
+        && !contents::is_contents(page, grid)
+        && !text_blocks::has_bullet_column(page, grid)
+        && (is_ruled || is_regular(grid))
         && !charts::is_chart(page, grid, compute_fill_share(grid))
 }
 
@@ -98,4 +104,18 @@ fn compute_aligned_share(grid: &Grid) -> f32 {
         cells.clone().zip(cells.skip(1))
     });
     compute_share(pairs, |(above, below)| are_aligned(above, below))
+}
+
+/// Whether the body repeats one kind of row. The labels of a drawing line up only here and there.
+fn is_regular(grid: &Grid) -> bool {
+    let body = &grid.rows[grid.header_row_count..];
+    let dense_row_count = body.iter().filter(|row| count_cells(row) * 2 > grid.column_count().min(7)).count();
+    let has_labels = grid.header_row_count > 0 || grid.layout.columns.iter().any(|column| !column.has_values);
+    let has_lone_entry =
+        (1..grid.column_count()).filter(|&column| grid.iter_column(column).count() < 2).count() * 3
+            > grid.column_count();
+    dense_row_count >= grid.header_row_count.max(1)
+        && dense_row_count * 5 >= body.len() * 2
+        && !has_lone_entry
+        && (has_labels || compute_fill_share(grid) > 0.7)
 }

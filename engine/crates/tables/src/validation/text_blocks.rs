@@ -1,6 +1,6 @@
 //! Recognizes text that is set in columns without being a table.
 
-use crate::grid::{Cell, Grid};
+use crate::grid::{Cell, Fragment, Grid};
 use crate::page::PageIndex;
 use crate::statistics::compute_share;
 use crate::text;
@@ -8,13 +8,6 @@ use crate::text;
 /// The share of a column's cells that must have a property for the column to have it. The rest are headings
 /// and stray lines.
 const MIN_COLUMN_SHARE: f32 = 0.7;
-
-fn get_single_word<'a>(page: &PageIndex<'a>, cell: &Cell) -> Option<&'a str> {
-    match cell.as_slice() {
-        [fragment] if fragment.phrase.word_count() == 1 => Some(page.get_text(fragment.phrase.start)),
-        _ => None,
-    }
-}
 
 /// Whether `column` holds the labels of list items, clauses or notes.
 fn is_label_column(page: &PageIndex, grid: &Grid, column: usize) -> bool {
@@ -38,43 +31,38 @@ pub fn is_list(page: &PageIndex, grid: &Grid) -> bool {
         || (text_columns.last() == Some(&(grid.column_count() - 1)) && text_columns.iter().all(is_labeled))
 }
 
-/// Whether the last column holds page numbers, as in a table of contents or an index.
-pub fn is_contents(page: &PageIndex, grid: &Grid) -> bool {
-    let last_column = grid.column_count() - 1;
-    let is_page_number = |word: &str| {
-        text::is_roman_numeral(word) || (word.len() <= 4 && word.bytes().all(|byte| byte.is_ascii_digit()))
-    };
-    let has_data_column = (1..last_column)
-        .any(|column| grid.layout.columns[column].has_values && !is_label_column(page, grid, column));
-    let ends_with_page = |cell: &Cell| {
-        cell.last().is_some_and(|fragment| is_page_number(page.get_text(fragment.phrase.end - 1)))
-    };
-    if has_data_column || compute_share(grid.iter_column(last_column), ends_with_page) < MIN_COLUMN_SHARE {
-        return false;
-    }
-    let numbers: Vec<u32> =
-        grid.iter_column(last_column).filter_map(|cell| get_single_word(page, cell)?.parse().ok()).collect();
-    let is_ascending = compute_share(numbers.windows(2), |pair| pair[0] <= pair[1]) >= 0.85;
-    let has_leaders = page
-        .iter_filler_words(grid.bounds)
-        .any(|index| !text::is_typed_rule(page.content.get_word_text(&page.content.words[index as usize])));
-    let has_one_text_column = grid.layout.columns.iter().filter(|column| !column.has_values).count() <= 2
-        && grid.column_count() <= 3;
-    has_one_text_column
-        && ((is_ascending && (grid.header_row_count == 0 || grid.separator_count == 0))
-            || (has_leaders && grid.header_row_count == 0))
-}
-
 /// Whether the grid is a listing. On a page that is typed throughout, the font tells nothing.
 pub fn is_code(page: &PageIndex, grid: &Grid) -> bool {
-    let words = grid.iter_fragments().flat_map(|fragment| page.iter_words(&fragment.phrase));
-    let starts_monospaced =
-        compute_share(grid.iter_column(0), |cell| page.get_word(cell[0].phrase.start).style.is_code);
-    if starts_monospaced < 0.9 || compute_share(words, |word| word.style.is_code) < 0.9 {
+    let is_monospaced = |fragment: &Fragment| page.get_word(fragment.phrase.start).style.is_code;
+    let is_comment = |fragment: &Fragment| {
+        ["#", "//", "/*"].iter().any(|marker| page.get_text(fragment.phrase.start).starts_with(marker))
+    };
+    if compute_share(grid.iter_fragments(), |fragment| is_monospaced(fragment) || is_comment(fragment))
+        < MIN_COLUMN_SHARE
+    {
         return false;
     }
+    let has_proportional_header = grid.rows[0]
+        .iter()
+        .flatten()
+        .filter(|fragment| !is_monospaced(fragment) && !is_comment(fragment))
+        .count()
+        * 2
+        >= grid.column_count().max(3);
     let is_typed_page = compute_share(&page.content.words, |word| word.style.is_code) > 0.98;
-    !is_typed_page || !grid.layout.columns[1..].iter().any(|column| column.has_values)
+    let has_values = grid.layout.columns[1..].iter().any(|column| column.has_values);
+    !(has_proportional_header || is_typed_page && has_values)
+}
+
+/// Whether the first column holds only bullets, whatever symbol they are.
+pub fn has_bullet_column(page: &PageIndex, grid: &Grid) -> bool {
+    let is_symbol = |fragment: &Fragment| {
+        let mut characters = page.iter_texts(&fragment.phrase).flat_map(str::chars);
+        characters.next().is_some_and(|character| !character.is_alphanumeric()) && characters.next().is_none()
+    };
+    grid.column_count() == 2
+        && !grid.layout.columns[1].has_values
+        && compute_share(grid.iter_column(0).flatten(), is_symbol) > 0.5
 }
 
 /// Whether the grid is displayed formulas, with their relations, conditions and numbers in columns.

@@ -1,0 +1,71 @@
+//! Weighs whether text continues the cell above it.
+
+use super::Layout;
+use super::fragments::Fragment;
+use crate::page::PageIndex;
+use crate::text;
+
+/// The width of a word space, and the smallest visible indentation.
+const SPACE_EM: f32 = 0.3;
+
+/// The evidence that a fragment continues the cell above it.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
+pub enum Continuation {
+    /// The structure tags or a change to bold start a new cell.
+    Excluded,
+    /// The first word would have fit on the line above.
+    Unlikely,
+    /// The line above is full.
+    Possible,
+    /// The line above is full, and the fragment hangs under it.
+    Indented,
+    /// The fragment starts in lowercase.
+    Likely,
+    /// The structure tags or the grammar leave no doubt.
+    Certain,
+}
+
+/// The first and the last line of a cell so far.
+#[derive(Clone, Copy)]
+pub struct OpenCell<'a> {
+    pub first: &'a Fragment,
+    pub last: &'a Fragment,
+}
+
+pub fn weigh_continuation(
+    page: &PageIndex,
+    layout: &Layout,
+    cell: OpenCell,
+    below: &Fragment,
+) -> Continuation {
+    let above = &cell.last.phrase;
+    let (last_word, next_word) = (page.get_word(above.end - 1), page.get_word(below.phrase.start));
+    if page.is_tagged_cell(above) && page.is_tagged_cell(&below.phrase) {
+        return if last_word.tag == next_word.tag { Continuation::Certain } else { Continuation::Excluded };
+    }
+    let (last_text, next_text) = (page.get_text(above.end - 1), page.get_text(below.phrase.start));
+    if next_word.style.is_bold && !last_word.style.is_bold {
+        return Continuation::Excluded;
+    }
+    if last_text.ends_with(':') || last_word.style.is_bold != next_word.style.is_bold {
+        return Continuation::Unlikely;
+    }
+    let space = above.font_size * SPACE_EM;
+    let is_full = above.bounds.width() + space + next_word.bounds.width()
+        > layout.columns[below.first_column].max_width;
+    let has_wrapped_words = is_full && above.word_count() > 1;
+    let starts_lowercase = text::starts_lowercase(next_text) || next_text.starts_with('(');
+    let changes_case =
+        starts_lowercase && page.get_text(cell.first.phrase.start).starts_with(char::is_uppercase);
+    if text::ends_incomplete(last_text) || (changes_case && is_full) {
+        Continuation::Certain
+    } else if changes_case || (has_wrapped_words && starts_lowercase) {
+        Continuation::Likely
+    } else if has_wrapped_words && below.phrase.bounds.left > above.bounds.left + space {
+        Continuation::Indented
+    } else if has_wrapped_words {
+        Continuation::Possible
+    } else {
+        Continuation::Unlikely
+    }
+}

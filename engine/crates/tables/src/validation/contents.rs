@@ -1,0 +1,48 @@
+//! Recognizes tables of contents and indexes.
+
+use crate::grid::Grid;
+use crate::page::{Line, PageIndex, Phrase, compute_bounds};
+use crate::statistics::compute_share;
+use crate::text;
+
+/// Words that head a column of page numbers.
+const PAGE_LABELS: [&str; 6] = ["page", "pages", "seite", "página", "pagina", "p."];
+
+/// Whether dot leaders run from most entries of `lines` to a page number.
+pub fn has_page_references(page: &PageIndex, lines: &[Line]) -> bool {
+    let leaders: Vec<_> = page
+        .iter_filler_words(compute_bounds(lines))
+        .map(|index| &page.content.words[index as usize])
+        .collect();
+    let has_reference = |line: &Line| {
+        let start = leaders.partition_point(|leader| leader.baseline < line.bounds.top);
+        let Some(leader) = leaders.get(start).filter(|leader| leader.baseline <= line.bounds.bottom) else {
+            return false;
+        };
+        let mut rest = line.phrases.iter().skip_while(|phrase| phrase.bounds.left < leader.bounds.left);
+        rest.next().is_some_and(|phrase| page.iter_texts(phrase).all(text::is_page_number))
+            && !rest.next().is_some_and(|phrase| page.is_value(phrase))
+    };
+    !leaders.is_empty() && compute_share(lines.iter().filter(|line| line.has_gutter()), has_reference) >= 0.4
+}
+
+/// Whether the last column holds ascending page numbers and no other column holds data.
+pub fn is_contents(page: &PageIndex, grid: &Grid) -> bool {
+    let last_column = grid.column_count() - 1;
+    let entries: Vec<&Phrase> =
+        grid.iter_column(last_column).flatten().map(|fragment| &fragment.phrase).collect();
+    let is_page_number =
+        |phrase: &Phrase| phrase.word_count() == 1 && text::is_page_number(page.get_text(phrase.start));
+    let is_page_label =
+        |phrase: &Phrase| PAGE_LABELS.contains(&page.get_text(phrase.start).to_lowercase().as_str());
+    let has_other_header =
+        entries.first().is_some_and(|first| !is_page_number(first) && !is_page_label(first));
+    let has_data_column =
+        last_column > 3 || (last_column > 1 && grid.layout.columns[last_column - 1].has_values);
+    if has_other_header || has_data_column || compute_share(&entries, |phrase| is_page_number(phrase)) < 0.7 {
+        return false;
+    }
+    let numbers: Vec<u32> =
+        entries.iter().filter_map(|phrase| page.get_text(phrase.start).parse().ok()).collect();
+    numbers.len() < 2 || compute_share(numbers.windows(2), |pair| pair[0] <= pair[1]) >= 0.8
+}

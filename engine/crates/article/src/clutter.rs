@@ -213,11 +213,10 @@ fn mark_teasers(tree: &mut Tree, title_index: Option<usize>, host: Option<&str>)
         {
             continue;
         }
-        let mut related_nodes = tree
-            .get_subtree(index)
-            .iter()
-            .chain(tree.list_ancestors(index).map(|ancestor| &tree.nodes[ancestor]));
-        let href = related_nodes.find_map(|node| node.element.get_attribute("href")).unwrap_or_default();
+        let href = (index..node.end_index)
+            .chain(tree.list_ancestors(index))
+            .find_map(|related_index| tree.nodes[related_index].element.get_attribute("href"))
+            .unwrap_or_default();
         if href.contains('#') || Url::parse(href).is_ok_and(|url| host.is_some() && url.host_str() != host) {
             continue;
         }

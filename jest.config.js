@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'phosphor-react-native',
   '@shopify/flash-list',
+  '@exodus/bytes',
 ];
 
 module.exports = {

@@ -12,6 +12,7 @@ use rayon::iter::{IntoParallelIterator, ParallelIterator};
 use crate::DocumentResult;
 
 /// The result of the per-page stages for a whole document.
+#[derive(Clone)]
 pub struct PdfAnalysis {
     pub pages: Vec<AnalyzedPage>,
     pub outline: Vec<OutlineEntry>,
@@ -19,6 +20,7 @@ pub struct PdfAnalysis {
     pub title: Option<String>,
 }
 
+#[derive(Clone)]
 pub struct AnalyzedPage {
     /// For a page routed to OCR, the layout of its short text layer. It is empty when that does not decode.
     pub layout: PageLayout,

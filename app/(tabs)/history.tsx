@@ -1,1 +1,1 @@
-export { Screen as default } from '@/design/Screen';
+export { HistoryScreen as default } from '@/features/history/HistoryScreen';

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/design/Screen';
+export { HomeScreen as default } from '@/features/extract/home/HomeScreen';

@@ -1,1 +1,1 @@
-export { Screen as default } from '@/design/Screen';
+export { SettingsScreen as default } from '@/features/settings/SettingsScreen';

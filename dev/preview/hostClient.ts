@@ -33,7 +33,7 @@ export async function uploadFile(uri: string, content: BodyInit): Promise<void> 
 
 /** Uploads `content` to a new cache directory and returns its URI. */
 export async function uploadToCache(name: string, content: Blob): Promise<string> {
-  const uri = `${PROFILE_URL}cache/uploads/${crypto.randomUUID()}/${encodeURIComponent(name)}`;
+  const uri = `${PROFILE_URL}cache/incoming/${crypto.randomUUID()}/${encodeURIComponent(name)}`;
   await uploadFile(uri, content);
   return uri;
 }

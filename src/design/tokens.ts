@@ -43,6 +43,7 @@ export const lightColors = {
   onSurfaceMuted: '#5F6673',
   accent: '#4361EE',
   onAccent: '#FFFFFF',
+  onBrand: '#FFFFFF',
   accentContainer: '#EEF1FD',
   onAccentContainer: '#2A45C2',
   accentOutline: '#C5CFFA',
@@ -70,6 +71,7 @@ export const darkColors: Colors = {
   onSurfaceMuted: '#9090A8',
   accent: '#7B74E8',
   onAccent: '#0F0F17',
+  onBrand: '#FFFFFF',
   accentContainer: '#2A2760',
   onAccentContainer: '#9B96F0',
   accentOutline: '#38347A',
@@ -84,6 +86,9 @@ export const darkColors: Colors = {
   onErrorContainer: '#FF9B9B',
   scrim: 'rgba(0, 0, 0, 0.66)',
 };
+
+/** The same indigo in both themes, under `onBrand` content. */
+export const BRAND_GRADIENT = ['#4361EE', '#2A45C2'] as const;
 
 export const shadows = {
   card: '0 3px 10px rgba(24, 24, 27, 0.06)',

@@ -5,7 +5,18 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUnistyles } from 'react-native-unistyles';
 import { ToastHost } from '@/design/toast';
+import { BatchQueueProvider } from '@/features/batch/BatchQueueProvider';
+import { useEntitlementRefresh } from '@/features/upgrade/useEntitlementRefresh';
 import { StorageProvider } from './StorageProvider';
+
+const SHEET_ROUTES = [
+  'export/[id]',
+  'web-url',
+  'ocr-quality',
+  'ocr-language',
+  'default-export',
+  'clear-history',
+];
 
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
@@ -14,10 +25,15 @@ const SHEET_OPTIONS = {
 } as const;
 
 function Routes(): ReactElement {
+  useEntitlementRefresh();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="export/[id]" options={SHEET_OPTIONS} />
+      {SHEET_ROUTES.map((name) => (
+        <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+      ))}
+      <Stack.Screen name="upgrade" options={{ presentation: 'fullScreenModal' }} />
+      <Stack.Screen name="legal/[document]" options={{ presentation: 'fullScreenModal' }} />
     </Stack>
   );
 }
@@ -33,7 +49,9 @@ export function RootLayout(): ReactElement {
         >
           <StatusBar style="auto" />
           <StorageProvider>
-            <Routes />
+            <BatchQueueProvider>
+              <Routes />
+            </BatchQueueProvider>
           </StorageProvider>
           <ToastHost />
         </ThemeProvider>

@@ -1,12 +1,25 @@
 import type { FileSystem } from '@/services/fileSystem';
 
-const CACHE_NAMES = ['work', 'exports', 'camera', 'pages'] as const;
+const WORKING_CACHES = ['work', 'exports', 'camera', 'pages'] as const;
+
+/** Copies of picked and shared files. The device services clear them at launch, before a share can arrive. */
+const TRANSFER_CACHES = ['incoming', 'outgoing'] as const;
+
+type CacheName = (typeof WORKING_CACHES)[number] | (typeof TRANSFER_CACHES)[number];
 
 /** Returns the URI of one of the app's directories of temporary files. */
-export function getCacheDirectory(fileSystem: FileSystem, name: (typeof CACHE_NAMES)[number]): string {
+export function getCacheDirectory(fileSystem: FileSystem, name: CacheName): string {
   return `${fileSystem.cacheDirectory}${name}/`;
 }
 
-export async function clearCacheDirectories(fileSystem: FileSystem): Promise<void> {
-  await Promise.all(CACHE_NAMES.map((name) => fileSystem.remove(getCacheDirectory(fileSystem, name))));
+async function removeCaches(fileSystem: FileSystem, names: readonly CacheName[]): Promise<void> {
+  await Promise.all(names.map((name) => fileSystem.remove(getCacheDirectory(fileSystem, name))));
+}
+
+export function clearWorkingCaches(fileSystem: FileSystem): Promise<void> {
+  return removeCaches(fileSystem, WORKING_CACHES);
+}
+
+export function clearAllCaches(fileSystem: FileSystem): Promise<void> {
+  return removeCaches(fileSystem, [...WORKING_CACHES, ...TRANSFER_CACHES]);
 }

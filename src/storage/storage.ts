@@ -10,7 +10,7 @@ import {
 } from '@/domain/model';
 import type { Services } from '@/services/services';
 import { BatchStore } from './batchStore';
-import { clearCacheDirectories } from './cacheDirectories';
+import { clearWorkingCaches } from './cacheDirectories';
 import { ExtractionStore } from './extractionStore';
 import { OriginalStore } from './originalStore';
 import { StoredValue } from './storedValue';
@@ -38,7 +38,7 @@ export async function openStorage({ clock, fileSystem, keyValueStore }: StorageS
   const { summaries, damagedIds } = extractions.list.getState();
   const extractionIds = new Set([...summaries.map((summary) => summary.id), ...damagedIds]);
   // A failed clean-up must not keep the app from opening. The next launch repeats it.
-  await Promise.allSettled([clearCacheDirectories(fileSystem), originals.removeOrphans(extractionIds)]);
+  await Promise.allSettled([clearWorkingCaches(fileSystem), originals.removeOrphans(extractionIds)]);
   return { extractions, originals, batch: new BatchStore(fileSystem), settings, usage, entitlement };
 }
 

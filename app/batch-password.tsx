@@ -1,0 +1,1 @@
+export { BatchPasswordScreen as default } from '@/features/batch/BatchPasswordScreen';

@@ -1,0 +1,1 @@
+export { ClearHistorySheet as default } from '@/features/settings/ClearHistorySheet';

@@ -1,0 +1,1 @@
+export { DefaultExportSheet as default } from '@/features/settings/DefaultExportSheet';

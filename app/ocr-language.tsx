@@ -1,0 +1,1 @@
+export { OcrLanguageSheet as default } from '@/features/settings/OcrLanguageSheet';

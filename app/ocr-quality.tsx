@@ -1,0 +1,1 @@
+export { OcrQualitySheet as default } from '@/features/settings/OcrQualitySheet';

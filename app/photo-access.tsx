@@ -1,0 +1,1 @@
+export { PhotoAccessScreen as default } from '@/features/permissions/PhotoAccessScreen';

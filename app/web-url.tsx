@@ -1,0 +1,1 @@
+export { WebUrlSheet as default } from '@/features/extract/webUrl/WebUrlSheet';

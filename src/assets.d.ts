@@ -1,0 +1,5 @@
+declare module '*.pdf' {
+  /** Metro's ID of the bundled file. */
+  const moduleId: number;
+  export default moduleId;
+}

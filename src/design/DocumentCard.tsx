@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Card, TouchableCard } from './Card';
+import type { IconGlyph } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { ColorName } from './tokens';
+import type { TouchableProps } from './Touchable';
+
+interface DocumentCardProps extends Pick<TouchableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  icon: IconGlyph;
+  title: string;
+  subtitle: string;
+  subtitleColor?: ColorName;
+  /** A third line. */
+  detail?: ReactElement;
+  trailing?: ReactElement;
+  onPress?: () => void;
+}
+
+export function DocumentCard({
+  icon,
+  title,
+  subtitle,
+  subtitleColor = 'onSurfaceMuted',
+  detail,
+  trailing,
+  onPress,
+  ...accessibilityProps
+}: DocumentCardProps): ReactElement {
+  const content = (
+    <>
+      <IconTile glyph={icon} />
+      <View style={styles.texts}>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {title}
+            </Text>
+            <Text variant="meta" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          </View>
+          {trailing}
+        </View>
+        {detail}
+      </View>
+    </>
+  );
+  if (!onPress) return <Card style={styles.card}>{content}</Card>;
+  return (
+    <TouchableCard onPress={onPress} style={styles.card} {...accessibilityProps}>
+      {content}
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: theme.spacing.md, padding: 14 },
+  texts: { flex: 1, gap: 1 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm, minHeight: 44 },
+}));

@@ -1,0 +1,81 @@
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { StyleSheet } from 'react-native-unistyles';
+import { ConfirmDialog } from '@/design/ConfirmDialog';
+import { Icon } from '@/design/Icon';
+import { Text } from '@/design/Text';
+import { useMessages } from '@/i18n';
+
+const SHADOW_ROOM = { overflow: 'visible' } as const;
+
+interface SwipeToDeleteProps {
+  title: string;
+  onDelete: () => void;
+  /** `askToDelete` opens the confirmation without a swipe. */
+  children: (askToDelete: () => void) => ReactNode;
+}
+
+/** A row that asks whether to delete it once it is swiped to the left. */
+export function SwipeToDelete({ title, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const messages = useMessages();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function close(): void {
+    setIsConfirming(false);
+    swipeable.current?.close();
+  }
+
+  return (
+    <>
+      <Swipeable
+        ref={swipeable}
+        containerStyle={SHADOW_ROOM}
+        overshootRight={false}
+        rightThreshold={48}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableWillOpen={() => setIsConfirming(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
+        renderRightActions={() => (
+          <View aria-hidden style={styles.action}>
+            <Icon glyph={TrashIcon} color="onAccent" />
+            <Text variant="metaStrong" color="onAccent">
+              {messages.common.delete}
+            </Text>
+          </View>
+        )}
+      >
+        <View style={isSwiped && styles.inert}>{children(() => setIsConfirming(true))}</View>
+      </Swipeable>
+      {isConfirming && (
+        <ConfirmDialog
+          title={messages.history.deleteTitle}
+          message={messages.history.deleteMessage(title)}
+          confirmLabel={messages.common.delete}
+          onCancel={close}
+          onConfirm={() => {
+            close();
+            onDelete();
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  // The end of a swipe must not count as a tap on the row.
+  inert: { pointerEvents: 'none' },
+  action: {
+    minWidth: 80,
+    marginLeft: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radius.card,
+    backgroundColor: theme.colors.error,
+  },
+}));

@@ -1,0 +1,77 @@
+import type { ExtractionStore } from '@/storage/extractionStore';
+import type { ExtractionSummary } from '@/storage/fileFormats';
+import { createExcerpt, type Excerpt } from './excerpt';
+import { foldText, splitChunks, splitWords, stripMarkers } from './searchText';
+
+/** Half a frame. */
+const TIME_SLICE_MS = 8;
+
+/** Searches titles and bodies in short time slices. Each body is read once, on the first search that needs it. */
+export class HistorySearch {
+  /** The distinct folded words of each body, which take a fraction of the body's memory. */
+  private readonly vocabularies = new Map<string, Promise<string>>();
+  private sliceStart = 0;
+
+  constructor(private readonly extractions: Pick<ExtractionStore, 'read'>) {}
+
+  /** Call it when the extraction `id` changes. */
+  invalidate(id: string): void {
+    this.vocabularies.delete(id);
+  }
+
+  /** Calls `onMatch` for each of `summaries` that contains all `terms`, in order, until `signal` aborts. */
+  async findMatches(
+    summaries: ExtractionSummary[],
+    terms: string[],
+    signal: AbortSignal,
+    onMatch: (summary: ExtractionSummary) => void,
+  ): Promise<void> {
+    for (const summary of summaries) {
+      const title = foldText(summary.title);
+      const missingTerms = terms.filter((term) => !title.includes(term));
+      const vocabulary = missingTerms.length > 0 ? await this.getVocabulary(summary.id) : '';
+      await this.yieldIfBusy();
+      if (signal.aborted) return;
+      if (missingTerms.every((term) => vocabulary.includes(term))) onMatch(summary);
+    }
+  }
+
+  /** Prefers the whole phrase to a single term. Returns null when only the title matches. */
+  async findExcerpt(id: string, terms: string[], signal: AbortSignal): Promise<Excerpt | null> {
+    const markdown = await this.readMarkdown(id);
+    for (const term of new Set([terms.join(' '), ...terms])) {
+      for (const chunk of splitChunks(markdown)) {
+        await this.yieldIfBusy();
+        if (signal.aborted) return null;
+        const excerpt = createExcerpt(stripMarkers(chunk), term);
+        if (excerpt) return excerpt;
+      }
+    }
+    return null;
+  }
+
+  private getVocabulary(id: string): Promise<string> {
+    const vocabulary = this.vocabularies.get(id) ?? this.buildVocabulary(id);
+    this.vocabularies.set(id, vocabulary);
+    return vocabulary;
+  }
+
+  private async buildVocabulary(id: string): Promise<string> {
+    const words = new Set<string>();
+    for (const chunk of splitChunks(await this.readMarkdown(id))) {
+      await this.yieldIfBusy();
+      for (const word of splitWords(foldText(stripMarkers(chunk)))) words.add(word);
+    }
+    return [...words].join(' ');
+  }
+
+  private async readMarkdown(id: string): Promise<string> {
+    return (await this.extractions.read(id))?.extraction.markdown ?? '';
+  }
+
+  private async yieldIfBusy(): Promise<void> {
+    if (performance.now() - this.sliceStart < TIME_SLICE_MS) return;
+    await new Promise((resolve) => setTimeout(resolve));
+    this.sliceStart = performance.now();
+  }
+}

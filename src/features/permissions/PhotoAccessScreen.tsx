@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { goBack } from '@/design/navigation';
+import { PermissionDeniedScreen } from './PermissionDeniedScreen';
+
+export function PhotoAccessScreen(): ReactElement {
+  return <PermissionDeniedScreen kind="photoLibrary" onGranted={goBack} />;
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { Icon, type IconGlyph } from '@/design/Icon';
+import { Text } from '@/design/Text';
+import { TONES, type Tone } from '@/design/tokens';
+import { Touchable } from '@/design/Touchable';
+
+interface PillButtonProps {
+  label: string;
+  /** For a `label` that relies on its icon. */
+  accessibilityLabel?: string;
+  icon?: IconGlyph;
+  tone?: Tone;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** A small labelled button inside a full-size touch target. */
+export function PillButton({
+  label,
+  accessibilityLabel = label,
+  icon,
+  tone = 'neutral',
+  isDisabled = false,
+  onPress,
+}: PillButtonProps): ReactElement {
+  const color = tone === 'accent' ? TONES.accent.content : 'onSurface';
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      containerStyle={styles.target}
+      style={[styles.pill(tone), isDisabled && styles.disabled]}
+    >
+      {icon && <Icon glyph={icon} size={15} color={color} weight="bold" />}
+      <Text variant="metaStrong" color={color} maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  target: { minWidth: theme.sizes.touchTarget, minHeight: theme.sizes.touchTarget, paddingVertical: 7 },
+  pill: (tone: Tone) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: theme.spacing.md,
+    borderRadius: theme.radius.round,
+    backgroundColor: theme.colors[TONES[tone].container],
+  }),
+  disabled: { opacity: 0.45 },
+}));

@@ -1,0 +1,80 @@
+import Constants from 'expo-constants';
+import { useFocusEffect } from 'expo-router';
+import { memo, useCallback, useRef, useState, type ReactElement, type Ref } from 'react';
+import { AppState, useWindowDimensions } from 'react-native';
+import { useUnistyles } from 'react-native-unistyles';
+import type { EditorMode } from '@/domain/model';
+import { useMessages } from '@/i18n';
+import type { EditSession } from '../editSession';
+import EditorSurface from '../surface/EditorSurface';
+import type { SerializedChanges, SurfaceControl, SurfaceState } from '../surface/protocol';
+import { createWebViewProps } from '../webViewPolicy';
+
+const MAX_FONT_SCALE = 2.5;
+const WEB_VIEW_PROPS = createWebViewProps(Constants.expoConfig?.hostUri);
+
+interface SurfaceHostProps {
+  controlRef: Ref<SurfaceControl>;
+  session: EditSession;
+  mode: EditorMode;
+  query: string;
+  onStateChange: (state: SurfaceState) => void;
+}
+
+/** Connects the surface to `session` and the theme. It is memoized, since each render crosses the bridge. */
+export const SurfaceHost = memo(function SurfaceHost({
+  controlRef,
+  session,
+  mode,
+  query,
+  onStateChange,
+}: SurfaceHostProps): ReactElement {
+  const { colors } = useUnistyles().theme;
+  const { fontScale } = useWindowDimensions();
+  const messages = useMessages();
+  const [surfaceKey, setSurfaceKey] = useState(0);
+  const revisionAtBlur = useRef<number | null>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      // Another screen on the same extraction has edited it, so the text in this surface is outdated.
+      const isOutdated = revisionAtBlur.current !== null && revisionAtBlur.current !== session.revision;
+      if (isOutdated) setSurfaceKey((key) => key + 1);
+      return () => {
+        revisionAtBlur.current = session.revision;
+        void session.save();
+      };
+    }, [session]),
+  );
+
+  async function applyChanges(changes: SerializedChanges): Promise<void> {
+    session.applyChanges(changes);
+    // The last keystroke can arrive after the app has left the foreground, where timers stop.
+    if (AppState.currentState === 'background') void session.save();
+  }
+
+  return (
+    <EditorSurface
+      key={surfaceKey}
+      ref={controlRef}
+      dom={WEB_VIEW_PROPS}
+      mode={mode}
+      query={query}
+      fontScale={Math.min(fontScale, MAX_FONT_SCALE)}
+      labels={messages.editor.surface}
+      colors={{
+        surface: colors.surface,
+        surfaceMuted: colors.surfaceMuted,
+        outline: colors.outline,
+        text: colors.onSurface,
+        textMuted: colors.onSurfaceMuted,
+        accent: colors.accent,
+        accentText: colors.onAccentContainer,
+        match: colors.warning,
+      }}
+      loadMarkdown={async () => session.getMarkdown()}
+      onChanges={applyChanges}
+      onStateChange={async (state) => onStateChange(state)}
+    />
+  );
+});

@@ -1,6 +1,18 @@
-import { getSpansText, type Block, type ListBlock } from '@/domain/markdown/blocks';
+import {
+  createPlainSpan,
+  getSpansText,
+  type Block,
+  type ListBlock,
+  type Span,
+} from '@/domain/markdown/blocks';
 import {
   BLOCK_GAP,
+  BODY_FONT_SIZE,
+  CODE_FONT_SIZE,
+  CODE_PADDING,
+  HEADING_LINE_HEIGHT_RATIO,
+  LINE_HEIGHT_RATIO,
+  PAGE_COLORS,
   getBullet,
   getHeadingFontSize,
   LIST_INDENT,
@@ -12,6 +24,7 @@ import { isRightToLeft } from './textProperties';
 /** Deeper nesting is not indented further, so that the text keeps a readable width. */
 const MAX_INDENT = 220;
 const MARKER_DIGIT_WIDTH = 6;
+const TAB_SPACES = '    ';
 
 export type LeafBlock = Exclude<Block, { kind: 'list' | 'quote' }>;
 
@@ -90,4 +103,26 @@ export function flattenBlocks(blocks: Block[]): FlowItem[] {
 /** Counts one progress step per item, and one per row of a table. */
 export function countSteps(items: FlowItem[]): number {
   return items.reduce((count, { block }) => count + (block.kind === 'table' ? block.rows.length : 1), 0);
+}
+
+export interface TextStyle {
+  fontSize: number;
+  lineHeight: number;
+  padding: number;
+  color: string;
+}
+
+export function getTextStyle({ block, quoteIndents }: FlowItem): TextStyle {
+  const color = quoteIndents.length > 0 ? PAGE_COLORS.mutedText : PAGE_COLORS.text;
+  if (block.kind === 'heading') {
+    const fontSize = getHeadingFontSize(block.level);
+    return { fontSize, lineHeight: fontSize * HEADING_LINE_HEIGHT_RATIO, padding: 0, color };
+  }
+  const [fontSize, padding] = block.kind === 'code' ? [CODE_FONT_SIZE, CODE_PADDING] : [BODY_FONT_SIZE, 0];
+  return { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO, padding, color };
+}
+
+export function getTextSpans(block: Exclude<LeafBlock, { kind: 'table' | 'rule' }>): Span[] {
+  if (block.kind !== 'code') return block.spans;
+  return [{ ...createPlainSpan(block.text.replace(/\t/g, TAB_SPACES)), isCode: true }];
 }

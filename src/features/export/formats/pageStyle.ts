@@ -8,12 +8,14 @@ export const LINE_HEIGHT_RATIO = 1.5;
 export const HEADING_LINE_HEIGHT_RATIO = 1.3;
 export const BLOCK_GAP = 8;
 export const LIST_ITEM_GAP = 3;
-export const LIST_INDENT = 22;
+export const LIST_INDENT = 24;
 export const QUOTE_INDENT = 14;
 export const CODE_PADDING = 8;
 export const MARKER_GAP = 6;
 export const QUOTE_BAR_WIDTH = 2;
 export const RULE_THICKNESS = 0.5;
+/** A table row up to this part of a page is kept in one piece, and a header up to it repeats on each page. */
+export const MAX_UNBROKEN_PAGE_FRACTION = 1 / 3;
 /** In em, so that it shrinks with the text of a wide table. */
 export const CELL_PADDING = { horizontal: 0.6, vertical: 0.35 };
 

@@ -1,6 +1,10 @@
 /** The longest time that an export keeps the JavaScript thread between two steps. */
 const TIME_SLICE_MILLISECONDS = 50;
 
+function createAbortError(): Error {
+  return new Error('Export stopped because signal was aborted');
+}
+
 /** Reports the progress of an export, yields to the event loop, and stops the export once `signal` aborts. */
 export class Progress {
   private fraction = 0;
@@ -27,9 +31,26 @@ export class Progress {
 
   /** Lets the screen draw and handle touches. Rejects if the export was cancelled. */
   async yieldToEventLoop(): Promise<void> {
-    this.onChange?.(this.fraction);
+    if (!this.signal?.aborted) this.onChange?.(this.fraction);
     await new Promise((resolve) => setTimeout(resolve, 0));
     this.lastYieldTime = Date.now();
-    if (this.signal?.aborted) throw new Error('Export stopped because signal was aborted');
+    if (this.signal?.aborted) throw createAbortError();
+  }
+
+  /** Rejects on cancellation without waiting for `operation`, which may then never settle. */
+  waitFor<Result>(operation: Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const rejectAsAborted = (): void => reject(createAbortError());
+      if (this.signal?.aborted) rejectAsAborted();
+      this.signal?.addEventListener('abort', rejectAsAborted);
+      operation
+        .then(resolve, reject)
+        .finally(() => this.signal?.removeEventListener('abort', rejectAsAborted));
+    });
+  }
+
+  finish(): Promise<void> {
+    this.fraction = 1;
+    return this.yieldToEventLoop();
   }
 }

@@ -1,12 +1,7 @@
 import { createPlainSpan, type Span } from '@/domain/markdown/blocks';
-import type { FlowItem, LeafBlock } from '../flow';
+import { getTextSpans, getTextStyle, type FlowItem } from '../flow';
 import {
   BODY_FONT_SIZE,
-  CODE_FONT_SIZE,
-  CODE_PADDING,
-  getHeadingFontSize,
-  HEADING_LINE_HEIGHT_RATIO,
-  LINE_HEIGHT_RATIO,
   MARKER_GAP,
   PAGE_COLORS,
   PAGE_MARGIN,
@@ -20,7 +15,6 @@ import type { PageWriter } from './pageWriter';
 
 /** A heading moves to the next page unless the start of a paragraph or a table fits below it. */
 const HEIGHT_KEPT_AFTER_HEADING = 64;
-const TAB_SPACES = '    ';
 
 /** Composes characters, since a font has one glyph for a composed letter but may lack its parts. */
 function prepareSpans(spans: Span[], isBold: boolean): Span[] {
@@ -29,11 +23,6 @@ function prepareSpans(spans: Span[], isBold: boolean): Span[] {
     text: span.text.normalize('NFC').replace(/[\t\v\f\u0085\u2028\u2029]/g, ' '),
     isBold: isBold || span.isBold,
   }));
-}
-
-function getSpans(block: Exclude<LeafBlock, { kind: 'table' | 'rule' }>): Span[] {
-  if (block.kind !== 'code') return prepareSpans(block.spans, block.kind === 'heading');
-  return prepareSpans([{ ...createPlainSpan(block.text.replace(/\t/g, TAB_SPACES)), isCode: true }], false);
 }
 
 /** Returns the left edge of a box that is `indent` from the margin at which the text of `item` starts. */
@@ -78,15 +67,8 @@ async function drawText(item: FlowItem, spans: Span[], context: DrawingContext):
   await shaper.fonts.loadFonts([...markerSpans, ...spans]);
 
   const isHeading = block.kind === 'heading';
-  const fontSize = isHeading
-    ? getHeadingFontSize(block.level)
-    : block.kind === 'code'
-      ? CODE_FONT_SIZE
-      : BODY_FONT_SIZE;
-  const lineHeight = fontSize * (isHeading ? HEADING_LINE_HEIGHT_RATIO : LINE_HEIGHT_RATIO);
-  const color = item.quoteIndents.length > 0 ? PAGE_COLORS.mutedText : PAGE_COLORS.text;
+  const { fontSize, lineHeight, padding, color } = getTextStyle(item);
   const style: LineStyle = { fontSize, color, alignment: null };
-  const padding = block.kind === 'code' ? CODE_PADDING : 0;
   const width = page.contentWidth - item.indent - 2 * padding;
   const left = getLeft(page, item, item.indent + padding, width);
   const lines = breakLines(spans, width / fontSize, shaper);
@@ -131,6 +113,6 @@ export async function drawItem(item: FlowItem, context: DrawingContext): Promise
     }
     await drawTable({ ...block, rows }, indent, gapBefore, context);
   } else {
-    await drawText(item, getSpans(block), context);
+    await drawText(item, prepareSpans(getTextSpans(block), block.kind === 'heading'), context);
   }
 }

@@ -3,6 +3,7 @@ import {
   BLOCK_GAP,
   CELL_PADDING,
   LINE_HEIGHT_RATIO,
+  MAX_UNBROKEN_PAGE_FRACTION,
   PAGE_COLORS,
   PAGE_MARGIN,
   RULE_THICKNESS,
@@ -13,9 +14,6 @@ import { drawLine } from './drawLine';
 import { breakLines, measureSpans, type Line } from './lines';
 import type { PageWriter } from './pageWriter';
 import type { WordShaper } from './wordShaper';
-
-/** A row up to this part of a page is kept in one piece, and a header up to it repeats on each page. */
-const MAX_UNBROKEN_ROW_FRACTION = 1 / 3;
 
 export interface DrawingContext {
   page: PageWriter;
@@ -42,7 +40,7 @@ async function drawPart(
   const paddingX = fontSize * CELL_PADDING.horizontal;
   const paddingY = fontSize * CELL_PADDING.vertical;
   const tableWidth = columns.reduce((sum, column) => sum + column.width, 0);
-  const maxUnbrokenHeight = page.contentHeight * MAX_UNBROKEN_ROW_FRACTION;
+  const maxUnbrokenHeight = page.contentHeight * MAX_UNBROKEN_PAGE_FRACTION;
   const getHeight = (lineCount: number): number => lineCount * lineHeight + 2 * paddingY;
   const getUnbrokenHeight = (row: Row): number => Math.min(getHeight(row.lineCount), maxUnbrokenHeight);
 

@@ -1,0 +1,127 @@
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { FolderSimpleIcon } from 'phosphor-react-native/src/icons/FolderSimple';
+import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '@/design/Button';
+import { ButtonRow } from '@/design/ButtonRow';
+import { Notice } from '@/design/Notice';
+import { ProgressBar } from '@/design/ProgressBar';
+import { Spinner } from '@/design/Spinner';
+import { Text } from '@/design/Text';
+import { TextField } from '@/design/TextField';
+import type { ExportFormat } from '@/domain/model';
+import { useMessages } from '@/i18n';
+import { useServices } from '@/services/services';
+import type { Destination } from './runExport';
+import type { ExportState } from './useExport';
+
+const MAX_EXAMPLE_COUNT = 5;
+/** In a narrower window, an icon beside "Save to Files" would wrap the label. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
+interface ExportActionsProps {
+  state: ExportState;
+  format: ExportFormat;
+  fileName: string;
+  onChangeFileName: (fileName: string) => void;
+  onStart: (destination: Destination) => void;
+  onCancel: () => void;
+}
+
+function ExportProgress({ fraction, onCancel }: { fraction: number; onCancel: () => void }): ReactElement {
+  const messages = useMessages();
+  return (
+    <>
+      <View style={styles.progress}>
+        <View style={styles.progressLabel}>
+          <Text variant="bodyMedium" style={styles.progressText}>
+            {messages.export.preparing}
+          </Text>
+          <Spinner />
+        </View>
+        <ProgressBar fraction={fraction} label={messages.export.preparing} />
+      </View>
+      <Button variant="secondary" label={messages.common.cancel} onPress={onCancel} />
+    </>
+  );
+}
+
+/** The footer of the Export sheet, in each state of an export. */
+export function ExportActions(props: ExportActionsProps): ReactElement {
+  const { state, format, fileName, onChangeFileName, onStart, onCancel } = props;
+  const { common, export: messages } = useMessages();
+  const { permissions } = useServices();
+  const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+
+  if (state.step === 'running') return <ExportProgress fraction={state.fraction} onCancel={onCancel} />;
+  if (state.step === 'confirming') {
+    const examples = state.missingCharacters.slice(0, MAX_EXAMPLE_COUNT).join(' ');
+    return (
+      <>
+        <Notice icon={WarningCircleIcon} message={messages.missingCharacters(examples)} />
+        <ButtonRow>
+          <Button variant="secondary" label={common.cancel} onPress={onCancel} />
+          <Button label={messages.exportAnyway} onPress={state.confirm} />
+        </ButtonRow>
+      </>
+    );
+  }
+  return (
+    <>
+      {state.step === 'failed' && <Notice tone="error" icon={WarningCircleIcon} message={messages.failed} />}
+      {state.step === 'photosDenied' && (
+        <Notice
+          icon={ImagesIcon}
+          message={messages.photosDenied}
+          trailing={
+            <Button variant="text" label={messages.openSettings} onPress={() => permissions.openSettings()} />
+          }
+        />
+      )}
+      <TextField
+        label={messages.fileName}
+        value={fileName}
+        placeholder={common.untitled}
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={onChangeFileName}
+        trailing={<Text variant="meta" color="onSurfaceMuted" style={styles.extension}>{`.${format}`}</Text>}
+      />
+      <View style={styles.buttons}>
+        {format === 'jpg' && (
+          <Button
+            variant="secondary"
+            icon={ImagesIcon}
+            label={messages.saveToPhotos}
+            onPress={() => onStart('photos')}
+          />
+        )}
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon={showsIcons ? FolderSimpleIcon : undefined}
+            label={messages.saveToFiles}
+            onPress={() => onStart('files')}
+          />
+          <Button
+            icon={showsIcons ? ExportIcon : undefined}
+            label={messages.share}
+            onPress={() => onStart('share')}
+          />
+        </ButtonRow>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  // As tall as the file name field that it replaces, so that the sheet does not move.
+  progress: { minHeight: 70, justifyContent: 'center', gap: theme.spacing.md },
+  progressLabel: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
+  progressText: { flex: 1 },
+  extension: { paddingRight: 10 },
+  buttons: { gap: theme.spacing.md },
+}));

@@ -139,6 +139,17 @@ pub fn is_page_number(word: &str) -> bool {
         || (word.len() <= 4 && word.bytes().all(|byte| byte.is_ascii_digit()) && !is_year(word))
 }
 
+/// Whether `word` has too many letters to be a variable. One ideograph or syllable block is a word.
+pub fn is_word(word: &str) -> bool {
+    let is_ideograph = |character: char| matches!(character, '\u{3040}'..='\u{d7af}');
+    word.chars().filter(|character| character.is_alphabetic()).nth(2).is_some() || word.contains(is_ideograph)
+}
+
+/// Whether `word` ends with two decimals, as an amount of money does.
+pub fn is_amount(word: &str) -> bool {
+    matches!(word.as_bytes(), [.., b'0'..=b'9', b'.' | b',', b'0'..=b'9', b'0'..=b'9'])
+}
+
 #[cfg(test)]
 mod tests {
     use super::*;

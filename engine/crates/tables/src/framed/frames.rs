@@ -2,14 +2,17 @@
 
 use plainleaf_model::Rect;
 
-use crate::page::{PageIndex, RULING_TOLERANCE, Segment};
+use crate::page::{Line, PageIndex, RULING_TOLERANCE, Segment};
 
 /// A vertical ruling this close to the outer edge is part of the border, since no text fits between them.
 const MIN_COLUMN_WIDTH: f32 = 8.0;
 /// Double borders and cell spacing leave gaps wider than a line width at the joints.
 const JOINT_TOLERANCE: f32 = RULING_TOLERANCE * 1.5;
 
-/// Connected rulings, at least one of which divides columns.
+/// A box around text has a top, a bottom, and rules that set off a title and a footer.
+const MAX_BOX_EDGE_COUNT: usize = 4;
+
+/// Connected rulings that divide a box into columns or into several rows.
 #[derive(Debug, Clone, Default)]
 pub struct Frame {
     pub bounds: Rect,
@@ -17,6 +20,13 @@ pub struct Frame {
     pub dividers: Vec<Segment>,
     /// The ascending y of the horizontal rulings.
     pub row_edges: Vec<f32>,
+}
+
+impl Frame {
+    /// Returns the number of horizontal rulings above `line`.
+    pub fn find_band_index(&self, line: &Line) -> usize {
+        self.row_edges.partition_point(|&edge| edge < line.middle())
+    }
 }
 
 /// Returns the frames of `page` from the smallest to the largest, so that a table precedes a box around it.
@@ -79,5 +89,9 @@ fn build_frame(horizontal: Vec<Segment>, mut vertical: Vec<Segment>) -> Option<F
     });
     let mut row_edges: Vec<f32> = horizontal.iter().map(|row| row.position).collect();
     row_edges.dedup();
-    (!vertical.is_empty()).then_some(Frame { bounds, dividers: vertical, row_edges })
+    (!vertical.is_empty() || row_edges.len() > MAX_BOX_EDGE_COUNT).then_some(Frame {
+        bounds,
+        dividers: vertical,
+        row_edges,
+    })
 }

@@ -2,6 +2,7 @@
 
 mod frames;
 mod sections;
+mod single_column;
 
 use std::ops::Range;
 
@@ -26,6 +27,15 @@ pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegio
     let mut tables = Vec::new();
     for frame in &frames {
         let inside = group_lines(pool.collect(frame.bounds));
+        if frame.dividers.is_empty() {
+            if let Some(table) = single_column::build_table(page, frame, &inside)
+                .filter(|_| !pool.has_columns_beside(page, frame, &inside))
+            {
+                pool.claim(&inside);
+                tables.push(table);
+            }
+            continue;
+        }
         for (mut section, mut section_lines) in sections::split_frame(page, frame, inside) {
             if pool.has_columns_beside(page, frame, &section_lines) {
                 continue;
@@ -35,9 +45,7 @@ pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegio
                 continue;
             };
             if validation::is_framed_table(page, &grid) {
-                for phrase in section_lines.iter().flat_map(|line| &line.phrases) {
-                    pool.is_claimed[phrase.start] = true;
-                }
+                pool.claim(&section_lines);
                 tables.push(grid.into_region(page));
             }
         }
@@ -58,6 +66,12 @@ struct PhrasePool<'a> {
 }
 
 impl PhrasePool<'_> {
+    fn claim(&mut self, lines: &[Line]) {
+        for phrase in lines.iter().flat_map(|line| &line.phrases) {
+            self.is_claimed[phrase.start] = true;
+        }
+    }
+
     fn find_line_range(&self, top: f32, bottom: f32) -> Range<usize> {
         let start = self.lines.partition_point(|line| line.baseline < top);
         start..start + self.lines[start..].partition_point(|line| line.baseline <= bottom)
@@ -65,11 +79,7 @@ impl PhrasePool<'_> {
 
     /// Returns the unclaimed phrases of `line` that overlap the x range of `bounds`.
     fn iter_overlapping<'b>(&'b self, line: &'b Line, bounds: Rect) -> impl Iterator<Item = &'b Phrase> {
-        let start = line.phrases.partition_point(|phrase| phrase.bounds.right < bounds.left);
-        line.phrases[start..]
-            .iter()
-            .take_while(move |phrase| phrase.bounds.left <= bounds.right)
-            .filter(|phrase| !self.is_claimed[phrase.start])
+        line.find_overlapping(bounds).iter().filter(|phrase| !self.is_claimed[phrase.start])
     }
 
     fn collect(&self, bounds: Rect) -> Vec<Phrase> {
@@ -148,9 +158,8 @@ impl PhrasePool<'_> {
                 !frame.dividers.iter().any(|divider| left < divider.position && divider.position < right)
                     && !frame.bounds.contains_center_of(&phrase.bounds)
                     && !self.is_in_frame(phrase)
-                    && !page.is_caption_or_note(phrase)
             };
-            if !row.has_gutter() || !row.phrases.iter().all(fits_column) {
+            if !row.has_gutter() || page.is_caption_or_note(&row) || !row.phrases.iter().all(fits_column) {
                 break;
             }
             previous = row.bounds;

@@ -26,8 +26,7 @@ pub fn split_frame(page: &PageIndex, frame: &Frame, lines: Vec<Line>) -> Vec<(Fr
     let bands = split_bands(page, frame, &lines);
     let is_paragraph = |band: &Band| {
         !band.has_columns
-            && (band.lines.len() > MAX_SPANNING_ROW_LINE_COUNT
-                || page.is_caption_or_note(&band.lines[0].phrases[0]))
+            && (band.lines.len() > MAX_SPANNING_ROW_LINE_COUNT || page.is_caption_or_note(&band.lines[0]))
     };
     let mut sections = Vec::new();
     for mut section in bands.split(is_paragraph).flat_map(split_at_new_columns) {
@@ -56,13 +55,12 @@ pub fn split_frame(page: &PageIndex, frame: &Frame, lines: Vec<Line>) -> Vec<(Fr
 }
 
 fn split_bands<'a>(page: &PageIndex, frame: &Frame, lines: &'a [Line]) -> Vec<Band<'a>> {
-    let find_band_index = |line: &Line| frame.row_edges.partition_point(|&edge| edge < line.middle());
     let is_divided = |line: &Line| frame.dividers.iter().any(|divider| divider.covers(line.middle()));
     lines
-        .chunk_by(|first, second| find_band_index(first) == find_band_index(second))
+        .chunk_by(|first, second| frame.find_band_index(first) == frame.find_band_index(second))
         .map(|lines| {
-            let index = find_band_index(&lines[0]);
-            let is_caption = page.is_caption_or_note(&lines[0].phrases[0]);
+            let index = frame.find_band_index(&lines[0]);
+            let is_caption = page.is_caption_or_note(&lines[0]);
             let gutter_count = lines.iter().filter(|line| line.has_gutter()).count();
             Band {
                 lines,

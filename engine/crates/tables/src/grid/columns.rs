@@ -10,6 +10,8 @@ use crate::statistics::compute_share;
 const MAX_CROSSING_SHARE: f32 = 0.4;
 /// A narrower channel is an accident of word spacing.
 const MIN_GUTTER_WIDTH_EM: f32 = 0.25;
+/// A spreadsheet leaves only its cell padding between a right-aligned number and the next left-aligned label.
+const MIN_CLEAR_GUTTER_WIDTH: f32 = 0.5;
 /// Where rulings divide the columns, a further gutter must show in this many lines.
 const MIN_UNRULED_GUTTER_LINE_COUNT: usize = 3;
 
@@ -96,7 +98,7 @@ fn find_gutters(lines: &[Line]) -> Vec<Edge> {
             (peak, valley) = (depth, None);
         } else if depth >= peak {
             (peak, valley) = (depth, None);
-        } else if right - left >= min_width
+        } else if right - left >= if depth == 0 { MIN_CLEAR_GUTTER_WIDTH } else { min_width }
             && valley.is_none_or(|(edge, floor)| {
                 depth < floor || (depth == floor && right - left > edge.right - edge.left)
             })
@@ -108,15 +110,13 @@ fn find_gutters(lines: &[Line]) -> Vec<Edge> {
 }
 
 /// Returns each x at which the number of covering phrases changes, with the new number.
-/// Phrases that may span columns do not count: one alone in its line, and a header over a gap of the fullest line.
+/// Phrases that may span columns do not count: one alone in its line, and a header over a gap of a fuller line.
 fn compute_profile(lines: &[Line]) -> Vec<(f32, i32)> {
     let top_lines = &lines[..lines.len().min(MAX_SPANNING_HEADER_LINE_COUNT + 1)];
-    let fullest_index =
-        (0..top_lines.len()).rev().max_by_key(|&index| lines[index].phrases.len()).unwrap_or(0);
     let is_spanning_header = |index: usize, phrase: &Phrase| {
-        let below = lines[fullest_index].phrases.iter();
-        index < fullest_index
-            && below.filter(|other| other.bounds.horizontal_overlap(&phrase.bounds) > 0.0).count() > 1
+        let mut fuller_lines =
+            top_lines.iter().skip(index + 1).filter(|below| below.phrases.len() > lines[index].phrases.len());
+        fuller_lines.any(|below| below.find_overlapping(phrase.bounds).len() > 1)
     };
     let mut steps: Vec<(f32, i32)> = Vec::new();
     for (index, line) in lines.iter().enumerate().filter(|(_, line)| line.has_gutter()) {

@@ -1,5 +1,7 @@
 //! Assigns the text of each line to columns.
 
+use std::ops::Range;
+
 use super::columns::Edge;
 use crate::page::{Line, PageIndex, Phrase};
 use crate::statistics::compute_median;
@@ -136,6 +138,13 @@ pub fn split_line(page: &PageIndex, line: &Line, edges: &[Edge], columns: &[Colu
     }
 }
 
+/// Gives all `lines` their median size. Sizes from OCR are estimates whose error would hide the row pitch.
+pub fn equalize_font_sizes(lines: &mut [GridLine]) {
+    if let Some(font_size) = compute_median(lines.iter().map(|line| line.font_size)) {
+        lines.iter_mut().for_each(|line| line.font_size = font_size);
+    }
+}
+
 /// Returns the first and the last column that `phrase` reaches into.
 fn find_columns(phrase: &Phrase, edges: &[Edge]) -> (usize, usize) {
     let inset = (phrase.font_size * ALIGNMENT_TOLERANCE_EM).min(phrase.bounds.width() / 2.0);
@@ -164,10 +173,17 @@ fn find_cell_break(
         if !is_on_edge || page.get_word(position).is_attached {
             return false;
         }
-        let is_aligned = (before.right - columns[0].right).abs() < tolerance
-            || (after.left - columns[1].left).abs() < tolerance;
+        let fits_column = |positions: Range<usize>, column: &Column| {
+            positions.map(|position| page.get_word(position).bounds).any(|word| {
+                (word.left - column.left).abs() < tolerance || (word.right - column.right).abs() < tolerance
+            })
+        };
+        let is_aligned = fits_column(phrase.start..position, &columns[0])
+            && fits_column(position..phrase.end, &columns[1])
+            && ((before.right - columns[0].right).abs() < tolerance
+                || (after.left - columns[1].left).abs() < tolerance);
         let are_numbers =
             text::is_number(page.get_text(position - 1)) && text::is_number(page.get_text(position));
-        line.has_gutter() && (is_aligned || are_numbers)
+        line.has_gutter() && ((is_aligned && !edge.is_ruled) || are_numbers)
     })
 }

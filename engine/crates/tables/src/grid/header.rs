@@ -60,7 +60,12 @@ fn is_record(page: &PageIndex, layout: &Layout, line: &GridLine) -> bool {
     };
     let quantity_count =
         cells().filter(|fragment| fragment.is_value && page.is_quantity(&fragment.phrase)).count();
-    line.has_stub() && quantity_count * 2 > cells().count()
+    let has_label = line.has_stub()
+        || line
+            .fragments
+            .iter()
+            .any(|fragment| !fragment.is_value && !layout.columns[fragment.first_column].has_values);
+    has_label && quantity_count * 2 > cells().count()
 }
 
 fn count_unruled_header_lines(page: &PageIndex, layout: &Layout, lines: &[GridLine]) -> usize {

@@ -1,5 +1,6 @@
 //! Divides the lines of a candidate into columns, rows and cells.
 
+mod blank_rows;
 mod centering;
 mod columns;
 mod continuation;
@@ -12,7 +13,7 @@ mod spacing;
 mod spans;
 mod wrapping;
 
-use plainleaf_model::Rect;
+use plainleaf_model::{PageMethod, Rect};
 
 use crate::TableRegion;
 use crate::framed::Frame;
@@ -40,15 +41,17 @@ pub struct Grid {
     pub layout: Layout,
     pub rows: Vec<Row>,
     pub header_row_count: usize,
+    /// The size of the text in the middle line.
+    pub font_size: f32,
     /// The number of rulings that separate lines across all columns.
     pub separator_count: usize,
 }
 
 impl Grid {
     /// Returns `None` when `lines` have a single column, or more columns than a page can show.
-    pub fn build(page: &PageIndex, lines: &[Line], bounds: Rect, frame: Option<&Frame>) -> Option<Self> {
+    pub fn build(page: &PageIndex, page_lines: &[Line], bounds: Rect, frame: Option<&Frame>) -> Option<Self> {
         let lines: &[Line] =
-            &lines.iter().map(|line| pieces::split_at_narrow_gutters(page, line)).collect::<Vec<_>>();
+            &page_lines.iter().map(|line| pieces::split_at_narrow_gutters(page, line)).collect::<Vec<_>>();
         let edges = columns::find_edges(page, lines, frame);
         if !(1..Separator::MAX_COLUMN_COUNT).contains(&edges.len()) {
             return None;
@@ -59,6 +62,9 @@ impl Grid {
             .iter()
             .map(|line| fragments::split_line(page, line, &layout.edges, &layout.columns))
             .collect();
+        if page.content.method == PageMethod::Ocr {
+            fragments::equalize_font_sizes(&mut lines);
+        }
         let separators = separators::find_separators(page, &lines, &layout.columns);
         if layout.is_framed {
             lines.iter_mut().for_each(|line| spans::widen_to_rulings(page, &layout, line));
@@ -76,8 +82,18 @@ impl Grid {
         let mut rows = header::stack_header(&layout, header_lines, header_separators);
         let header_row_count = rows.len();
         rows.extend(rows::build_rows(page, &layout, body_lines, body_separators));
+        if let Some(frame) = frame {
+            blank_rows::insert_blank_rows(page, frame, page_lines, &mut rows);
+        }
         let separator_count = separators.iter().filter(|separator| separator.covers_all_columns).count();
-        Some(Self { bounds, layout, rows, header_row_count, separator_count })
+        Some(Self {
+            bounds,
+            layout,
+            rows,
+            header_row_count,
+            font_size: lines[lines.len() / 2].font_size,
+            separator_count,
+        })
     }
 
     pub fn column_count(&self) -> usize {

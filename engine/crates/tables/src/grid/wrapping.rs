@@ -82,6 +82,18 @@ impl OpenRow<'_> {
             })
     }
 
+    /// Whether both `line` and the row have an amount of money. A transaction has its amounts on one line,
+    /// so a credit under a debit is a new row although their columns differ.
+    fn has_second_amount(&self, line: &GridLine) -> bool {
+        let is_amount = |fragment: &Fragment| {
+            fragment.is_value
+                && fragment.first_column > 0
+                && self.layout.columns[fragment.first_column].has_values
+                && text::is_amount(self.page.get_text(fragment.phrase.end - 1))
+        };
+        line.fragments.iter().any(is_amount) && self.cells.iter().flatten().any(|cell| is_amount(cell.last))
+    }
+
     fn classify_break(&self, line: &GridLine, pitch_em: f32, next_line: Option<&GridLine>) -> RowBreak {
         let is_spaced = pitch_em > self.spacing.max_leading_em;
         let is_labeled = line.has_stub() && line.fragments.len() > 1;
@@ -96,7 +108,9 @@ impl OpenRow<'_> {
                 return RowBreak::Weak;
             }
         }
-        if !is_spaced && self.is_continued_by(line, pitch_em, next_line) {
+        if has_new_label && pitch_em > MAX_OVERLAP_PITCH_EM && self.has_second_amount(line) {
+            RowBreak::Record
+        } else if !is_spaced && self.is_continued_by(line, pitch_em, next_line) {
             RowBreak::None
         } else if !is_labeled || !has_new_label || text::is_bullet(self.page.get_text(label.phrase.start)) {
             RowBreak::Weak

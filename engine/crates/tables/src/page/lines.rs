@@ -36,6 +36,12 @@ impl Line {
         self.phrases.len() > 1
     }
 
+    /// Returns the phrases that overlap the x range of `bounds`.
+    pub fn find_overlapping(&self, bounds: Rect) -> &[Phrase] {
+        let rest = &self.phrases[self.phrases.partition_point(|phrase| phrase.bounds.right <= bounds.left)..];
+        &rest[..rest.partition_point(|phrase| phrase.bounds.left < bounds.right)]
+    }
+
     /// The blank height between this line and `other`, in em.
     pub fn measure_gap_em(&self, other: &Self) -> f32 {
         -self.bounds.vertical_overlap(&other.bounds) / self.font_size.min(other.font_size)

@@ -12,12 +12,15 @@ use plainleaf_model::{PageContent, Rect, StructureRole, Word};
 
 use crate::{TableRegion, text};
 pub use lines::{Line, compute_bounds, group_lines};
-pub use phrases::Phrase;
+pub use phrases::{MAX_MONOSPACED_SPACE_EM, Phrase};
 pub use rulings::{RULING_TOLERANCE, Rulings, Segment};
 
 /// A line of running text has at least this many words and this width. Most cells have fewer.
 const MIN_PROSE_WORD_COUNT: usize = 4;
 const MIN_PROSE_WIDTH_EM: f32 = 10.0;
+
+/// A ruling that covers this share of a table's width belongs to the whole table.
+const MIN_RULE_COVERAGE: f32 = 0.8;
 
 pub struct PageIndex<'a> {
     pub content: &'a PageContent,
@@ -94,9 +97,23 @@ impl<'a> PageIndex<'a> {
         self.get_word(phrase.start).tag.is_some_and(|tag| tag.role == StructureRole::TableCell)
     }
 
-    pub fn is_caption_or_note(&self, phrase: &Phrase) -> bool {
-        let second = (phrase.word_count() > 1).then(|| self.get_text(phrase.start + 1));
-        text::starts_caption_or_note(self.get_text(phrase.start), second)
+    /// A tab can separate a caption's label from its text, but a row that starts with "Table 1" has more cells.
+    pub fn is_caption_or_note(&self, line: &Line) -> bool {
+        let mut words = line.phrases.iter().flat_map(|phrase| self.iter_texts(phrase));
+        line.phrases.len() <= 3
+            && words.next().is_some_and(|first| text::starts_caption_or_note(first, words.next()))
+    }
+
+    /// Whether a horizontal ruling at a y within `positions` covers most of `extent`. It may be in pieces.
+    pub fn has_rule(&self, positions: Range<f32>, extent: Range<f32>) -> bool {
+        let (mut position, mut covered_length) = (f32::NAN, 0.0);
+        self.horizontal_rulings.find(positions, extent.clone()).any(|segment| {
+            if segment.position != position {
+                (position, covered_length) = (segment.position, 0.0);
+            }
+            covered_length += segment.measure_overlap(extent.start, extent.end);
+            covered_length >= (extent.end - extent.start) * MIN_RULE_COVERAGE
+        })
     }
 
     pub fn iter_filler_words(&self, bounds: Rect) -> impl Iterator<Item = u32> {

@@ -8,7 +8,7 @@ use crate::text;
 /// A word space is about 0.3 em and rarely stretches past this in justified text.
 const MAX_SPACE_EM: f32 = 0.8;
 /// A monospaced space is 0.6 em, and typed columns are at least two spaces apart.
-const MAX_MONOSPACED_SPACE_EM: f32 = 0.95;
+pub const MAX_MONOSPACED_SPACE_EM: f32 = 0.95;
 /// Typists and TeX double the space after a sentence.
 const MAX_SENTENCE_SPACE_EM: f32 = 1.3;
 /// The space that groups the digits of one number is no wider than a word space.

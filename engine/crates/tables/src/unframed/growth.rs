@@ -9,14 +9,14 @@ use crate::page::{Line, PageIndex};
 const MAX_ROW_GAP_EM: f32 = 1.7;
 /// A row that lines up with the columns, or that a ruling ties to them, may follow a wider gap.
 const MAX_ALIGNED_ROW_GAP_EM: f32 = 3.5;
+/// A label that starts a group of rows follows a blank row.
+const MAX_SECTION_GAP_EM: f32 = 2.4;
 /// The blank height between the lines of one cell.
 const MAX_WRAP_GAP_EM: f32 = 0.6;
 /// A line this much larger than the table's text is a heading.
 const MIN_HEADING_SIZE_RATIO: f32 = 1.3;
 /// A label across the columns takes one line, or two when it wraps. More lines are a paragraph.
 const MAX_SPANNING_LINE_COUNT: usize = 2;
-/// A ruling that covers this share of the run's width belongs to the whole table.
-const MIN_RULE_COVERAGE: f32 = 0.8;
 
 /// Consecutive lines and the columns they occupy.
 pub struct Run {
@@ -43,16 +43,6 @@ pub fn grow_run(page: &PageIndex, lines: &[Line], seed: usize, is_available: imp
     let range = first - growth.count_header_lines(first, &above)
         ..last + 1 + growth.count_closing_lines(first, last, &below);
     Run { range, profile: growth.profile }
-}
-
-/// Whether a ruling between `top` and `bottom` covers most of the range from `left` to `right`.
-pub fn has_rule(page: &PageIndex, top: f32, bottom: f32, left: f32, right: f32) -> bool {
-    let mut covered = (f32::NAN, 0.0);
-    page.horizontal_rulings.find(top..bottom, left..right).any(|segment| {
-        let length = segment.measure_overlap(left, right);
-        covered = (segment.position, length + if covered.0 == segment.position { covered.1 } else { 0.0 });
-        covered.1 >= (right - left) * MIN_RULE_COVERAGE
-    })
 }
 
 struct Growth<'a> {
@@ -92,7 +82,7 @@ impl Growth<'_> {
     }
 
     fn has_rule_between(&self, top: f32, bottom: f32) -> bool {
-        has_rule(self.page, top.min(bottom), top.max(bottom), self.profile.left(), self.profile.right())
+        self.page.has_rule(top.min(bottom)..top.max(bottom), self.profile.left()..self.profile.right())
     }
 
     /// Returns `None` when `line`, which is next to `previous`, ends the run.
@@ -103,10 +93,18 @@ impl Growth<'_> {
             && fit.aligned_count * 3 >= line.phrases.len() * 2;
         let is_heading =
             !is_aligned && line.font_size > self.lines[self.seed].font_size * MIN_HEADING_SIZE_RATIO;
-        if gap_em > MAX_ALIGNED_ROW_GAP_EM || is_heading || (fit.has_stub && self.is_caption(line, fit)) {
+        if gap_em > MAX_ALIGNED_ROW_GAP_EM
+            || is_heading
+            || (fit.has_stub && fit.aligned_count < 3 && self.page.is_caption_or_note(line))
+        {
             return None;
         }
-        if gap_em > MAX_ROW_GAP_EM && !is_aligned && !self.has_rule_between(previous.middle(), line.middle())
+        let is_section_label =
+            fit.has_stub && !line.has_gutter() && fit.closed_gutter_count == 0 && gap_em < MAX_SECTION_GAP_EM;
+        if gap_em > MAX_ROW_GAP_EM
+            && !is_aligned
+            && !is_section_label
+            && !self.has_rule_between(previous.middle(), line.middle())
         {
             return None;
         }
@@ -127,19 +125,6 @@ impl Growth<'_> {
             .sum();
         let is_paragraph = fit.has_stub && prose_width > width * 0.75;
         (!is_paragraph).then_some(Role::Spanning)
-    }
-
-    fn is_caption(&self, line: &Line, fit: &Fit) -> bool {
-        let first = &line.phrases[0];
-        let second = (first.word_count() == 1).then(|| line.phrases.get(1)).flatten();
-        fit.aligned_count < 3
-            && (self.page.is_caption_or_note(first)
-                || second.is_some_and(|second| {
-                    crate::text::starts_caption_or_note(
-                        self.page.get_text(first.start),
-                        Some(self.page.get_text(second.start)),
-                    )
-                }))
     }
 
     /// Returns how many of the lines above row `first`, which have `roles`, belong to the header.
@@ -185,7 +170,10 @@ impl Growth<'_> {
             {
                 break;
             }
-            let continues_stub = crate::text::starts_lowercase(self.page.get_text(line.phrases[0].start));
+            let continues_stub = crate::text::starts_lowercase(self.page.get_text(line.phrases[0].start))
+                || (line.font_size == above.font_size
+                    && above.bounds.left <= line.bounds.left + line.font_size / 2.0
+                    && line.bounds.right <= self.profile.bands[0].right);
             let gap_em = line.measure_gap_em(above);
             is_attached &= if is_total {
                 gap_em < MAX_ROW_GAP_EM

@@ -1,5 +1,6 @@
 //! Finds tables without a frame, from the gutters that consecutive lines share.
 
+mod furniture;
 mod growth;
 mod page_columns;
 mod profile;
@@ -11,15 +12,11 @@ use std::ops::Range;
 use crate::grid::Grid;
 use crate::page::{Line, PageIndex, Phrase, compute_bounds, group_lines};
 use crate::{TableRegion, validation};
-pub use growth::has_rule;
 
 /// Pages have no more columns than this many divisions give.
 const MAX_DIVISION_DEPTH: usize = 6;
 /// A line of a rejected run may join this many runs in all, which keeps the search linear.
 const MAX_VISIT_COUNT: u8 = 3;
-
-/// Running headers and footers lie within this share of the page's height from its edge.
-const PAGE_MARGIN_SHARE: f32 = 0.09;
 
 pub fn find_tables(page: &PageIndex, mut lines: Vec<Line>) -> Vec<TableRegion> {
     if lines.iter().flat_map(|line| &line.phrases).any(|phrase| phrase.is_rotated) {
@@ -37,9 +34,11 @@ fn regroup_lines(lines: &[Line], is_included: impl Fn(&Phrase) -> bool) -> Vec<L
 }
 
 /// Grows a run from each line with gutters, starting with the lines that show the most columns.
+/// A run that holds several things is divided, and each part is searched again at `depth` + 1.
 fn search_lines(page: &PageIndex, lines: &[Line], depth: usize, tables: &mut Vec<TableRegion>) {
-    let mut seeds: Vec<usize> = (0..lines.len()).filter(|&index| lines[index].has_gutter()).collect();
-    if seeds.len() < 2 {
+    let is_seed = |line: &Line| line.has_gutter() && !page.is_caption_or_note(line);
+    let mut seeds: Vec<usize> = (0..lines.len()).filter(|&index| is_seed(&lines[index])).collect();
+    if seeds.len() < 2 || depth > MAX_DIVISION_DEPTH {
         return;
     }
     seeds.sort_by_key(|&index| Reverse(lines[index].phrases.len()));
@@ -50,29 +49,26 @@ fn search_lines(page: &PageIndex, lines: &[Line], depth: usize, tables: &mut Vec
         }
         let is_available = |index: usize| visit_counts[index] < MAX_VISIT_COUNT;
         let run = growth::grow_run(page, lines, seed, is_available);
-        if run.range.len() > 1
-            && let Some(x) = page_columns::find_page_gutter(page, lines, &run)
-        {
-            let range = extend_along_gutter(lines, run.range, x, is_available);
-            visit_counts[range.clone()].fill(MAX_VISIT_COUNT);
-            if depth < MAX_DIVISION_DEPTH {
-                for is_left in [true, false] {
-                    let side = regroup_lines(&lines[range.clone()], |phrase| {
-                        (phrase.bounds.center_x() < x) == is_left
-                    });
-                    search_lines(page, &side, depth + 1, tables);
-                }
-            }
+        let run_lines = &lines[run.range.clone()];
+        if run_lines.len() < 2 {
             continue;
         }
-        visit_counts[run.range.clone()].iter_mut().for_each(|count| *count += 1);
-        for part in stacking::split_at_headers(page, &lines[run.range.clone()]) {
-            let range =
-                trim_page_furniture(page, lines, run.range.start + part.start..run.range.start + part.end);
-            if let Some(table) = build_table(page, &lines[range.clone()]) {
-                tables.push(table);
-                visit_counts[range].fill(MAX_VISIT_COUNT);
+        if let Some(x) = page_columns::find_page_gutter(page, run_lines, &run.profile) {
+            let range = extend_along_gutter(lines, run.range, x, is_available);
+            for is_left in [true, false] {
+                let side =
+                    regroup_lines(&lines[range.clone()], |phrase| (phrase.bounds.center_x() < x) == is_left);
+                search_lines(page, &side, depth + 1, tables);
             }
+            visit_counts[range].fill(MAX_VISIT_COUNT);
+        } else if let parts @ [_, _, ..] = stacking::split_at_headers(page, run_lines).as_slice() {
+            parts.iter().for_each(|part| search_lines(page, &run_lines[part.clone()], depth + 1, tables));
+            visit_counts[run.range].fill(MAX_VISIT_COUNT);
+        } else if let Some(table) = build_table(page, furniture::trim_page_furniture(page, run_lines)) {
+            tables.push(table);
+            visit_counts[run.range].fill(MAX_VISIT_COUNT);
+        } else {
+            visit_counts[run.range].iter_mut().for_each(|count| *count += 1);
         }
     }
 }
@@ -100,26 +96,4 @@ fn build_table(page: &PageIndex, lines: &[Line]) -> Option<TableRegion> {
     }
     let grid = Grid::build(page, lines, compute_bounds(lines), None)?;
     validation::is_unframed_table(page, &grid).then(|| grid.into_region(page))
-}
-
-/// Removes a running header or footer, whose left and right parts line up with the outer columns of a table.
-fn trim_page_furniture(page: &PageIndex, lines: &[Line], mut range: Range<usize>) -> Range<usize> {
-    let margin = page.content.height * PAGE_MARGIN_SHARE;
-    let is_set_apart = |line: &Line, neighbor: &Line, next: &Line| {
-        line.phrases.len() <= 3
-            && line.measure_gap_em(neighbor) > neighbor.measure_gap_em(next).max(0.4) + 0.6
-    };
-    if let [first, second, third, ..] = &lines[range.clone()]
-        && first.bounds.top < margin
-        && is_set_apart(first, second, third)
-    {
-        range.start += 1;
-    }
-    if let [.., third, second, last] = &lines[range.clone()]
-        && last.bounds.bottom > page.content.height - margin
-        && is_set_apart(last, second, third)
-    {
-        range.end -= 1;
-    }
-    range
 }

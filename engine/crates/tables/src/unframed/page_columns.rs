@@ -2,9 +2,9 @@
 
 use plainleaf_model::PageMethod;
 
-use super::growth::{Run, has_rule};
+use super::profile::Profile;
 use crate::page::{Line, PageIndex, Phrase};
-use crate::statistics::compute_share;
+use crate::statistics::{compute_median, compute_share};
 
 /// Fewer lines of prose than this are a wrapped cell and not a column of text.
 const MIN_PROSE_LINE_COUNT: usize = 3;
@@ -17,19 +17,13 @@ struct Side<'a> {
     is_prose: bool,
 }
 
-/// Returns the x of a gutter of `run` that has independent content on its two sides.
-pub fn find_page_gutter(page: &PageIndex, lines: &[Line], run: &Run) -> Option<f32> {
-    let lines = &lines[run.range.clone()];
+/// Returns the x of a gutter of `lines` that has independent content on its two sides.
+pub fn find_page_gutter(page: &PageIndex, lines: &[Line], profile: &Profile) -> Option<f32> {
     let (top, bottom) =
         (lines[0].bounds.top - lines[0].font_size, lines[lines.len() - 1].bounds.bottom + lines[0].font_size);
-    let is_ruled_across = has_rule(
-        page,
-        lines[0].middle(),
-        lines[lines.len() - 1].middle(),
-        run.profile.left(),
-        run.profile.right(),
-    );
-    let gutters = run.profile.bands.windows(2).take(MAX_GUTTER_COUNT).map(|pair| (pair[0], pair[1]));
+    let is_ruled_across =
+        page.has_rule(lines[0].middle()..lines[lines.len() - 1].middle(), profile.left()..profile.right());
+    let gutters = profile.bands.windows(2).take(MAX_GUTTER_COUNT).map(|pair| (pair[0], pair[1]));
     let interleaving: Vec<f32> = gutters
         .clone()
         .map(|(left, right)| measure_interleaving(page, lines, (left.right + right.left) / 2.0))
@@ -45,7 +39,7 @@ pub fn find_page_gutter(page: &PageIndex, lines: &[Line], run: &Run) -> Option<f
         let is_independent = if page.content.method == PageMethod::Ocr {
             has_prose && !do_entries_start_together(page, &left, &right)
         } else if interleaving < 0.2 {
-            let is_text = right.phrases.len() > MIN_PROSE_LINE_COUNT
+            let is_text = right.phrases.len() >= MIN_PROSE_LINE_COUNT
                 && compute_share(&right.phrases, |phrase| page.is_value(phrase)) < 0.5;
             has_prose
                 || has_row_order
@@ -58,28 +52,28 @@ pub fn find_page_gutter(page: &PageIndex, lines: &[Line], run: &Run) -> Option<f
     })
 }
 
-/// Returns how often the drawing order returns from the right of `x` to its left, per line with text on both sides.
+/// Returns how evenly the drawing order alternates between the two sides of `x`, from 0 to 1.
 /// A table is drawn row by row, which gives nearly 1. A page is drawn column by column, which gives nearly 0.
 fn measure_interleaving(page: &PageIndex, lines: &[Line], x: f32) -> f32 {
-    let (mut max_left_index, mut min_right_index) = (0, u32::MAX);
-    let (mut line_count, mut return_count) = (0, 0);
+    let (mut left, mut right) = (Vec::new(), Vec::new());
+    let mut adjacencies = Vec::new();
+    let get_order = |phrase: &Phrase| page.get_word_indexes(phrase)[0] as f32;
     for line in lines {
-        let (left, right) =
-            line.phrases.split_at(line.phrases.partition_point(|phrase| phrase.bounds.center_x() < x));
-        let get_index = |phrase: &Phrase| page.get_word_indexes(phrase)[0];
-        if let Some(phrase) = left.last() {
-            let is_after_right = get_index(phrase) > min_right_index;
-            line_count += usize::from(min_right_index != u32::MAX);
-            return_count += usize::from(is_after_right);
-            max_left_index = get_index(phrase);
-        }
-        if let Some(phrase) = right.first()
-            && get_index(phrase) > max_left_index
-        {
-            min_right_index = min_right_index.min(get_index(phrase));
+        let index = line.phrases.partition_point(|phrase| phrase.bounds.center_x() < x);
+        left.extend(line.phrases[..index].last().map(get_order));
+        right.extend(line.phrases.get(index).map(get_order));
+        if let (Some(before), Some(after)) = (line.phrases[..index].last(), line.phrases.get(index)) {
+            adjacencies.push(get_order(before) + before.word_count() as f32 == get_order(after));
         }
     }
-    return_count as f32 / line_count.max(1) as f32
+    let measure_balance = |side: &[f32], other: &[f32]| {
+        let middle = compute_median(other.iter().copied()).unwrap_or(0.0);
+        let share = compute_share(side, |&order| order < middle);
+        2.0 * share.min(1.0 - share)
+    };
+    // A sparse column is unbalanced, but each of its entries directly follows its left neighbor.
+    let adjacent_share = compute_share(adjacencies, |is_adjacent| is_adjacent);
+    measure_balance(&left, &right).max(measure_balance(&right, &left)).max(adjacent_share)
 }
 
 fn collect_sides<'a>(

@@ -2,7 +2,6 @@
 
 use std::ops::Range;
 
-use super::growth::has_rule;
 use crate::page::{Line, PageIndex, compute_bounds};
 use crate::statistics::{compute_median, compute_share};
 
@@ -48,9 +47,8 @@ fn is_header(page: &PageIndex, previous: &[Line], lines: &[Line]) -> bool {
             && page.iter_texts(&header.phrases[0]).eq(page.iter_texts(&first.phrases[0]))
     });
     let bounds = compute_bounds(&lines[..2]);
-    let is_ruled_off = |above: &Line, below: &Line| {
-        has_rule(page, above.middle(), below.middle(), bounds.left, bounds.right)
-    };
+    let is_ruled_off =
+        |above: &Line, below: &Line| page.has_rule(above.middle()..below.middle(), bounds.left..bounds.right);
     let is_set_apart = (is_bold(first) && !is_bold(second))
         || (is_ruled_off(first, second)
             && !previous[previous.len() - 2..].windows(2).any(|pair| is_ruled_off(&pair[0], &pair[1])));

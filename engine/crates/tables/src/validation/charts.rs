@@ -8,17 +8,18 @@ use crate::text;
 
 /// A graphic no taller than this is an icon, a check box or the rounded background of one line.
 const MAX_ICON_SIZE_EM: f32 = 2.4;
+/// A path smaller than this is a check mark, a bullet or a rounded corner.
+const MIN_CURVE_SIZE_EM: f32 = 1.5;
 /// An axis has at least this many labels.
 const MIN_TICK_COUNT: usize = 4;
-/// Data fills more of a table's cells than this share, and labels fill fewer of a drawing's.
-const MIN_DENSE_FILL_SHARE: f32 = 0.8;
+
 /// In a drawing, the curves take this multiple of the area of the text, or more.
 const MIN_DRAWING_AREA_RATIO: f32 = 2.0;
 const WHITE: u32 = 0xFF_FF_FF;
 
-/// `fill_share` is the share of the cells of `grid` that have text.
-pub fn is_chart(page: &PageIndex, grid: &Grid, fill_share: f32) -> bool {
-    let font_size = grid.iter_fragments().next().map_or(0.0, |fragment| fragment.phrase.font_size);
+/// `is_dense` tells that nearly every cell of `grid` has text.
+pub fn is_chart(page: &PageIndex, grid: &Grid, is_dense: bool) -> bool {
+    let font_size = grid.font_size;
     let (mut curves, mut fills) = (Vec::new(), Vec::new());
     for shape in &page.content.shapes {
         let surroundings = shape.bounds.expand(font_size / 2.0);
@@ -28,13 +29,15 @@ pub fn is_chart(page: &PageIndex, grid: &Grid, fill_share: f32) -> bool {
         }
         match shape.kind {
             ShapeKind::FilledRectangle { color } if color != WHITE => fills.push(shape.bounds),
-            ShapeKind::Path if shape.bounds.width() > font_size && shape.bounds.height() > font_size => {
+            ShapeKind::Path
+                if shape.bounds.width().max(shape.bounds.height()) > font_size * MIN_CURVE_SIZE_EM =>
+            {
                 curves.push(shape.bounds)
             }
             _ => {}
         }
     }
-    let is_sparse = fill_share < MIN_DENSE_FILL_SHARE;
+    let is_sparse = !is_dense;
     ((is_sparse || !curves.is_empty()) && has_axis(page, grid))
         || is_drawing(grid, &curves, font_size, is_sparse)
         || has_bars(grid, &fills)
@@ -79,7 +82,8 @@ fn is_drawing(grid: &Grid, curves: &[Rect], font_size: f32, is_sparse: bool) -> 
     let curve_area: f32 = curves.iter().filter(|curve| !is_card(curve)).map(Rect::area).sum();
     let text_area: f32 = grid.iter_fragments().map(|fragment| fragment.phrase.bounds.area()).sum();
     let has_large_curve = curves.iter().any(|curve| is_large(&curve) && !is_card(&curve));
-    curve_area > text_area * MIN_DRAWING_AREA_RATIO
+    curves.len() > grid.iter_fragments().count()
+        || curve_area > text_area * MIN_DRAWING_AREA_RATIO
         || (is_sparse && has_large_curve && curve_area > text_area / MIN_DRAWING_AREA_RATIO)
 }
 

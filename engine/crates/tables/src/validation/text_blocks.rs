@@ -25,7 +25,8 @@ pub fn is_list(page: &PageIndex, grid: &Grid) -> bool {
     let text_columns: Vec<usize> =
         (0..grid.column_count()).filter(|&column| !is_label_column(page, grid, column)).collect();
     let is_labeled = |&column: &usize| {
-        column > 0 && !text_columns.contains(&(column - 1)) && !grid.layout.columns[column].has_values
+        (column > 0 && !text_columns.contains(&(column - 1)) && !grid.layout.columns[column].has_values)
+            || compute_share(grid.iter_column(column), starts_with_bullet) >= 0.5
     };
     compute_share(grid.iter_column(0), starts_with_bullet) >= MIN_COLUMN_SHARE
         || (text_columns.last() == Some(&(grid.column_count() - 1)) && text_columns.iter().all(is_labeled))
@@ -37,18 +38,16 @@ pub fn is_code(page: &PageIndex, grid: &Grid) -> bool {
     let is_comment = |fragment: &Fragment| {
         ["#", "//", "/*"].iter().any(|marker| page.get_text(fragment.phrase.start).starts_with(marker))
     };
-    if compute_share(grid.iter_fragments(), |fragment| is_monospaced(fragment) || is_comment(fragment))
-        < MIN_COLUMN_SHARE
-    {
+    let code_fragments = grid
+        .rows
+        .iter()
+        .flat_map(|row| row.iter().take_while(|cell| !cell.first().is_some_and(is_comment)).flatten());
+    if compute_share(code_fragments, is_monospaced) < MIN_COLUMN_SHARE {
         return false;
     }
-    let has_proportional_header = grid.rows[0]
-        .iter()
-        .flatten()
-        .filter(|fragment| !is_monospaced(fragment) && !is_comment(fragment))
-        .count()
-        * 2
-        >= grid.column_count().max(3);
+    let header = || grid.rows[0].iter().flatten();
+    let has_proportional_header = !header().any(is_comment)
+        && header().filter(|fragment| !is_monospaced(fragment)).count() * 2 >= grid.column_count().max(3);
     let is_typed_page = compute_share(&page.content.words, |word| word.style.is_code) > 0.98;
     let has_values = grid.layout.columns[1..].iter().any(|column| column.has_values);
     !(has_proportional_header || is_typed_page && has_values)
@@ -62,7 +61,7 @@ pub fn has_bullet_column(page: &PageIndex, grid: &Grid) -> bool {
     };
     grid.column_count() == 2
         && !grid.layout.columns[1].has_values
-        && compute_share(grid.iter_column(0).flatten(), is_symbol) > 0.5
+        && compute_share(grid.iter_column(0), |cell| is_symbol(&cell[0])) > 0.5
 }
 
 /// Whether the grid is displayed formulas, with their relations, conditions and numbers in columns.
@@ -79,4 +78,29 @@ pub fn is_formula(page: &PageIndex, grid: &Grid) -> bool {
     symbol_row_share >= 0.3
         && compute_share(words(), is_variable) > 0.6
         && compute_share(words(), text::is_number) < 0.5
+}
+
+/// Whether the grid holds symbols and variables only, as a matrix or the labels of a drawing do.
+/// A table has words in it, or else numbers in nearly every cell.
+pub fn is_symbolic(page: &PageIndex, grid: &Grid) -> bool {
+    let has_character = |cell: &Cell, predicate: fn(&str) -> bool| {
+        cell.iter().any(|fragment| page.iter_texts(&fragment.phrase).any(predicate))
+    };
+    let is_alphanumeric = |cell: &&Cell| has_character(cell, |word| word.contains(char::is_alphanumeric));
+    let has_full_row = grid.rows.iter().any(|row| row.iter().filter(is_alphanumeric).count() >= 2);
+    let word_cell_count =
+        grid.rows.iter().flatten().filter(|cell| has_character(cell, text::is_word)).take(2).count();
+    let is_numeric = || {
+        compute_share(grid.rows.iter().flatten(), |cell| {
+            has_character(cell, |word| word.contains(char::is_numeric))
+        }) >= MIN_COLUMN_SHARE
+    };
+    !has_full_row || (word_cell_count < 2 && !(grid.rows.len() >= 3 && is_numeric()))
+}
+
+/// Whether the second of two columns repeats one tag, such as "[Function]" beside each definition.
+pub fn has_repeated_tag(page: &PageIndex, grid: &Grid) -> bool {
+    let mut tags = grid.iter_column(1).flatten().map(|fragment| page.get_text(fragment.phrase.start));
+    grid.column_count() == 2
+        && tags.next().is_some_and(|first| first.starts_with('[') && tags.all(|tag| tag == first))
 }

@@ -1,0 +1,79 @@
+//! Measures how regular a grid is. The labels of a drawing and stray text line up only here and there.
+
+use crate::grid::{Cell, Grid, Row};
+use crate::statistics::compute_share;
+
+/// Entries of one column share their left edge, right edge or center within this distance.
+const ALIGNMENT_TOLERANCE_EM: f32 = 0.6;
+/// The share of aligned entries that a table has. Indented labels and spanning cells are the rest.
+const MIN_RULED_ALIGNED_SHARE: f32 = 0.5;
+const MIN_ALIGNED_SHARE: f32 = 0.7;
+/// Without rulings, a header or many rows must explain that fewer cells than this have text.
+const MIN_UNEXPLAINED_FILL_SHARE: f32 = 0.7;
+const MIN_FILL_SHARE: f32 = 0.4;
+const MIN_SPARSE_ROW_COUNT: usize = 6;
+/// A row with this many cells is dense however many columns the table has.
+const DENSE_CELL_COUNT: usize = 4;
+
+pub fn count_cells(row: &Row) -> usize {
+    row.iter().filter(|cell| !cell.is_empty()).count()
+}
+
+/// Counts the rows with text in two or more cells.
+pub fn count_full_rows(grid: &Grid) -> usize {
+    grid.rows.iter().filter(|row| count_cells(row) >= 2).count()
+}
+
+pub fn compute_fill_share(grid: &Grid) -> f32 {
+    compute_share(grid.rows.iter().flatten(), |cell| !cell.is_empty())
+}
+
+/// Whether a grid that has rulings also has row labels and aligned entries.
+pub fn is_aligned(grid: &Grid) -> bool {
+    has_first_column(grid) && compute_aligned_share(grid) >= MIN_RULED_ALIGNED_SHARE
+}
+
+/// Whether a grid without rulings repeats one kind of row.
+pub fn is_regular(grid: &Grid) -> bool {
+    let body = &grid.rows[grid.header_row_count..];
+    let min_cell_count = (grid.column_count() / 2 + 1).min(DENSE_CELL_COUNT);
+    let dense_row_count = body.iter().filter(|row| count_cells(row) >= min_cell_count).count();
+    let lone_entry_count =
+        (1..grid.column_count()).filter(|&column| grid.iter_column(column).nth(1).is_none()).count();
+    let has_labels = grid.layout.columns.iter().any(|column| !column.has_values);
+    let can_be_sparse = grid.header_row_count > 0 || (has_labels && body.len() >= MIN_SPARSE_ROW_COUNT);
+    dense_row_count >= grid.header_row_count.max(body.len() / 3).max(1)
+        && lone_entry_count * 3 <= grid.column_count()
+        && compute_fill_share(grid) >= if can_be_sparse { MIN_FILL_SHARE } else { MIN_UNEXPLAINED_FILL_SHARE }
+        && has_first_column(grid)
+        && compute_aligned_share(grid) >= MIN_ALIGNED_SHARE
+}
+
+/// Whether the first column is more than one stray label. Its header cell is often empty.
+fn has_first_column(grid: &Grid) -> bool {
+    grid.iter_column(0).count() >= (grid.rows.len() - grid.header_row_count).min(2)
+}
+
+/// Returns the share of body cells, after the first column, that line up with the next cell of their column.
+fn compute_aligned_share(grid: &Grid) -> f32 {
+    let are_aligned = |above: &Cell, below: &Cell| {
+        let bounds = below[0].phrase.bounds;
+        // Values aligned on their decimal separator share no edge.
+        let are_overlapping_values = above[0].is_value
+            && below[0].is_value
+            && above[0].phrase.bounds.horizontal_overlap(&bounds) > 0.0;
+        are_overlapping_values
+            || above[0].phrase.measure_misalignment_em(bounds.left, bounds.right) < ALIGNMENT_TOLERANCE_EM
+    };
+    let skipped_row_count =
+        if grid.rows.len() > grid.header_row_count + 1 { grid.header_row_count } else { 0 };
+    let pairs = (1..grid.column_count()).flat_map(|column| {
+        let cells = grid.rows[skipped_row_count..]
+            .iter()
+            .map(move |row| &row[column])
+            .filter(|cell| !cell.is_empty());
+        cells.clone().zip(cells.skip(1))
+    });
+    // A single row has nothing to disagree with.
+    1.0 - compute_share(pairs, |(above, below)| !are_aligned(above, below))
+}

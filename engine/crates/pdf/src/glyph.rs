@@ -6,6 +6,8 @@ use crate::matrix::{Matrix, Point};
 
 /// Stands for a glyph whose code has no Unicode value.
 pub const UNDECODED: char = char::REPLACEMENT_CHARACTER;
+/// Stands for a glyph that takes up room in a word and adds no text, such as a stroke that justifies Arabic.
+pub const SILENT: char = '\u{200B}';
 
 /// One character, positioned in the [`Frame`] of its run. A ligature is several of these.
 #[derive(Debug, Clone, Copy, PartialEq)]
@@ -15,6 +17,8 @@ pub struct Glyph {
     pub end: f32,
     pub baseline: f32,
     pub run_index: u32,
+    /// A space was drawn between the previous glyph and this one. Spaces are not glyphs themselves.
+    pub follows_space: bool,
 }
 
 /// The attributes that consecutive glyphs share.
@@ -28,18 +32,39 @@ pub struct Run {
     pub tag: Option<StructureTag>,
     /// Drawn with text rendering mode 3 or 7, as the text layer of a searchable scan is.
     pub is_invisible: bool,
+    /// The font states neither an encoding nor Unicode values, so its codes are taken for ASCII.
+    pub is_encoding_guessed: bool,
 }
 
 #[derive(Debug, Default)]
 pub struct PageGlyphs {
     pub glyphs: Vec<Glyph>,
     pub runs: Vec<Run>,
+    has_pending_space: bool,
 }
 
 impl PageGlyphs {
     pub fn clear(&mut self) {
         self.glyphs.clear();
         self.runs.clear();
+        self.has_pending_space = false;
+    }
+
+    /// Appends `glyph`, or records it on the next glyph if it is a space.
+    #[inline]
+    pub fn push_glyph(&mut self, glyph: Glyph) {
+        let follows_space = std::mem::replace(&mut self.has_pending_space, glyph.character == ' ');
+        if glyph.character != ' ' {
+            self.glyphs.push(Glyph { follows_space, ..glyph });
+        }
+    }
+
+    /// Replaces the glyphs from `first_index` on with `characters`, spread over the extent of `template`.
+    pub fn replace_tail(&mut self, first_index: usize, characters: &[char], template: Glyph) {
+        let has_trailing_space = std::mem::replace(&mut self.has_pending_space, template.follows_space);
+        self.glyphs.truncate(first_index);
+        self.push_spread(characters, template);
+        self.has_pending_space |= has_trailing_space;
     }
 
     /// Returns the index of `run`, which is appended unless it equals the last one.
@@ -53,10 +78,10 @@ impl PageGlyphs {
     /// Appends `characters` in equal shares of the extent of `template`.
     pub fn push_spread(&mut self, characters: &[char], template: Glyph) {
         let width = (template.end - template.start) / characters.len() as f32;
-        self.glyphs.extend(characters.iter().enumerate().map(|(index, &character)| {
+        for (index, &character) in characters.iter().enumerate() {
             let start = template.start + width * index as f32;
-            Glyph { character, start, end: start + width, ..template }
-        }));
+            self.push_glyph(Glyph { character, start, end: start + width, ..template });
+        }
     }
 }
 
@@ -103,6 +128,7 @@ impl Frame {
     }
 
     /// Returns the bounding box on the page of `bounds`, which is in this frame.
+    #[inline]
     pub fn convert_to_page(&self, bounds: Rect) -> Rect {
         if *self == Self::UPRIGHT {
             return bounds;

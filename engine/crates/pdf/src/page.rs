@@ -8,8 +8,8 @@ use crate::content::{DocumentCaches, Walker};
 use crate::glyph::PageGlyphs;
 use crate::matrix::Matrix;
 use crate::orientation::turn_page_upright;
-use crate::routing::{choose_method, is_undecodable};
-use crate::words::build_words;
+use crate::routing::route_page;
+use crate::words::{build_words, mark_struck_words};
 
 /// The largest page side that PDF allows, in points.
 const MAX_PAGE_SIDE: f32 = 14_400.0;
@@ -78,16 +78,13 @@ impl<'a> PageReader<'a> {
             links: links.urls,
             ..PageContent::default()
         };
-        let glyph_counts = build_words(&mut self.page_glyphs, &links.areas, &mut content);
-        turn_page_upright(&mut content, glyph_counts);
-        let method = choose_method(&content, &self.page_glyphs);
+        let counts = build_words(&mut self.page_glyphs, &links.areas, &mut content);
+        turn_page_upright(&mut content, counts.by_quarter_turns);
+        mark_struck_words(&mut content);
+        let method = route_page(&mut content, &self.page_glyphs, &counts);
         let has_images = content.shapes.iter().any(|shape| shape.kind == ShapeKind::Image);
         if is_damaged && method == PageMethod::Ocr && !has_images {
             return Err(EngineError::Corrupt);
-        }
-        if is_undecodable(&self.page_glyphs) {
-            content.words.clear();
-            content.text.clear();
         }
         Ok(PdfPage { content, method })
     }

@@ -2,43 +2,64 @@
 
 use plainleaf_model::{PageContent, PageMethod, ShapeKind};
 
-use crate::glyph::{PageGlyphs, UNDECODED};
+use crate::glyph::PageGlyphs;
+use crate::words::GlyphCounts;
 
 const MIN_CHARACTER_COUNT: usize = 20;
 /// Formulas and symbols leave a few glyphs undecoded. A larger share means that a text font does not decode.
-const MAX_UNDECODED_SHARE: f32 = 0.3;
+const MAX_UNDECODED_SHARE: f32 = 0.15;
+const MAX_USABLE_UNDECODED_SHARE: f32 = 0.5;
 /// A scan fills its page, apart from margins and a different aspect ratio.
 const MIN_SCAN_AREA_SHARE: f32 = 0.6;
-/// A stamp, Bates number or fax header has a few short lines.
-const MAX_STAMP_CHARACTER_COUNT: usize = 250;
+/// A stamp, Bates number or fax header covers less of a page than this, which is about four lines of prose.
+const MAX_STAMP_AREA_SHARE: f32 = 0.035;
+/// Fewer characters than this say nothing about a language.
+const MIN_SAMPLE_LENGTH: usize = 60;
+/// Prose and tables have fewer symbols than this. Codes numbered from "!" in order of first use have more.
+const MAX_SYMBOL_SHARE: f32 = 0.25;
+/// Languages in Latin script have 30 to 50 percent vowels. Codes at an offset from ASCII give about 15.
+const MIN_VOWEL_SHARE: f32 = 0.22;
 
-pub fn choose_method(content: &PageContent, page_glyphs: &PageGlyphs) -> PageMethod {
-    let (mut character_count, mut undecoded_count, mut invisible_count) = (0, 0, 0);
-    for glyph in page_glyphs.glyphs.iter().filter(|glyph| glyph.character != ' ') {
-        character_count += 1;
-        undecoded_count += usize::from(glyph.character == UNDECODED);
-        invisible_count += usize::from(page_glyphs.runs[glyph.run_index as usize].is_invisible);
+/// Also removes a text layer that mostly does not decode, so that it is never preferred to the OCR result.
+pub fn route_page(content: &mut PageContent, page_glyphs: &PageGlyphs, counts: &GlyphCounts) -> PageMethod {
+    let undecoded_share =
+        (counts.undecoded + count_wrong_guesses(page_glyphs)) as f32 / counts.total.max(1) as f32;
+    if undecoded_share > MAX_USABLE_UNDECODED_SHARE {
+        content.words.clear();
+        content.text.clear();
     }
-    let has_too_little_text = character_count - undecoded_count < MIN_CHARACTER_COUNT;
-    let is_stamped_scan = character_count <= MAX_STAMP_CHARACTER_COUNT
-        && invisible_count < MIN_CHARACTER_COUNT
-        && is_covered_by_images(content);
-    if has_too_little_text || is_undecodable(page_glyphs) || is_stamped_scan {
+    let has_too_little_text = content.text.chars().nth(MIN_CHARACTER_COUNT - 1).is_none();
+    if has_too_little_text || undecoded_share > MAX_UNDECODED_SHARE || is_stamped_scan(content, counts) {
         PageMethod::Ocr
     } else {
         PageMethod::Text
     }
 }
 
-pub fn is_undecodable(page_glyphs: &PageGlyphs) -> bool {
-    let count_glyphs =
-        |character| page_glyphs.glyphs.iter().filter(|glyph| glyph.character == character).count();
-    count_glyphs(UNDECODED) as f32
-        > MAX_UNDECODED_SHARE * (page_glyphs.glyphs.len() - count_glyphs(' ')) as f32
+fn is_stamped_scan(content: &PageContent, counts: &GlyphCounts) -> bool {
+    let page_area = content.width * content.height;
+    let images = content.shapes.iter().filter(|shape| shape.kind == ShapeKind::Image);
+    counts.invisible < MIN_CHARACTER_COUNT
+        && counts.text_area <= MAX_STAMP_AREA_SHARE * page_area
+        && images.map(|image| image.bounds.area()).sum::<f32>() >= MIN_SCAN_AREA_SHARE * page_area
 }
 
-fn is_covered_by_images(content: &PageContent) -> bool {
-    let images = content.shapes.iter().filter(|shape| shape.kind == ShapeKind::Image);
-    let image_area: f32 = images.map(|image| image.bounds.area()).sum();
-    image_area >= MIN_SCAN_AREA_SHARE * content.width * content.height
+/// Returns the number of glyphs whose encoding is a guess if together they do not read like text, or else 0.
+fn count_wrong_guesses(page_glyphs: &PageGlyphs) -> usize {
+    let PageGlyphs { glyphs, runs, .. } = page_glyphs;
+    if !runs.iter().any(|run| run.is_encoding_guessed) {
+        return 0;
+    }
+    let guesses = glyphs.iter().filter(|glyph| runs[glyph.run_index as usize].is_encoding_guessed);
+    let count_guesses =
+        |predicate: fn(char) -> bool| guesses.clone().filter(|glyph| predicate(glyph.character)).count();
+    let total_count = count_guesses(|_| true);
+    let symbol_count = count_guesses(|character| "!\"#$%&'*+;<>?@[\\]^`{}~".contains(character));
+    let letter_count = count_guesses(char::is_alphabetic);
+    let vowel_count = count_guesses(|character| "aeiouyAEIOUY".contains(character));
+    let has_many_symbols =
+        total_count >= MIN_SAMPLE_LENGTH && symbol_count as f32 > MAX_SYMBOL_SHARE * total_count as f32;
+    let has_few_vowels =
+        letter_count >= MIN_SAMPLE_LENGTH && (vowel_count as f32) < MIN_VOWEL_SHARE * letter_count as f32;
+    if has_many_symbols || has_few_vowels { total_count } else { 0 }
 }

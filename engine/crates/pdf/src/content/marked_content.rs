@@ -102,7 +102,10 @@ impl<'a> Walker<'a, '_> {
                 (start.min(glyph.start), end.max(glyph.end))
             });
         convert_to_visual_order(&mut characters);
-        self.page_glyphs.glyphs.truncate(actual_text.first_glyph_index);
-        self.page_glyphs.push_spread(&characters, Glyph { start, end, ..first });
+        self.page_glyphs.replace_tail(
+            actual_text.first_glyph_index,
+            &characters,
+            Glyph { start, end, ..first },
+        );
     }
 }

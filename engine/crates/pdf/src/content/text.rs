@@ -98,6 +98,7 @@ impl<'a> Walker<'a, '_> {
             style: TextStyle::default(),
             tag: None,
             is_invisible: false,
+            is_encoding_guessed: false,
         });
         for (line_index, line) in lines.iter().enumerate() {
             let mut characters = Vec::new();
@@ -106,8 +107,14 @@ impl<'a> Walker<'a, '_> {
             let width = bounds.width().min(characters.len() as f32 * PLAIN_TEXT_CHARACTER_WIDTH * font_size);
             let center_y = bounds.top + (line_index as f32 + 0.5) * line_height;
             let baseline = center_y + (ASCENT - DESCENT) / 2.0 * font_size;
-            let template =
-                Glyph { character: ' ', start: bounds.left, end: bounds.left + width, baseline, run_index };
+            let template = Glyph {
+                character: ' ',
+                start: bounds.left,
+                end: bounds.left + width,
+                baseline,
+                run_index,
+                follows_space: false,
+            };
             self.page_glyphs.push_spread(&characters, template);
         }
         check_limit(self.get_glyph_count(), MAX_PAGE_GLYPH_COUNT)
@@ -148,10 +155,11 @@ impl<'a> Walker<'a, '_> {
                     end,
                     baseline: pen.origin.y + distance * pen.step.y,
                     run_index,
+                    follows_space: false,
                 };
                 match font_glyph.text {
                     GlyphText::Character(character) => {
-                        self.page_glyphs.glyphs.push(Glyph { character, ..glyph })
+                        self.page_glyphs.push_glyph(Glyph { character, ..glyph })
                     }
                     GlyphText::Sequence(index) => {
                         self.page_glyphs.push_spread(font.get_sequence(index), glyph);
@@ -205,7 +213,16 @@ impl<'a> Walker<'a, '_> {
             origin.y += (ASCENT - DESCENT) / 2.0 * font_size;
         }
         let (color, tag) = (self.state.fill.color, self.marked_content.tag);
-        let run = Run { frame, font_size, font_id: font.id, color, style, tag, is_invisible };
+        let run = Run {
+            frame,
+            font_size,
+            font_id: font.id,
+            color,
+            style,
+            tag,
+            is_invisible,
+            is_encoding_guessed: font.is_encoding_guessed,
+        };
         Pen { origin, step: frame.convert_from_page(step), run }
     }
 

@@ -23,7 +23,7 @@ use self::program::FontProgram;
 use self::simple::SimpleCodes;
 use self::style::FontName;
 use self::symbols::SymbolFont;
-use crate::glyph::UNDECODED;
+use crate::glyph::{SILENT, UNDECODED};
 use crate::stream::StreamDecoder;
 use crate::words::convert_to_visual_order;
 
@@ -33,7 +33,7 @@ const MAX_SEQUENCE_LENGTH: usize = 64;
 #[derive(Debug, Clone, Copy)]
 pub enum GlyphText {
     Character(char),
-    /// No character or several: an argument for [`Font::get_sequence`].
+    /// Several characters: an argument for [`Font::get_sequence`].
     Sequence(u32),
 }
 
@@ -60,6 +60,8 @@ pub struct Font<'a> {
     pub id: u32,
     pub style: TextStyle,
     pub is_vertical: bool,
+    /// Nothing in the font says which characters its codes stand for.
+    pub is_encoding_guessed: bool,
     /// The em size at a font size of 1. It differs from 1 only in Type 3 fonts.
     pub size_scale: f32,
     codes: Codes,
@@ -90,15 +92,24 @@ impl<'a> Font<'a> {
             Codes::Simple(codes) => (false, codes.estimate_size_scale(), codes.has_uniform_widths(), 256),
             Codes::Composite(codes) => (codes.is_vertical(), 1.0, None, 0),
         };
+        let (to_unicode, symbol_font) =
+            (read_to_unicode(&dictionary, decoder)?, SymbolFont::from_name(&name));
+        let has_private_codes = matches!(&codes, Codes::Simple(codes) if codes.has_private_codes());
+        let mut style = name.infer_style(&descriptor, has_uniform_widths);
+        let program = FontProgram::new(dictionary, descriptor);
+        if name.is_generated() {
+            style = program.read_style(decoder)?.unwrap_or(style);
+        }
         Ok(Self {
+            is_encoding_guessed: has_private_codes && to_unicode.is_none() && symbol_font.is_none(),
             id: name.compute_id(),
-            style: name.infer_style(&descriptor, has_uniform_widths),
+            style,
             is_vertical,
             size_scale,
             codes,
-            to_unicode: read_to_unicode(&dictionary, decoder)?,
-            symbol_font: SymbolFont::from_name(&name),
-            program: FontProgram::new(dictionary, descriptor),
+            to_unicode,
+            symbol_font,
+            program,
             simple_glyphs: vec![None; simple_glyph_count],
             composite_glyphs: FxHashMap::default(),
             sequences: Vec::new(),
@@ -145,8 +156,8 @@ impl<'a> Font<'a> {
             }
             None => characters.push(UNDECODED),
         }
-        let text = if let [character] = characters[..] {
-            GlyphText::Character(character)
+        let text = if characters.len() <= 1 {
+            GlyphText::Character(characters.pop().unwrap_or(SILENT))
         } else {
             convert_to_visual_order(&mut characters);
             self.sequences.push(characters);

@@ -2,7 +2,7 @@
 
 use unicode_normalization::UnicodeNormalization;
 
-use crate::glyph::UNDECODED;
+use crate::glyph::{SILENT, UNDECODED};
 
 /// Appends the zero or more characters that stand for `character`. All whitespace becomes U+0020.
 pub fn push_normalized(character: char, output: &mut Vec<char>) {
@@ -10,6 +10,8 @@ pub fn push_normalized(character: char, output: &mut Vec<char>) {
         ' '..='~' => output.push(character),
         // A soft hyphen that has a glyph is a visible hyphen.
         '\u{AD}' | '\u{2010}' | '\u{2011}' => output.push('-'),
+        // The tatweel stretches an Arabic word to justify its line.
+        '\u{640}' => output.push(SILENT),
         // Zero-width spaces, direction marks, variation selectors and byte order marks.
         '\u{200B}'
         | '\u{200E}'

@@ -5,8 +5,10 @@ use std::sync::Arc;
 use hayro_cmap::load_embedded;
 use hayro_font::{CMapResolverFn, CharCode, FontGlyph, FontQuery, FontResolverFn};
 use hayro_syntax::object::{Dict, Stream};
-use plainleaf_model::Result;
+use plainleaf_model::{Result, TextStyle};
 use rustc_hash::FxHashMap;
+use skrifa::attribute::{Style, Weight};
+use skrifa::raw::TableProvider;
 use skrifa::{FontRef, MetadataProvider};
 
 use super::Code;
@@ -75,6 +77,18 @@ impl<'a> FontProgram<'a> {
         }
         let glyph_id = self.load_font(decoder)?.map(|font| font.map_code(convert_code(code)).to_u32());
         Ok(glyph_id.and_then(|id| self.characters_by_glyph_id.as_ref()?.get(&id).copied()))
+    }
+
+    /// Returns the style that an embedded TrueType program declares.
+    pub fn read_style(&self, decoder: &mut StreamDecoder) -> Result<Option<TextStyle>> {
+        let Some(stream) = self.descriptor.get::<Stream>("FontFile2") else { return Ok(None) };
+        let data = decoder.decode(&stream)?;
+        Ok(FontRef::from_index(&data, 0).ok().map(|font| TextStyle {
+            is_bold: font.attributes().weight >= Weight::SEMI_BOLD,
+            is_italic: font.attributes().style != Style::Normal,
+            is_code: font.post().is_ok_and(|table| table.is_fixed_pitch() != 0),
+            is_strikethrough: false,
+        }))
     }
 
     fn find_stream(&self) -> Option<Stream<'a>> {

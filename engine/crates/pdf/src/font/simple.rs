@@ -32,6 +32,7 @@ pub struct SimpleCodes {
     widths: Vec<f32>,
     missing_width: f32,
     is_type3: bool,
+    is_embedded_true_type: bool,
     base_encoding: BaseEncoding,
     /// The glyph names that differ from the base encoding. The last entry for a code applies.
     differences: Vec<(u8, Vec<u8>)>,
@@ -53,6 +54,7 @@ impl SimpleCodes {
             widths: widths.iter().flat_map(Array::iter::<f32>).take(256).map(|width| width * scale).collect(),
             missing_width: descriptor.get::<f32>("MissingWidth").unwrap_or(0.0) * scale,
             is_type3,
+            is_embedded_true_type: descriptor.contains_key("FontFile2"),
             base_encoding: match encoding_name.as_deref() {
                 Some(b"WinAnsiEncoding" | b"PDFDocEncoding") => BaseEncoding::WinAnsi,
                 Some(b"MacRomanEncoding") => BaseEncoding::MacRoman,
@@ -67,6 +69,11 @@ impl SimpleCodes {
     pub fn get_width(&self, code: u8) -> Option<f32> {
         let width = usize::from(code).checked_sub(self.first_code).and_then(|index| self.widths.get(index));
         (!self.widths.is_empty()).then(|| width.copied().unwrap_or(self.missing_width))
+    }
+
+    /// Returns whether the codes can be arbitrary: a Type 1 program names its glyphs, but the others need not.
+    pub fn has_private_codes(&self) -> bool {
+        self.base_encoding == BaseEncoding::BuiltIn && (self.is_type3 || self.is_embedded_true_type)
     }
 
     /// A Type 3 font has no em square: bitmap fonts, for example, measure in pixels at a font size of 1.
@@ -107,6 +114,8 @@ impl SimpleCodes {
             let text = if self.is_type3 { None } else { program.read_text(code, decoder)? };
             return Ok(text.or_else(|| parse_numbered_glyph_name(name, byte)));
         }
+        // macOS re-encodes the glyphs of a symbol font by their meaning.
+        let symbol_font = symbol_font.filter(|_| self.base_encoding != BaseEncoding::MacRoman);
         if let Some(character) = symbol_font.and_then(|font| font.decode_byte(byte)) {
             return Ok(Some(character.into()));
         }

@@ -10,8 +10,6 @@ const FIXED_PITCH_FLAG: u32 = 1;
 const ITALIC_FLAG: u32 = 1 << 6;
 const FORCE_BOLD_FLAG: u32 = 1 << 18;
 const MIN_BOLD_WEIGHT: f32 = 600.0;
-/// Regular text faces have stems of 60 to 100 thousandths of an em, and bold ones 130 or more.
-const MIN_BOLD_STEM_WIDTH: f32 = 130.0;
 const MIN_ITALIC_ANGLE: f32 = 4.0;
 
 /// "-medi" is the bold of the URW fonts that TeX uses for Times; "medium" is excluded below.
@@ -38,6 +36,7 @@ const TEX_BOLD_PREFIXES: &[&str] =
 const TEX_ITALIC_PREFIXES: &[&str] =
     &["cmti", "cmsl", "cmbxti", "cmssi", "sfti", "sfsl", "sfbi", "ecti", "linlibertineti"];
 const TEX_MONOSPACE_PREFIXES: &[&str] = &["cmtt", "cmsltt", "cmitt", "sftt", "ectt", "txtt", "t1xtt"];
+const GENERATED_PREFIXES: &[&str] = &["cidfont", "tt", "mstt", "font"];
 /// Mathematical fonts are slanted by convention, not for emphasis.
 const MATH_MARKERS: &[&str] = &["cmmi", "cmsy", "cmex", "math", "txmi", "txsy", "mtmi", "mtsy", "symbol"];
 
@@ -57,6 +56,12 @@ impl FontName {
 
     pub fn compute_id(&self) -> u32 {
         if self.0.is_empty() { 0 } else { FxBuildHasher.hash_one(&self.0) as u32 }
+    }
+
+    /// Printer drivers replace a font's name with a serial number, as in "CIDFont+F1" or "TTE1A2B3C8t00".
+    pub fn is_generated(&self) -> bool {
+        let is_numbered = self.0.ends_with(|character: char| character.is_ascii_digit());
+        self.0.is_empty() || (is_numbered && (self.0.len() <= 4 || self.starts_with_any(GENERATED_PREFIXES)))
     }
 
     pub fn contains_any(&self, markers: &[&str]) -> bool {
@@ -92,13 +97,9 @@ impl FontName {
             || (self.starts_with_any(TEX_BOLD_PREFIXES) && !self.starts_with_any(&["cmbr"]))
             || self.0.ends_with(".b")
             || self.0.ends_with(".bi");
-        if has_bold_name {
-            return true;
-        }
-        if let Some(weight) = descriptor.get::<f32>("FontWeight") {
-            return weight >= MIN_BOLD_WEIGHT && !self.contains_any(REGULAR_MARKERS);
-        }
-        let has_wide_stems = descriptor.get::<f32>("StemV").is_some_and(|width| width >= MIN_BOLD_STEM_WIDTH);
-        (flags & FORCE_BOLD_FLAG != 0 || has_wide_stems) && !self.contains_any(REGULAR_MARKERS)
+        // `StemV` is no evidence: producers write the same arbitrary value for regular and bold fonts.
+        let is_declared_bold = flags & FORCE_BOLD_FLAG != 0
+            || descriptor.get::<f32>("FontWeight").is_some_and(|weight| weight >= MIN_BOLD_WEIGHT);
+        has_bold_name || (is_declared_bold && !self.contains_any(REGULAR_MARKERS))
     }
 }

@@ -2,7 +2,10 @@
 
 use unicode_normalization::char::is_combining_mark;
 
-use crate::glyph::{Glyph, UNDECODED};
+use crate::glyph::{Glyph, PageGlyphs};
+
+/// Glyphs of one line are shifted against each other by less than this, in em.
+const MAX_BASELINE_SHIFT: f32 = 0.3;
 
 /// Hebrew, Arabic, Syriac, Thaana and N'Ko, without the Arabic digits and number signs, which run left to right.
 #[inline]
@@ -18,16 +21,37 @@ pub fn convert_to_visual_order(characters: &mut Vec<char>) {
     }
 }
 
-/// Appends the text of a word that has right-to-left letters.
-pub fn push_in_logical_order(glyphs: &[Glyph], text: &mut String) {
-    let mut clusters: Vec<&[Glyph]> = glyphs.chunk_by(|_, next| is_combining_mark(next.character)).collect();
-    clusters.sort_by(|first, second| {
-        (first[0].start + first[0].end).total_cmp(&(second[0].start + second[0].end))
-    });
-    let characters = clusters.into_iter().flatten().map(|glyph| glyph.character);
-    let visual: Vec<char> =
-        characters.filter(|character| *character != ' ' && *character != UNDECODED).collect();
-    text.extend(reverse_text(&visual));
+/// Sorts the glyphs of each line with right-to-left letters from left to right, because producers draw such
+/// lines in either direction, and in pieces. Returns whether the page has such a line.
+pub fn sort_right_to_left_lines(page_glyphs: &mut PageGlyphs) -> bool {
+    let PageGlyphs { glyphs, runs, .. } = page_glyphs;
+    let has_right_to_left_letter =
+        |glyphs: &[Glyph]| glyphs.iter().any(|glyph| is_right_to_left(glyph.character));
+    if !has_right_to_left_letter(glyphs) {
+        return false;
+    }
+    let is_same_line = |previous: &Glyph, next: &Glyph| {
+        let (previous_run, next_run) = (&runs[previous.run_index as usize], &runs[next.run_index as usize]);
+        previous_run.frame == next_run.frame
+            && (next.baseline - previous.baseline).abs() <= MAX_BASELINE_SHIFT * next_run.font_size
+    };
+    for line in glyphs.chunk_by_mut(is_same_line).filter(|line| has_right_to_left_letter(line)) {
+        if !line.is_sorted_by(|first, second| first.end <= second.end) {
+            // The sort is stable, and a mark ends with its letter, so it stays behind it.
+            line.sort_by(|first, second| first.end.total_cmp(&second.end));
+            // The order of the spaces is lost, so the gaps alone separate the words.
+            line.iter_mut().for_each(|glyph| glyph.follows_space = false);
+        }
+    }
+    true
+}
+
+/// Reorders the word at the end of `text`, which begins at the byte offset `start`.
+pub fn convert_to_logical_order(text: &mut String, start: usize) {
+    if text[start..].chars().any(is_right_to_left) {
+        let visual: Vec<char> = text.drain(start..).collect();
+        text.extend(reverse_text(&visual));
+    }
 }
 
 /// Reverses right-to-left text, except within numbers and Latin words, and keeps marks after their letters.

@@ -2,7 +2,7 @@
 
 use std::ops::Range;
 
-use crate::glyph::{Glyph, PageGlyphs, Run};
+use crate::glyph::{Glyph, PageGlyphs, Run, SILENT};
 
 /// A copy is offset by a hairline for bold, and by a little more for a shadow. In em.
 const MAX_OFFSET: f32 = 0.12;
@@ -28,7 +28,7 @@ pub fn remove_duplicates(page_glyphs: &mut PageGlyphs, page_side: f32) {
     // `glyphs[..length]` is the output so far, and `glyphs[start..]` the remaining input.
     let (mut length, mut start) = (0, 0);
     while start < page_glyphs.glyphs.len() {
-        let PageGlyphs { glyphs, runs } = &*page_glyphs;
+        let PageGlyphs { glyphs, runs, .. } = &*page_glyphs;
         let end = start
             + 1
             + glyphs[start..].windows(2).take_while(|pair| is_advancing(&pair[0], &pair[1])).count();
@@ -58,6 +58,7 @@ fn is_copy(original: &Glyph, copy: &Glyph, runs: &[Run]) -> bool {
     let (original_run, copy_run) = (&runs[original.run_index as usize], &runs[copy.run_index as usize]);
     let max_offset = MAX_OFFSET * copy_run.font_size;
     original.character == copy.character
+        && copy.character != SILENT
         && (original.start - copy.start).abs()
             < max_offset.min(MAX_OFFSET_IN_WIDTHS * (copy.end - copy.start))
         && (original.baseline - copy.baseline).abs() < max_offset

@@ -12,7 +12,7 @@ const MAX_MARK_DISTANCE: f32 = 0.5;
 
 /// Moves each mark behind its letter and composes the two where Unicode has one character for them.
 pub fn attach_marks(page_glyphs: &mut PageGlyphs) {
-    let PageGlyphs { glyphs, runs } = page_glyphs;
+    let PageGlyphs { glyphs, runs, .. } = page_glyphs;
     let Some(first_index) = glyphs.iter().position(|glyph| get_combining_form(glyph.character).is_some())
     else {
         return;
@@ -20,6 +20,7 @@ pub fn attach_marks(page_glyphs: &mut PageGlyphs) {
     // `glyphs[..length]` is the output so far, and it never overtakes the input.
     let mut length = first_index;
     let mut early_marks: Vec<char> = Vec::new();
+    let mut has_early_space = false;
     for index in first_index..glyphs.len() {
         let glyph = glyphs[index];
         if let Some(mark) = get_combining_form(glyph.character) {
@@ -29,12 +30,13 @@ pub fn attach_marks(page_glyphs: &mut PageGlyphs) {
             let previous_distance =
                 glyphs[..length].last().and_then(|base| measure_distance(&glyph, base, font_size));
             let next_distance = next.and_then(|base| measure_distance(&glyph, base, font_size));
-            // Only a spacing accent or a right-to-left mark can be drawn before its letter.
-            let can_precede = mark != glyph.character || is_right_to_left(mark);
+            // Spacing accents, right-to-left marks and TeX's negation slash can be drawn before their letters.
+            let can_precede = mark != glyph.character || is_right_to_left(mark) || mark == '\u{338}';
             if can_precede
                 && next_distance.is_some_and(|next| previous_distance.is_none_or(|previous| next < previous))
             {
                 early_marks.push(mark);
+                has_early_space |= glyph.follows_space;
                 continue;
             }
             if previous_distance.is_some() {
@@ -42,7 +44,8 @@ pub fn attach_marks(page_glyphs: &mut PageGlyphs) {
                 continue;
             }
         }
-        glyphs[length] = glyph;
+        let follows_space = glyph.follows_space | std::mem::take(&mut has_early_space);
+        glyphs[length] = Glyph { follows_space, ..glyph };
         length += 1;
         for mark in early_marks.drain(..) {
             length = append_mark(glyphs, length, mark);
@@ -62,8 +65,8 @@ fn append_mark(glyphs: &mut [Glyph], length: usize, mark: char) -> usize {
             length
         }
         None => {
-            // The mark takes the letter's extent, so that the gap to the next letter stays the same.
-            glyphs[length] = Glyph { character: mark, ..base };
+            // The mark ends with its letter, so that the gap to the next letter stays the same.
+            glyphs[length] = Glyph { character: mark, start: base.end, follows_space: false, ..base };
             length + 1
         }
     }
@@ -74,8 +77,7 @@ fn measure_distance(mark: &Glyph, base: &Glyph, font_size: f32) -> Option<f32> {
     let center = (mark.start + mark.end) / 2.0;
     let is_spacing_accent = !is_combining_mark(mark.character);
     let margin = if is_spacing_accent { 0.0 } else { MAX_MARK_DISTANCE * font_size };
-    let is_on_base = base.character != ' '
-        && (!is_spacing_accent || (base.character.is_alphabetic() && mark.end > mark.start))
+    let is_on_base = (!is_spacing_accent || (base.character.is_alphabetic() && mark.end > mark.start))
         && (mark.baseline - base.baseline).abs() <= MAX_ACCENT_SHIFT * font_size
         && center > base.start - margin
         && center < base.end + margin;

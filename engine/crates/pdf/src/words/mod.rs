@@ -4,120 +4,154 @@ mod bidi;
 mod duplicates;
 mod marks;
 mod spacing;
+mod strikethrough;
 
 use plainleaf_model::{PageContent, Rect, Word};
 
 pub use self::bidi::convert_to_visual_order;
-use self::bidi::{is_right_to_left, push_in_logical_order};
-use self::spacing::{Boundary, classify_boundaries};
+pub use self::strikethrough::mark_struck_words;
 use crate::annotations::LinkArea;
-use crate::glyph::{Glyph, PageGlyphs, Run, UNDECODED};
+use crate::glyph::{Glyph, PageGlyphs, Run, SILENT, UNDECODED};
 
 /// The extent of a word above and below its baseline, in em.
 pub const ASCENT: f32 = 0.8;
 pub const DESCENT: f32 = 0.2;
-/// A page of prose has about one word in six glyphs.
-const TYPICAL_WORD_LENGTH: usize = 5;
+const TYPICAL_WORD_LENGTH: usize = 4;
 
-/// Fills `content` with words, and returns the number of glyphs for each value of [`Word::quarter_turns`].
+/// Counts of a page's glyphs, without spaces and duplicates.
+#[derive(Debug, Default)]
+pub struct GlyphCounts {
+    /// For each value of [`Word::quarter_turns`]. Diagonal text is left out.
+    pub by_quarter_turns: [usize; 4],
+    pub total: usize,
+    pub undecoded: usize,
+    pub invisible: usize,
+    /// The area of the words that are not diagonal, in square points.
+    pub text_area: f32,
+}
+
+/// Appends the words of `page_glyphs` to `content`.
 pub fn build_words(
     page_glyphs: &mut PageGlyphs,
     link_areas: &[LinkArea],
     content: &mut PageContent,
-) -> [usize; 4] {
-    duplicates::remove_duplicates(page_glyphs, content.width.max(content.height));
+) -> GlyphCounts {
+    let page_side = content.width.max(content.height);
+    duplicates::remove_duplicates(page_glyphs, page_side);
     marks::attach_marks(page_glyphs);
-    let PageGlyphs { glyphs, runs } = page_glyphs;
-    content.text.reserve(glyphs.len());
-    content.words.reserve(glyphs.len() / TYPICAL_WORD_LENGTH);
-    let mut writer = WordWriter { content, link_areas, glyph_counts: [0; 4] };
-    let boundaries = classify_boundaries(glyphs, runs);
-    let mut start = 0;
-    while start < glyphs.len() {
-        let length =
-            1 + boundaries[start + 1..].iter().take_while(|boundary| **boundary == Boundary::None).count();
-        let run = &runs[glyphs[start].run_index as usize];
-        writer.write_word(&glyphs[start..start + length], run, boundaries[start] == Boundary::StyleChange);
-        start += length;
-    }
-    writer.glyph_counts
+    let has_right_to_left_text = bidi::sort_right_to_left_lines(page_glyphs);
+    content.text.reserve(page_glyphs.glyphs.len());
+    content.words.reserve(page_glyphs.glyphs.len() / TYPICAL_WORD_LENGTH);
+    let mut writer = WordWriter {
+        content,
+        link_areas,
+        has_right_to_left_text,
+        valid_area: Rect::new(0.0, 0.0, page_side, page_side).expand(page_side),
+        counts: GlyphCounts::default(),
+    };
+    spacing::split_words(&page_glyphs.glyphs, &page_glyphs.runs, |glyphs, run, is_attached| {
+        writer.write_word(glyphs, run, is_attached);
+    });
+    writer.counts
 }
 
 struct WordWriter<'a> {
     content: &'a mut PageContent,
     link_areas: &'a [LinkArea],
-    glyph_counts: [usize; 4],
+    has_right_to_left_text: bool,
+    /// A line that runs off the page keeps its words, up to a distance that bounds their coordinates.
+    valid_area: Rect,
+    counts: GlyphCounts,
 }
 
 impl WordWriter<'_> {
     /// Splits the word where a link starts or ends in it, as before the full stop after a URL.
+    #[inline]
     fn write_word(&mut self, glyphs: &[Glyph], run: &Run, mut is_attached: bool) {
-        if glyphs[0].character == ' ' {
-            return;
-        }
         let bounds = measure_glyphs(glyphs, run);
         let is_linked = |area: &&LinkArea| {
-            area.bounds.horizontal_overlap(&bounds) > 0.0
-                && (area.bounds.top..=area.bounds.bottom).contains(&bounds.center_y())
+            (area.bounds.top..=area.bounds.bottom).contains(&bounds.center_y())
+                && area.bounds.horizontal_overlap(&bounds) > 0.0
         };
         let Some(area) = self.link_areas.iter().find(is_linked) else {
-            return self.push_word(glyphs, run, Word { bounds, is_attached, ..Word::default() });
+            return self.push_word(glyphs, run, bounds, is_attached, None);
         };
         let is_in_area = |glyph: &Glyph| area.bounds.contains_center_of(&measure_glyphs(&[*glyph], run));
         for part in glyphs.chunk_by(|first, second| is_in_area(first) == is_in_area(second)) {
             let link_index = is_in_area(&part[0]).then_some(area.link_index);
-            self.push_word(
-                part,
-                run,
-                Word { bounds: measure_glyphs(part, run), is_attached, link_index, ..Word::default() },
-            );
+            self.push_word(part, run, measure_glyphs(part, run), is_attached, link_index);
             is_attached = true;
         }
     }
 
-    /// `word` supplies the bounds, the link and whether the word is attached.
     #[inline]
-    fn push_word(&mut self, glyphs: &[Glyph], run: &Run, word: Word) {
-        let text = &mut self.content.text;
-        let start = text.len() as u32;
-        if glyphs.iter().any(|glyph| is_right_to_left(glyph.character)) {
-            push_in_logical_order(glyphs, text);
-        } else {
-            text.extend(
-                glyphs
-                    .iter()
-                    .map(|glyph| glyph.character)
-                    .filter(|character| *character != ' ' && *character != UNDECODED),
-            );
-        }
-        let text_range = start..text.len() as u32;
-        let page_side = self.content.width.max(self.content.height);
-        let is_near_page =
-            Rect::new(0.0, 0.0, page_side, page_side).expand(page_side).contains_center_of(&word.bounds);
-        if text_range.is_empty()
-            || !is_near_page
-            || word.bounds.width().max(word.bounds.height()) > 2.0 * page_side
+    fn push_word(
+        &mut self,
+        glyphs: &[Glyph],
+        run: &Run,
+        bounds: Rect,
+        is_attached: bool,
+        link_index: Option<u16>,
+    ) {
+        let area = &self.valid_area;
+        if !(bounds.left >= area.left
+            && bounds.top >= area.top
+            && bounds.right <= area.right
+            && bounds.bottom <= area.bottom)
         {
             return;
         }
+        let start = self.content.text.len();
+        self.push_text(glyphs);
         let quarter_turns = run.frame.get_quarter_turns();
+        self.counts.total += glyphs.len();
+        self.counts.invisible += if run.is_invisible { glyphs.len() } else { 0 };
         if !run.frame.is_diagonal() {
-            self.glyph_counts[usize::from(quarter_turns)] += glyphs.len();
+            self.counts.by_quarter_turns[usize::from(quarter_turns)] += glyphs.len();
+            self.counts.text_area += bounds.area();
+        }
+        if self.content.text.len() == start {
+            return;
         }
         let touches_previous =
-            |previous: &Word| previous.bounds.expand(run.font_size / 2.0).intersects(&word.bounds);
+            |previous: &Word| previous.bounds.expand(run.font_size / 2.0).intersects(&bounds);
         self.content.words.push(Word {
-            text_range,
-            baseline: word.bounds.bottom - DESCENT * run.font_size,
+            text_range: start as u32..self.content.text.len() as u32,
+            bounds,
+            baseline: bounds.bottom - DESCENT * run.font_size,
             font_size: run.font_size,
             font_id: run.font_id,
             color: run.color,
             style: run.style,
-            is_attached: word.is_attached && self.content.words.last().is_some_and(touches_previous),
+            is_attached: is_attached && self.content.words.last().is_some_and(touches_previous),
             quarter_turns,
+            link_index,
             tag: run.tag,
-            ..word
         });
+    }
+
+    /// An undecoded glyph among decoded ones stays as U+FFFD, so that the reader sees where a letter is missing.
+    #[inline]
+    fn push_text(&mut self, glyphs: &[Glyph]) {
+        let text = &mut self.content.text;
+        let start = text.len();
+        let (mut undecoded_count, mut silent_count) = (0, 0);
+        for glyph in glyphs {
+            match glyph.character {
+                character @ ..='\x7F' => text.push(character),
+                SILENT => silent_count += 1,
+                character => {
+                    undecoded_count += usize::from(character == UNDECODED);
+                    text.push(character);
+                }
+            }
+        }
+        self.counts.undecoded += undecoded_count;
+        if undecoded_count + silent_count == glyphs.len() {
+            text.truncate(start);
+        } else if self.has_right_to_left_text {
+            bidi::convert_to_logical_order(text, start);
+        }
     }
 }
 

@@ -2,10 +2,12 @@
 
 use url::Url;
 
-use crate::tree::{Clutter, Node, Tree};
+use crate::tree::{Clutter, Node, Tree, measure_text};
 
 /// A linked heading with no more text than this around it advertises another page.
 const MAX_TEASER_LENGTH: usize = 400;
+/// Only a section name or a date precedes the heading of a teaser.
+const MAX_KICKER_LENGTH: usize = 60;
 /// A caption is a sentence or two.
 const MAX_CAPTION_LENGTH: usize = 300;
 const MIN_LINK_CARD_LENGTH: usize = 100;
@@ -61,8 +63,9 @@ fn classify_element(tree: &Tree, index: usize) -> Clutter {
     let has_descendant =
         |tags: &[&str]| tree.get_subtree(index).iter().any(|descendant| tags.contains(&descendant.get_tag()));
     let is_clutter = match node.get_tag() {
-        "nav" | "aside" | "dialog" | "menu" | "figcaption" | "label" => true,
-        "footer" => tree.nodes[node.parent_index].get_tag() != "blockquote",
+        "nav" | "dialog" => return Clutter::OtherProse,
+        "aside" | "menu" | "figcaption" | "label" => true,
+        "footer" if tree.nodes[node.parent_index].get_tag() != "blockquote" => return Clutter::OtherProse,
         "form" => !has_descendant(&["h1", "article"]),
         "figure" => {
             !has_descendant(&["table", "pre", "blockquote"])
@@ -221,7 +224,10 @@ fn mark_teasers(tree: &mut Tree, title_index: Option<usize>, host: Option<&str>)
             continue;
         }
         let is_small = |&ancestor: &usize| {
+            let count_preceding_length =
+                || tree.nodes[ancestor..index].iter().map(|node| measure_text(&node.text)).sum::<usize>();
             tree.nodes[ancestor].text_length <= MAX_TEASER_LENGTH
+                && count_preceding_length() <= MAX_KICKER_LENGTH
                 && !title_index.is_some_and(|title| tree.contains(ancestor, title))
         };
         let wrapper = tree.list_ancestors(index).take_while(is_small).last();

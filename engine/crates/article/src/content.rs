@@ -35,7 +35,8 @@ pub(crate) fn find_article(tree: &Tree, title_index: Option<usize>) -> Option<Ve
     let factors = compute_clutter_factors(tree, title_index);
     let get_value =
         |index: usize| (scores[index].prose - scores[index].navigation * LINK_PENALTY) * factors[index];
-    let candidates = (0..tree.nodes.len()).filter(|&index| scores[index].prose >= MIN_ARTICLE_PROSE);
+    let candidates =
+        (0..tree.nodes.len()).filter(|&index| scores[index].prose * factors[index] >= MIN_ARTICLE_PROSE);
     let best_index = candidates.max_by(|&left, &right| get_value(left).total_cmp(&get_value(right)))?;
     let mut root_index = best_index;
     while let Some(child_index) = find_dominant_child(tree, &scores, root_index) {

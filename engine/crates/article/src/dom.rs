@@ -9,11 +9,11 @@ use html5ever::{Attribute, LocalName, ParseOpts, QualName, ns, parse_document};
 use plainleaf_model::{EngineError, Result};
 
 /// The parser's time for each tag grows with the number of open elements.
-const MAX_DEPTH: usize = 4096;
+const MAX_DEPTH: usize = 2048;
 /// A node takes about 300 bytes across the stages.
 const MAX_NODE_COUNT: usize = 500_000;
 /// The limits are checked after each chunk.
-const CHUNK_BYTES: usize = 16 * 1024;
+const CHUNK_BYTES: usize = 4 * 1024;
 
 pub(crate) const DOCUMENT_INDEX: usize = 0;
 

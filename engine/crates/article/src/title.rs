@@ -42,12 +42,27 @@ pub(crate) fn find_title(tree: &Tree) -> Title {
     });
     let heading_index =
         scored_headings.rev().max_by(|left, right| left.1.total_cmp(&right.1)).map(|(index, _)| index);
-    let heading_text =
-        heading_index.map(|index| tree.collect_text(index).trim_end_matches(['¶', ' ']).to_owned());
+    let heading_index = heading_index.map(|index| find_page_name_heading(tree, index).unwrap_or(index));
+    let heading_text = heading_index.map(|index| tree.collect_text(index));
     Title {
         text: heading_text.or_else(|| metadata_titles.first().map(|&title| title.to_owned())),
         heading_index,
     }
+}
+
+/// In "Path | Node.js documentation" the site's name is the longer part, and both parts are headings.
+/// The site's heading comes first on the page.
+fn find_page_name_heading(tree: &Tree, site_heading_index: usize) -> Option<usize> {
+    let window_title = tree.metadata.window_title.as_deref()?;
+    let (page_name, site_name) =
+        SEPARATORS.iter().find_map(|separator| window_title.split_once(separator))?;
+    if !tree.collect_text(site_heading_index).eq_ignore_ascii_case(site_name) {
+        return None;
+    }
+    let is_heading = |&index: &usize| tree.nodes[index].get_heading_level().is_some();
+    (site_heading_index + 1..tree.nodes.len())
+        .find(is_heading)
+        .filter(|&index| tree.collect_text(index) == page_name)
 }
 
 fn remove_site_name(title: &str) -> &str {

@@ -12,7 +12,7 @@ pub(crate) enum Clutter {
     None,
     /// Named like clutter. Such names also occur on wrappers of the article.
     Likely,
-    /// Readers' comments or another article: prose that can outweigh the article.
+    /// Comments, a consent notice, a footer or another article: prose that can outweigh the article.
     OtherProse,
 }
 
@@ -61,8 +61,9 @@ impl Tree {
         let mut pending = vec![(DOCUMENT_INDEX, 0, 0, false)];
         while let Some((dom_index, parent_index, depth, is_in_link)) = pending.pop() {
             tree.metadata.read_element(&dom, dom_index);
+            let is_permalink = is_permalink(&dom, dom_index);
             let source = &mut dom.nodes[dom_index];
-            if is_unreadable(&source.element.name.local) {
+            if is_unreadable(&source.element.name.local) || is_permalink {
                 continue;
             }
             let element = std::mem::replace(&mut source.element, Element::create_anonymous());
@@ -159,6 +160,13 @@ fn collapse_whitespace(text: &str) -> String {
 /// Counts non-whitespace characters. A three-byte character counts three times: CJK says more per character.
 pub(crate) fn measure_text(text: &str) -> usize {
     text.bytes().filter(|byte| *byte > b' ' && !(0xC0..0xE0).contains(byte)).count()
+}
+
+/// The "¶" or "#" beside a heading, or the arrow that leads back from a footnote.
+fn is_permalink(dom: &Dom, index: usize) -> bool {
+    let node = &dom.nodes[index];
+    &*node.element.name.local == "a"
+        && matches!(node.children[..], [child] if matches!(dom.nodes[child].text.trim(), "#" | "¶" | "§" | "🔗" | "↩" | "↩︎"))
 }
 
 fn links_to_other_page(anchor: &Element) -> bool {

@@ -1,16 +1,18 @@
 use plainleaf_model::Table;
 
-/// A column is numeric when its body has a number and, besides numbers, only empty cells and dashes.
+/// Leaves room for a unit row, a second header row or an "n/a".
+const MIN_NUMBER_PERCENT: usize = 75;
+/// The first values decide, so that a long table is not scanned twice.
+const SAMPLE_VALUE_COUNT: usize = 200;
+
+/// A column is numeric when most of its body's values are numbers. Empty cells and dashes do not count.
 pub(crate) fn is_numeric_column(table: &Table, column_index: usize) -> bool {
-    let mut values = table
-        .rows
-        .iter()
-        .skip(1)
-        .filter_map(|row| row.get(column_index))
-        .map(|cell| cell.text.trim())
-        .filter(|text| !matches!(*text, "" | "-" | "–" | "—"))
-        .peekable();
-    values.peek().is_some() && values.all(is_number)
+    let cells = table.rows.iter().skip(1).filter_map(|row| row.get(column_index));
+    let values = cells.map(|cell| cell.text.trim()).filter(|text| !matches!(*text, "" | "-" | "–" | "—"));
+    let (value_count, number_count) = values
+        .take(SAMPLE_VALUE_COUNT)
+        .fold((0, 0), |(values, numbers), text| (values + 1, numbers + usize::from(is_number(text))));
+    number_count > 0 && number_count * 100 >= value_count * MIN_NUMBER_PERCENT
 }
 
 /// Accepts "1,234.50", "-3 %", "(12)" and "1.234,50 €". Rejects dates such as "2024-01-05" and "5.1.2024".

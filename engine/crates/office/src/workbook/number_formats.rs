@@ -1,4 +1,5 @@
 use std::collections::HashMap;
+use std::ops::Range;
 
 use plainleaf_model::Result;
 use ssfmt::{DateSystem, FormatOptions, NumberFormat};
@@ -8,6 +9,8 @@ use crate::xml::{XmlEvent, get_attribute, parse_attribute, visit_part};
 
 /// A spreadsheet stores and shows 15 significant digits.
 const SIGNIFICANT_DIGITS: usize = 15;
+/// Magnitudes outside this range are written with an exponent.
+const POSITIONAL_RANGE: Range<f64> = 1e-9..1e20;
 /// Excel's own limit for a format code.
 const MAX_CODE_LENGTH: usize = 255;
 
@@ -66,12 +69,30 @@ impl NumberFormats {
         let Some(number) = value.parse::<f64>().ok().filter(|number| number.is_finite()) else {
             return value.to_owned();
         };
-        match format.and_then(|format| format.try_format(number, &self.options).ok()) {
-            // Accounting formats pad with spaces to align columns.
-            Some(text) if text.contains(' ') => text.split_whitespace().collect::<Vec<_>>().join(" "),
-            Some(text) => text,
-            None => format!("{number:.*e}", SIGNIFICANT_DIGITS - 1).parse().unwrap_or(number).to_string(),
+        format.and_then(|format| self.apply_format(format, number)).unwrap_or_else(|| format_general(number))
+    }
+
+    fn apply_format(&self, format: &NumberFormat, number: f64) -> Option<String> {
+        // Excel rounds in decimal: 1.005 is stored slightly below that value, and still shows as 1.01.
+        let adjusted = if number.fract() == 0.0 { number } else { number * (1.0 + 2.0 * f64::EPSILON) };
+        let mut text = format.try_format(adjusted, &self.options).ok()?;
+        if text.is_empty() && format.is_date_format() {
+            return None;
         }
+        if text.starts_with("-0") && !text.contains(|character| matches!(character, '1'..='9')) {
+            text.remove(0);
+        }
+        // Accounting formats pad with spaces to align columns.
+        Some(if text.contains(' ') { text.split_whitespace().collect::<Vec<_>>().join(" ") } else { text })
+    }
+}
+
+fn format_general(number: f64) -> String {
+    let rounded = format!("{number:.*e}", SIGNIFICANT_DIGITS - 1).parse().unwrap_or(number);
+    if rounded == 0.0 || POSITIONAL_RANGE.contains(&rounded.abs()) {
+        rounded.to_string()
+    } else {
+        format!("{rounded:E}")
     }
 }
 

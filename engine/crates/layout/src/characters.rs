@@ -25,6 +25,10 @@ pub fn is_hyphen(character: char) -> bool {
     matches!(character, '-' | '\u{2010}' | LINE_END_HYPHEN)
 }
 
+pub fn is_checkbox(character: char) -> bool {
+    matches!(character, '☐' | '☑' | '☒')
+}
+
 pub fn is_superscript_digit(character: char) -> bool {
     SUPERSCRIPT_DIGITS.contains(&character)
 }

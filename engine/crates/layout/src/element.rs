@@ -2,14 +2,19 @@
 
 use plainleaf_model::{PageMethod, Rect, RichText, StructureRole, Table};
 
+use crate::characters::ends_sentence;
 use crate::marker::Marker;
 
 /// A type scale steps by 8% or more (11 to 12 points), so a smaller difference is rounding.
 const TEXT_SIZE_TOLERANCE: f32 = 1.06;
 /// OCR estimates sizes from ink heights, which vary with the ascenders and descenders of a line.
 const OCR_SIZE_TOLERANCE: f32 = 1.2;
-/// Stands in for the body size of a page without running text, in points.
-const DEFAULT_FONT_SIZE: f32 = 10.0;
+/// Titles and labels are shorter than this, in bytes.
+const MAX_PHRASE_LENGTH: usize = 150;
+/// Shorter text that ends in a period or colon is a label, in bytes.
+const MIN_SENTENCE_LENGTH: usize = 40;
+/// No listing is indented further, whatever the geometry says.
+const MAX_SPACE_COUNT: usize = 120;
 
 /// The result of the per-page stages, compact enough to keep for every page of a document.
 #[derive(Debug, Clone, Default)]
@@ -58,13 +63,13 @@ pub enum Zone {
 #[derive(Debug, Clone)]
 pub enum Content {
     Paragraph(Paragraph),
-    Code(String),
+    Code(Listing),
     Table { table: Table, column_edges: Vec<f32> },
 }
 
 #[derive(Debug, Clone, Default)]
 pub struct Paragraph {
-    /// Includes the list label, except for a bullet.
+    /// Includes the list label.
     pub text: RichText,
     pub font: Font,
     pub line_count: u32,
@@ -73,8 +78,9 @@ pub struct Paragraph {
     pub first_line_indent: f32,
     /// How far the text after the list label starts to the right of the paragraph's left edge.
     pub text_indent: f32,
-    /// The last line reaches the right edge of its column, so the paragraph may continue elsewhere.
-    pub is_last_line_full: bool,
+    pub first_word_width: f32,
+    /// The width left at the end of the last line. With little room, the paragraph may continue elsewhere.
+    pub last_line_room: f32,
     /// An entry of a table of contents or an index, which ends in a page number.
     pub is_contents_entry: bool,
     /// A line has a gap as wide as a tab stop.
@@ -85,8 +91,31 @@ pub struct Paragraph {
 }
 
 impl Paragraph {
+    /// Whether this is a bullet item, a sentence of some length, or too long for anything but running text.
+    pub fn is_prose(&self) -> bool {
+        let text = &self.text.text;
+        text.len() > MAX_PHRASE_LENGTH
+            || (text.len() >= MIN_SENTENCE_LENGTH && ends_sentence(text))
+            || self.marker.is_some_and(|marker| marker.is_bullet())
+    }
+
     pub fn get_first_word(&self) -> &str {
         self.text.text.split([' ', '\n']).next().unwrap_or_default()
+    }
+}
+
+#[derive(Debug, Clone)]
+pub struct Listing {
+    pub text: String,
+    pub font_size: f32,
+    /// The width of one character.
+    pub advance: f32,
+}
+
+impl Listing {
+    /// Returns the number of spaces that fill `width`.
+    pub fn count_spaces(&self, width: f32) -> usize {
+        ((width / self.advance).round() as usize).min(MAX_SPACE_COUNT)
     }
 }
 
@@ -115,28 +144,4 @@ impl Font {
     pub fn has_size_of(&self, other: &Self) -> bool {
         !self.is_larger_than(other) && !other.is_larger_than(self)
     }
-}
-
-/// Returns the font that sets the most text, given each font's amount of text.
-pub fn find_body_font<'a>(fonts: impl Iterator<Item = (&'a Font, usize)>) -> Font {
-    let mut fonts: Vec<(&Font, usize)> = fonts.collect();
-    fonts.sort_by(|first, second| first.0.size.total_cmp(&second.0.size));
-    let sum_weights = |group: &[(&Font, usize)]| group.iter().map(|(_, weight)| weight).sum::<usize>();
-    // The weighted median is robust against OCR noise, which spreads one size over many values.
-    let mut remaining_weight = sum_weights(&fonts) / 2;
-    let median = fonts.iter().find(|(_, weight)| {
-        let is_median = *weight > remaining_weight;
-        remaining_weight = remaining_weight.saturating_sub(*weight);
-        is_median
-    });
-    let Some(&(median, _)) = median else {
-        return Font { size: DEFAULT_FONT_SIZE, ..Font::default() };
-    };
-    fonts.retain(|(font, _)| font.has_size_of(median));
-    let get_face = |(font, _): &(&Font, usize)| (font.id, font.color, font.is_bold, font.is_italic);
-    fonts.sort_by_key(get_face);
-    let face = fonts
-        .chunk_by(|first, second| get_face(first) == get_face(second))
-        .max_by_key(|group| sum_weights(group));
-    Font { size: median.size, ..*face.map_or(median, |group| group[0].0) }
 }

@@ -6,12 +6,13 @@
 //!
 //! Lengths whose name ends in `_EM` are multiples of the font size.
 
+mod body_font;
 mod characters;
 mod document;
 mod element;
-mod line_join;
 mod marker;
 mod page;
+mod text_edits;
 
 pub use document::assemble_document;
 pub use element::PageLayout;

@@ -1,6 +1,6 @@
 //! Recognizes the labels that start list items, numbered headings and captions.
 
-use crate::characters::parse_roman_numeral;
+use crate::characters::{parse_page_number, parse_roman_numeral};
 
 /// The style of a list label. Items of one list share it.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -47,6 +47,9 @@ impl Marker {
     }
 }
 
+/// Stands for a bullet that is a shape, and so is not in the text.
+pub const SHAPE_BULLET: char = '\u{fffc}';
+
 /// Words that start a caption when a number follows.
 const CAPTION_LABELS: [&str; 26] = [
     "figure",
@@ -75,6 +78,22 @@ const CAPTION_LABELS: [&str; 26] = [
     "таблица",
     "그림",
     "표",
+];
+
+/// Words that name a division of a book when a number follows.
+const DIVISION_LABELS: [&str; 12] = [
+    "chapter",
+    "part",
+    "section",
+    "appendix",
+    "annex",
+    "unit",
+    "lesson",
+    "module",
+    "article",
+    "kapitel",
+    "chapitre",
+    "capítulo",
 ];
 
 /// Glyphs that are a bullet wherever they start a line. Symbol fonts map theirs to the private use area.
@@ -151,6 +170,14 @@ pub fn parse_section_depth(word: &str) -> Option<u8> {
         | MarkerKind::Roman { delimiter: Delimiter::Period, is_uppercase: true } => Some(1),
         _ => None,
     }
+}
+
+/// Whether `text` is a label such as "Chapter 4" or "PART II." and nothing else.
+pub fn is_division_label(text: &str) -> bool {
+    text.trim_end_matches(['.', ':']).split_once(' ').is_some_and(|(label, number)| {
+        (parse_page_number(number).is_some() || matches!(number.as_bytes(), [b'A'..=b'Z']))
+            && DIVISION_LABELS.iter().any(|known| known.eq_ignore_ascii_case(label))
+    })
 }
 
 /// Whether `text` starts like "Figure 3" or "TABLE IV".

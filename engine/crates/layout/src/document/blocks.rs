@@ -3,7 +3,8 @@
 use plainleaf_model::{Block, List, ListItem, ListMarker, Page, RichText};
 
 use crate::element::{Content, Element, PageLayout, Paragraph, Zone};
-use crate::marker::{Delimiter, Marker, MarkerKind};
+use crate::marker::{Delimiter, Marker, MarkerKind, is_bullet_glyph, parse_marker};
+use crate::text_edits::map_span_offsets;
 
 /// Labels of one level can differ by the width of a digit when they are right-aligned.
 const INDENT_TOLERANCE_EM: f32 = 0.8;
@@ -49,14 +50,15 @@ impl BlockBuilder<'_> {
             Content::Paragraph(paragraph) => match (paragraph.heading_level, paragraph.marker) {
                 (Some(level), _) => (Block::Heading { level, text: format_heading(paragraph.text) }, None),
                 (None, Some(marker))
-                    if marker.is_bullet() || (is_in_flow && self.is_list_label(marker, &paragraph)) =>
+                    if (is_in_flow || is_margin_bullet(marker, element.zone))
+                        && is_list_label(marker, &paragraph) =>
                 {
                     return self.push_item(paragraph, marker, indent, page_index);
                 }
                 _ => (Block::Paragraph(paragraph.text), Some(paragraph.font.size)),
             },
-            Content::Code(text) => {
-                (Block::Code { language: None, text }, Some(element.bounds.height().min(10.0)))
+            Content::Code(listing) => {
+                (Block::Code { language: None, text: listing.text }, Some(listing.font_size))
             }
             Content::Table { table, .. } => (Block::Table(table), None),
         };
@@ -74,15 +76,6 @@ impl BlockBuilder<'_> {
         };
         self.close_lists(self.open_lists.iter().rposition(is_aligned).map_or(0, |index| index + 1));
         self.get_current_blocks(page_index).push(block);
-    }
-
-    /// Clause numbers and initials stay literal text, unless they are nested in a list or start one.
-    fn is_list_label(&self, marker: Marker, paragraph: &Paragraph) -> bool {
-        match marker.kind {
-            MarkerKind::Bullet(_) | MarkerKind::Decimal(Delimiter::Period) => true,
-            MarkerKind::Multilevel { .. } | MarkerKind::Decimal(Delimiter::Brackets) => false,
-            _ => !paragraph.is_contents_entry && (marker.ordinal == 1 || !self.open_lists.is_empty()),
-        }
     }
 
     fn push_item(&mut self, paragraph: Paragraph, marker: Marker, indent: f32, page_index: usize) {
@@ -144,6 +137,20 @@ impl BlockBuilder<'_> {
     }
 }
 
+/// Clause and citation numbers stay literal text, and so does a dash that encloses the text with another.
+fn is_list_label(marker: Marker, paragraph: &Paragraph) -> bool {
+    match marker.kind {
+        MarkerKind::Bullet(glyph) => !paragraph.text.text.ends_with(glyph),
+        MarkerKind::Multilevel { .. } | MarkerKind::Decimal(Delimiter::Brackets) => false,
+        _ => parse_marker(paragraph.get_first_word()) == Some(marker),
+    }
+}
+
+/// A list can reach into the margin of a page, where a dash or asterisk is more likely an ornament or a note.
+fn is_margin_bullet(marker: Marker, zone: Zone) -> bool {
+    matches!(marker.kind, MarkerKind::Bullet(glyph) if is_bullet_glyph(glyph)) && zone != Zone::Footnote
+}
+
 /// Whether `next` is the label after `previous`. "i." follows "h.", and "v." and "x." follow Roman numerals.
 fn is_successor(previous: Marker, next: Marker) -> bool {
     match (previous.kind, next.kind) {
@@ -159,7 +166,10 @@ fn is_successor(previous: Marker, next: Marker) -> bool {
 fn create_item(mut paragraph: Paragraph, marker: Marker) -> ListItem {
     let label = paragraph.get_first_word();
     let (marker, label_length) = match marker.kind {
-        MarkerKind::Bullet(_) => (ListMarker::Bullet, 0),
+        MarkerKind::Bullet(glyph) => {
+            let text = &paragraph.text.text;
+            (ListMarker::Bullet, text.len() - text.strip_prefix(glyph).unwrap_or(text).trim_start().len())
+        }
         MarkerKind::Decimal(Delimiter::Period) if !label.starts_with('0') => {
             (ListMarker::Number(marker.ordinal), label.len() + 1)
         }
@@ -172,10 +182,7 @@ fn create_item(mut paragraph: Paragraph, marker: Marker) -> ListItem {
 fn remove_prefix(text: &mut RichText, length: usize) {
     let length = length.min(text.text.len());
     text.text.drain(..length);
-    text.spans.retain_mut(|span| {
-        span.range = span.range.start.saturating_sub(length)..span.range.end.saturating_sub(length);
-        !span.range.is_empty()
-    });
+    map_span_offsets(text, |offset| offset.saturating_sub(length));
 }
 
 /// A heading is one line, and its level replaces the weight and slant that set it apart.

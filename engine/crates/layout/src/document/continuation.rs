@@ -2,18 +2,25 @@
 
 use super::table_continuation::try_append_table;
 use crate::characters::{ends_sentence, is_hyphen, starts_lowercase};
-use crate::element::{Content, Element, PageLayout, Paragraph, Zone};
-use crate::line_join::append_wrapped;
+use crate::element::{Content, Element, Listing, PageLayout, Paragraph, Zone};
 use crate::marker::starts_with_caption_label;
+use crate::text_edits::append_wrapped;
 
 /// A paragraph indent is 1 em or more.
 const MIN_INDENT_EM: f32 = 0.6;
+/// Ragged text can leave this much more room than the next word needs.
+const MAX_RAGGED_SLACK_EM: f32 = 3.0;
+const SPACE_WIDTH_EM: f32 = 0.35;
 /// Columns of one text flow have the same width, up to their ragged edges.
 const MIN_WIDTH_RATIO: f32 = 0.8;
 /// Parts of one paragraph in one column are at most a double-spaced line apart.
 const MAX_LINE_GAP_EM: f32 = 1.6;
-/// A blank line in a listing, in points. A larger gap separates two listings.
-const MAX_CODE_GAP: f32 = 20.0;
+/// A table that the page break divides ends above the bottom margin by a tall row and a footnote at most.
+const MIN_PAGE_END_FRACTION: f32 = 0.7;
+/// A gap of one blank line is part of a listing. A larger one separates two listings.
+const MAX_CODE_GAP_EM: f32 = 2.0;
+/// Leading leaves up to half an em between lines.
+const MIN_BLANK_LINE_GAP_EM: f32 = 0.7;
 
 /// The position of an element that a later one may continue.
 #[derive(Clone, Copy)]
@@ -30,6 +37,7 @@ pub fn join_continued_elements(pages: &mut [PageLayout]) {
     let mut open_paragraph: Option<OpenElement> = None;
     let mut last_element: Option<OpenElement> = None;
     for page_index in 0..pages.len() {
+        let page_height = pages[page_index].height;
         let elements = std::mem::take(&mut pages[page_index].elements);
         pages[page_index].elements.reserve_exact(elements.len());
         for mut element in elements {
@@ -40,7 +48,7 @@ pub fn join_continued_elements(pages: &mut [PageLayout]) {
             let is_joined = [&mut last_element, &mut open_paragraph].into_iter().flatten().any(|open| {
                 let target = &mut pages[open.page_index].elements[open.element_index];
                 let is_joined = page_index - open.last_page_index <= 1
-                    && try_append(target, &mut element, open, page_index);
+                    && try_append(target, &mut element, open, page_index, page_height);
                 if is_joined {
                     (open.last_page_index, open.is_interrupted) = (page_index, false);
                 }
@@ -91,7 +99,14 @@ fn is_float(element: &Element, open: &Element) -> bool {
 }
 
 /// Moves the content of `next` to the end of `target` if it continues there.
-fn try_append(target: &mut Element, next: &mut Element, open: &OpenElement, page_index: usize) -> bool {
+fn try_append(
+    target: &mut Element,
+    next: &mut Element,
+    open: &OpenElement,
+    page_index: usize,
+    page_height: f32,
+) -> bool {
+    let reaches_page_end = target.bounds.bottom >= MIN_PAGE_END_FRACTION * page_height;
     let is_next_page = page_index > open.last_page_index;
     let is_next_column =
         is_next_page || (next.bounds.top < target.bounds.bottom && next.bounds.left >= target.bounds.right);
@@ -99,6 +114,7 @@ fn try_append(target: &mut Element, next: &mut Element, open: &OpenElement, page
     let has_same_measure = target.column.width().min(next.column.width())
         >= MIN_WIDTH_RATIO * target.column.width().max(next.column.width());
     let is_below = target.bounds.horizontal_overlap(&next.bounds) > 0.0;
+    let indent_change = next.get_indent() - target.get_indent();
     let is_joined = match (&mut target.content, &mut next.content) {
         (Content::Paragraph(first), Content::Paragraph(second)) => {
             let is_adjacent = is_next_column
@@ -109,36 +125,55 @@ fn try_append(target: &mut Element, next: &mut Element, open: &OpenElement, page
             if is_continued {
                 append_wrapped(&mut first.text, std::mem::take(&mut second.text));
                 first.line_count += second.line_count;
-                first.is_last_line_full = second.is_last_line_full;
+                first.last_line_room = second.last_line_room;
             }
             is_continued
         }
-        (Content::Code(first), Content::Code(second))
-            if is_next_column || (is_below && gap <= MAX_CODE_GAP) =>
-        {
-            first.push_str(if is_next_column { "\n" } else { "\n\n" });
-            first.push_str(second);
-            true
+        (Content::Code(first), Content::Code(second)) => {
+            let is_continued =
+                is_next_column || (gap <= MAX_CODE_GAP_EM * second.font_size && target.column == next.column);
+            if is_continued {
+                let has_blank_line = !is_next_column && gap > MIN_BLANK_LINE_GAP_EM * second.font_size;
+                append_listing(first, second, has_blank_line, indent_change);
+            }
+            is_continued
         }
         (
             Content::Table { table, column_edges },
             Content::Table { table: next_table, column_edges: next_edges },
-        ) => is_next_page && try_append_table(table, column_edges, next_table, next_edges),
+        ) => is_next_page && try_append_table(table, column_edges, next_table, next_edges, reaches_page_end),
         _ => false,
     };
     if is_joined {
-        let target_indent = target.get_indent();
+        let is_code = matches!(target.content, Content::Code(_));
+        let target_indent = target.get_indent() + if is_code { indent_change.min(0.0) } else { 0.0 };
         target.column = next.column;
         target.bounds = plainleaf_model::Rect { left: next.column.left + target_indent, ..next.bounds };
     }
     is_joined
 }
 
+/// `indent_change` is how far `next` starts to the right of `listing`.
+fn append_listing(listing: &mut Listing, next: &Listing, has_blank_line: bool, indent_change: f32) {
+    let indent_lines = |text: &str, space_count: usize| {
+        text.split_inclusive('\n')
+            .map(|line| if line == "\n" { line.to_owned() } else { " ".repeat(space_count) + line })
+            .collect::<String>()
+    };
+    let outdent = listing.count_spaces(-indent_change);
+    if outdent > 0 {
+        listing.text = indent_lines(&listing.text, outdent);
+    }
+    listing.text.push_str(if has_blank_line { "\n\n" } else { "\n" });
+    listing.text.push_str(&indent_lines(&next.text, listing.count_spaces(indent_change)));
+}
+
 /// `is_flow_break` states that `first` ends a column and `second` starts the next one of the same width.
 fn continues_paragraph(first: &Paragraph, second: &Paragraph, is_flow_break: bool) -> bool {
     let is_compatible = first.heading_level.is_none()
         && second.heading_level.is_none()
-        && first.is_last_line_full
+        && first.last_line_room <= second.first_word_width + MAX_RAGGED_SLACK_EM * second.font.size
+        && !(first.has_tab_gap && first.line_count == 1)
         && !first.is_contents_entry
         && !second.is_contents_entry
         && second.marker.is_none()
@@ -152,10 +187,16 @@ fn continues_paragraph(first: &Paragraph, second: &Paragraph, is_flow_break: boo
         return true;
     }
     let is_indented = second.first_line_indent >= MIN_INDENT_EM * second.font.size;
+    // A sentence that ends exactly with a full line ends a paragraph less often than not.
+    let is_wrapped = second.line_count > 1
+        && first.last_line_room <= second.first_word_width + SPACE_WIDTH_EM * second.font.size;
+    let has_same_font = (first.font.id, first.font.is_bold) == (second.font.id, second.font.is_bold);
+    let starts_emphasized =
+        second.text.spans.first().is_some_and(|span| span.range.start == 0 && span.style.is_bold);
     is_flow_break
-        && is_sentence_open
         && !is_indented
+        && !starts_emphasized
+        && has_same_font
         && first.line_count > 1
-        && !first.has_tab_gap
-        && first.font.is_bold == second.font.is_bold
+        && (is_sentence_open || (is_wrapped && first.marker.is_none()))
 }

@@ -5,7 +5,7 @@ use std::hash::{DefaultHasher, Hash, Hasher};
 
 use plainleaf_model::StructureRole;
 
-use crate::characters::parse_page_number;
+use crate::characters::{ends_sentence, parse_page_number};
 use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
 
 /// Furniture lies in the outer fifth of the page, even on a page with trim margins.
@@ -40,8 +40,17 @@ struct Candidate {
     em: f32,
     /// White space sets the element apart from the body.
     is_separated: bool,
+    is_bare_number: bool,
     /// Two candidates repeat each other when they share a key.
-    keys: Vec<u64>,
+    keys: Vec<Key>,
+}
+
+#[derive(Clone, Copy, PartialEq, Eq, Hash)]
+enum Key {
+    /// A hash of the text, which repeats at one position.
+    Text(Edge, u64),
+    /// The page number minus the page index. The number can move to the other edge on a chapter's first page.
+    PageNumberOffset(i64),
 }
 
 pub fn remove_furniture(pages: &mut [PageLayout], body_font: &Font) {
@@ -93,7 +102,8 @@ fn find_candidates(page: &PageLayout, page_index: usize, body_font: &Font) -> Ve
             return None;
         }
         let keys = create_keys(paragraph, edge, page_index);
-        let is_separated = is_separated || parse_page_number(&paragraph.text.text).is_some();
+        let is_bare_number = parse_page_number(&paragraph.text.text).is_some();
+        let is_separated = is_separated || is_bare_number;
         Some(Candidate {
             page_index,
             element_index,
@@ -101,6 +111,7 @@ fn find_candidates(page: &PageLayout, page_index: usize, body_font: &Font) -> Ve
             edge_distance,
             em: paragraph.font.size,
             is_separated,
+            is_bare_number,
             keys,
         })
     };
@@ -121,38 +132,42 @@ fn compute_hash(value: impl Hash) -> u64 {
 }
 
 /// Returns a key for the exact text, and one for each reading of a number in it as the page number.
-fn create_keys(paragraph: &Paragraph, edge: Edge, page_index: usize) -> Vec<u64> {
+fn create_keys(paragraph: &Paragraph, edge: Edge, page_index: usize) -> Vec<Key> {
     let tokens: Vec<&str> = paragraph
         .text
         .text
         .split(|character: char| !character.is_alphanumeric())
         .filter(|token| !token.is_empty())
         .collect();
-    let mut keys = vec![compute_hash((edge, &tokens))];
+    let mut keys = vec![Key::Text(edge, compute_hash(&tokens))];
     let numbers =
         tokens.iter().enumerate().filter_map(|(index, token)| Some((index, parse_page_number(token)?)));
     for (index, number) in numbers.take(MAX_NUMBER_COUNT) {
         let offset = i64::from(number) - page_index as i64;
-        keys.push(compute_hash((edge, offset, &tokens[..index], &tokens[index + 1..])));
+        keys.push(Key::Text(edge, compute_hash((offset, &tokens[..index], &tokens[index + 1..]))));
         // A page number tabbed away from a section title marks a running head, although the title changes.
         let is_at_line_end = index == 0 || index == tokens.len() - 1;
-        let is_running_head = paragraph.has_tab_gap && paragraph.line_count == 1 && is_at_line_end;
+        let is_running_head = paragraph.has_tab_gap
+            && paragraph.line_count == 1
+            && is_at_line_end
+            && !ends_sentence(&paragraph.text.text);
+
         if is_running_head || tokens.len() == 1 {
-            keys.push(compute_hash((edge, offset)));
+            keys.push(Key::PageNumberOffset(offset));
         }
     }
     keys
 }
 
 fn find_repeats(candidates: &[Candidate], page_count: usize) -> Vec<bool> {
-    let mut groups: HashMap<u64, Vec<usize>> = HashMap::new();
+    let mut groups: HashMap<Key, Vec<usize>> = HashMap::new();
     for (index, candidate) in candidates.iter().enumerate() {
         for &key in &candidate.keys {
             groups.entry(key).or_default().push(index);
         }
     }
     let mut is_repeated = vec![false; candidates.len()];
-    for group in groups.values() {
+    for (key, group) in &groups {
         let is_frequent = group.len() >= MIN_UNSEPARATED_PAGE_COUNT && 2 * group.len() >= page_count;
         for (position, &index) in group.iter().enumerate() {
             let candidate = &candidates[index];
@@ -161,13 +176,18 @@ fn find_repeats(candidates: &[Candidate], page_count: usize) -> Vec<bool> {
                 if other.page_index - candidate.page_index > MAX_PAGE_DISTANCE {
                     break;
                 }
-                if other.page_index != candidate.page_index
-                    && (other.edge_distance - candidate.edge_distance).abs()
-                        <= POSITION_TOLERANCE_EM * candidate.em
-                    && (is_frequent || (candidate.is_separated && other.is_separated))
+                if other.page_index == candidate.page_index
+                    || !(is_frequent || (candidate.is_separated && other.is_separated))
                 {
-                    (is_repeated[index], is_repeated[other_index]) = (true, true);
+                    continue;
                 }
+                let is_same_position = other.edge == candidate.edge
+                    && (other.edge_distance - candidate.edge_distance).abs()
+                        <= POSITION_TOLERANCE_EM * candidate.em;
+                let is_moved_number =
+                    |part: &Candidate| matches!(key, Key::PageNumberOffset(_)) && part.is_bare_number;
+                is_repeated[index] |= is_same_position || is_moved_number(candidate);
+                is_repeated[other_index] |= is_same_position || is_moved_number(other);
             }
         }
     }

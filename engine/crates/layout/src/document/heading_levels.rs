@@ -1,15 +1,29 @@
 //! Picks the document's title and gives every heading style one level throughout.
 
+use std::cmp::Reverse;
+use std::collections::HashMap;
+
 use super::headings::Heading;
 use crate::element::{Content, PageLayout};
 
 const TITLE_LEVEL: u8 = 1;
 const FIRST_SECTION_LEVEL: u8 = 2;
-const MAX_LEVEL: u8 = 6;
+/// Sections have the levels 2 to 6.
+const DEPTH_COUNT: usize = 5;
 /// A title stands among the first headings, after a publisher's name or a document type at most.
 const MAX_TITLE_POSITION: usize = 3;
-/// Bounds the comparison of styles. Headings in further styles get the deepest level.
+/// The title is on the first page, or on the second after a cover picture.
+const MAX_TITLE_PAGE_INDEX: usize = 1;
+/// Bounds the comparison of styles. Headings in further styles rank last.
 const MAX_STYLE_COUNT: usize = 64;
+
+/// A heading is part of the section of an earlier one that has a lower rank.
+#[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash)]
+struct Rank {
+    /// 0 for the most prominent style.
+    style_index: usize,
+    section_depth: u8,
+}
 
 pub fn assign_levels(pages: &mut [PageLayout], headings: &[Heading]) {
     let title_index = find_title(headings);
@@ -29,9 +43,10 @@ pub fn assign_levels(pages: &mut [PageLayout], headings: &[Heading]) {
     }
 }
 
-/// The title is the largest heading of the first page that has one, in a style that no section shares.
+/// The title is the largest of the first headings, in a style that no section shares.
 fn find_title(headings: &[Heading]) -> Option<usize> {
-    let page_index = headings.first().map(|heading| heading.page_index).filter(|&index| index <= 1)?;
+    let page_index =
+        headings.first().map(|heading| heading.page_index).filter(|&index| index <= MAX_TITLE_PAGE_INDEX)?;
     let candidates = || {
         headings
             .iter()
@@ -39,7 +54,7 @@ fn find_title(headings: &[Heading]) -> Option<usize> {
             .take(MAX_TITLE_POSITION)
             .filter(|(_, heading)| heading.page_index == page_index)
     };
-    if let Some((index, _)) = candidates().find(|(_, heading)| heading.is_declared_title) {
+    if let Some((index, _)) = candidates().find(|(_, heading)| heading.is_certain_title) {
         return Some(index);
     }
     let (index, title) = candidates()
@@ -47,7 +62,7 @@ fn find_title(headings: &[Heading]) -> Option<usize> {
     let has_peer = headings.iter().enumerate().any(|(other_index, other)| {
         other_index != index && (has_same_style(title, other) || other.font.is_larger_than(&title.font))
     });
-    (title.section_depth.is_none() && title.is_prominent && (!has_peer || title.is_on_cover)).then_some(index)
+    (title.section_depth.is_none() && title.is_prominent && !has_peer).then_some(index)
 }
 
 fn has_same_style(first: &Heading, second: &Heading) -> bool {
@@ -56,18 +71,30 @@ fn has_same_style(first: &Heading, second: &Heading) -> bool {
         && first.is_uppercase == second.is_uppercase
 }
 
+/// Nests each heading under the last one that outranks it, then gives each rank its commonest depth.
 fn compute_section_levels(headings: &[&Heading]) -> Vec<u8> {
-    let style_depths = compute_style_depths(headings);
+    let ranks = compute_ranks(headings);
     let min_declared_depth = headings.iter().filter_map(|heading| heading.declared_depth).min().unwrap_or(0);
-    let compute_level = |(heading, style_depth): (&&Heading, u8)| {
-        let depth = heading.declared_depth.map_or(style_depth, |depth| depth - min_declared_depth);
-        depth.saturating_add(FIRST_SECTION_LEVEL).min(MAX_LEVEL)
+    let get_declared_depth =
+        |heading: &Heading| heading.declared_depth.map(|depth| usize::from(depth - min_declared_depth));
+    let mut depth_counts: HashMap<Rank, [usize; DEPTH_COUNT]> = HashMap::new();
+    let mut open_sections: Vec<(Rank, usize)> = Vec::new();
+    for (heading, &rank) in headings.iter().zip(&ranks) {
+        open_sections.retain(|&(open_rank, _)| open_rank < rank);
+        let nested_depth = open_sections.last().map_or(0, |(_, depth)| depth + 1);
+        let depth = get_declared_depth(heading).unwrap_or(nested_depth).min(DEPTH_COUNT - 1);
+        depth_counts.entry(rank).or_default()[depth] += 1;
+        open_sections.push((rank, depth));
+    }
+    let compute_level = |(heading, rank): (&&Heading, &Rank)| {
+        let commonest_depth = (0..DEPTH_COUNT).max_by_key(|&depth| depth_counts[rank][depth]);
+        FIRST_SECTION_LEVEL
+            + get_declared_depth(heading).or(commonest_depth).unwrap_or(0).min(DEPTH_COUNT - 1) as u8
     };
-    headings.iter().zip(style_depths).map(compute_level).collect()
+    headings.iter().zip(&ranks).map(compute_level).collect()
 }
 
-/// Returns the 0-based depth of each heading by its style and its section number.
-fn compute_style_depths(headings: &[&Heading]) -> Vec<u8> {
+fn compute_ranks(headings: &[&Heading]) -> Vec<Rank> {
     let mut styles: Vec<Vec<usize>> = Vec::new();
     for (index, heading) in headings.iter().enumerate() {
         match styles.iter().position(|members| has_same_style(headings[members[0]], heading)) {
@@ -76,33 +103,21 @@ fn compute_style_depths(headings: &[&Heading]) -> Vec<u8> {
             None => {}
         }
     }
-    let get_prominence = |members: &Vec<usize>| {
+    styles.sort_by_key(|members| {
         let Heading { font, is_uppercase, .. } = headings[members[0]];
-        ((2.0 * font.size).round() as u32, font.is_bold, *is_uppercase, !font.is_italic)
-    };
-    styles.sort_by_key(|members| std::cmp::Reverse(get_prominence(members)));
-
-    let min_declared_depth = headings.iter().filter_map(|heading| heading.declared_depth).min().unwrap_or(0);
-    let mut depths = vec![MAX_LEVEL; headings.len()];
-    let mut next_depth = 0u8;
-    for members in &styles {
-        let members_headings = || members.iter().map(|&index| headings[index]);
-        let declared_depth = members_headings().filter_map(|heading| heading.declared_depth).min();
+        Reverse((font.size.round() as u32, font.is_bold, *is_uppercase, !font.is_italic))
+    });
+    let mut ranks = vec![Rank { style_index: MAX_STYLE_COUNT, section_depth: 0 }; headings.len()];
+    for (style_index, members) in styles.iter().enumerate() {
+        // An unnumbered heading, such as "References", is a sibling of the top numbered ones in its style.
         let min_section_depth =
-            members_headings().filter_map(|heading| heading.section_depth).min().unwrap_or(1);
-        let style_depth = declared_depth.map_or(next_depth, |depth| depth - min_declared_depth);
-        // Styles that only the cover uses say nothing about the hierarchy of the sections.
-        let is_cover_style = members.len() == 1
-            && headings[members[0]].page_index == 0
-            && headings.len() > MAX_TITLE_POSITION + 2
-            && headings[members[0]].section_depth.is_none();
+            members.iter().filter_map(|&index| headings[index].section_depth).min().unwrap_or(0);
         for &index in members {
-            let extra_depth = headings[index].section_depth.map_or(0, |depth| depth - min_section_depth);
-            depths[index] = style_depth.saturating_add(extra_depth);
-            if !is_cover_style {
-                next_depth = next_depth.max(depths[index].saturating_add(1));
-            }
+            ranks[index] = Rank {
+                style_index,
+                section_depth: headings[index].section_depth.unwrap_or(min_section_depth),
+            };
         }
     }
-    depths
+    ranks
 }

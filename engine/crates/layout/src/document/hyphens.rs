@@ -5,6 +5,7 @@ use rustc_hash::FxHashMap;
 
 use crate::characters::LINE_END_HYPHEN;
 use crate::element::{Content, PageLayout};
+use crate::text_edits::map_span_offsets;
 
 /// Shorter parts, such as "in" and "for", are syllables as often as they are words.
 const MIN_COMPOUND_PART_LENGTH: usize = 4;
@@ -75,10 +76,7 @@ fn replace_hyphens(text: &mut RichText, vocabulary: &Vocabulary) {
         let count = shifts.partition_point(|&(end, _)| end <= offset);
         offset - shifts[..count].last().map_or(0, |&(_, removed_length)| removed_length)
     };
-    text.spans.retain_mut(|span| {
-        span.range = shift_offset(span.range.start)..shift_offset(span.range.end);
-        !span.range.is_empty()
-    });
+    map_span_offsets(text, shift_offset);
     text.text = result;
 }
 

@@ -4,19 +4,23 @@ mod blocks;
 mod continuation;
 mod furniture;
 mod heading_levels;
+mod heading_parts;
+mod heading_rules;
 mod headings;
 mod hyphens;
 mod outline;
 mod table_continuation;
 
-use plainleaf_model::{Block, Document, OutlineEntry, Page};
+use plainleaf_model::{Block, Document, OutlineEntry, Page, StructureRole};
 
-use crate::element::{Element, Font, PageLayout, Zone, find_body_font};
+use crate::body_font::{DISPLAY_SIZE_QUANTILE, PROSE_SIZE_QUANTILE, find_body_font};
+use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
 
 /// Runs the stages that compare pages: page furniture, heading levels, and joins across pages.
 pub fn assemble_document(mut pages: Vec<PageLayout>, outline: &[OutlineEntry]) -> Document {
     let body_font = find_document_font(&pages);
     furniture::remove_furniture(&mut pages, &body_font);
+    heading_parts::join_heading_parts(&mut pages, &body_font);
     let headings = headings::find_headings(&pages, &body_font, outline);
     heading_levels::assign_levels(&mut pages, &headings);
     continuation::join_continued_elements(&mut pages);
@@ -33,11 +37,13 @@ pub fn assemble_document(mut pages: Vec<PageLayout>, outline: &[OutlineEntry]) -
 }
 
 fn find_document_font(pages: &[PageLayout]) -> Font {
-    let body_elements =
-        pages.iter().flat_map(|page| &page.elements).filter(|element| element.zone == Zone::Body);
-    find_body_font(
-        body_elements
-            .filter_map(Element::as_paragraph)
-            .map(|paragraph| (&paragraph.font, paragraph.text.text.len())),
-    )
+    let elements = pages.iter().flat_map(|page| &page.elements).filter(|element| element.zone == Zone::Body);
+    let paragraphs = elements
+        .filter_map(Element::as_paragraph)
+        .filter(|paragraph| paragraph.role != Some(StructureRole::Artifact));
+    let has_prose = paragraphs.clone().any(Paragraph::is_prose);
+    let fonts = paragraphs
+        .filter(|paragraph| !has_prose || paragraph.is_prose() || paragraph.is_contents_entry)
+        .map(|paragraph| (&paragraph.font, paragraph.text.text.len()));
+    find_body_font(fonts, if has_prose { PROSE_SIZE_QUANTILE } else { DISPLAY_SIZE_QUANTILE })
 }

@@ -3,19 +3,25 @@
 use plainleaf_model::{RichText, Table};
 
 use crate::characters::{ends_sentence, starts_lowercase};
-use crate::line_join::append_wrapped;
+use crate::text_edits::append_wrapped;
 
 /// The edges of a borderless table follow its text, so they move between pages by this fraction of its width.
 const EDGE_TOLERANCE_FRACTION: f32 = 0.06;
+/// The outer edges of any two full-width tables agree, so two matching columns prove nothing.
+const MIN_MATCHED_COLUMN_COUNT: usize = 3;
 
 /// Moves the rows of `next`, without its repeated header, to the end of `table` if their columns agree.
+/// Without a repeated header, `table` must also have run out of room, as `reaches_page_end` states.
 pub fn try_append_table(
     table: &mut Table,
     column_edges: &[f32],
     next: &mut Table,
     next_edges: &[f32],
+    reaches_page_end: bool,
 ) -> bool {
-    if table.rows.first().map(Vec::len) != next.rows.first().map(Vec::len) {
+    if column_edges.len() != next_edges.len()
+        && !try_insert_empty_columns(table, column_edges, next, next_edges)
+    {
         return false;
     }
     let header_row_count =
@@ -24,8 +30,8 @@ pub fn try_append_table(
     if header_row_count == next.rows.len() {
         return false;
     }
-    if header_row_count == 0 && (!have_same_columns(column_edges, next_edges) || has_own_header(table, next))
-    {
+    let is_aligned = column_edges.len() != next_edges.len() || have_same_columns(column_edges, next_edges);
+    if header_row_count == 0 && (!is_aligned || !reaches_page_end || has_own_header(table, next)) {
         return false;
     }
     let mut rows = next.rows.drain(..).skip(header_row_count).peekable();
@@ -37,6 +43,48 @@ pub fn try_append_table(
         }
     }
     table.rows.extend(rows);
+    true
+}
+
+/// A column that is empty on a later page is missing there. Gives `next` the columns of `table` if each of its
+/// own shares an edge with a different one of them.
+fn try_insert_empty_columns(
+    table: &Table,
+    column_edges: &[f32],
+    next: &mut Table,
+    next_edges: &[f32],
+) -> bool {
+    let (column_count, next_column_count) =
+        (column_edges.len().saturating_sub(1), next_edges.len().saturating_sub(1));
+    if next_column_count < MIN_MATCHED_COLUMN_COUNT
+        || next_column_count > column_count
+        || has_own_header(table, next)
+    {
+        return false;
+    }
+    let tolerance = EDGE_TOLERANCE_FRACTION * (column_edges[column_count] - column_edges[0]);
+    let find_column = |edges: &[f32]| {
+        let get_distance = |index: usize| {
+            (column_edges[index] - edges[0]).abs().min((column_edges[index + 1] - edges[1]).abs())
+        };
+        let get_overlap =
+            |index: usize| column_edges[index + 1].min(edges[1]) - column_edges[index].max(edges[0]);
+        (0..column_count)
+            .max_by(|&first, &second| get_overlap(first).total_cmp(&get_overlap(second)))
+            .filter(|&index| get_distance(index) <= tolerance)
+    };
+    let Some(indexes) = next_edges.windows(2).map(find_column).collect::<Option<Vec<usize>>>() else {
+        return false;
+    };
+    if !indexes.is_sorted_by(|first, second| first < second) {
+        return false;
+    }
+    for row in &mut next.rows {
+        let cells = std::mem::replace(row, vec![RichText::default(); column_count]);
+        for (cell, &index) in cells.into_iter().zip(&indexes) {
+            row[index] = cell;
+        }
+    }
     true
 }
 

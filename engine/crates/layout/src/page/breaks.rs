@@ -4,8 +4,8 @@ use plainleaf_model::{Rect, StructureRole};
 
 use super::lines::{Line, MIN_TAB_GAP_EM, PageLines};
 use super::stacks::{PITCH_TOLERANCE, find_median};
-use crate::characters::{ends_sentence, is_cjk, is_hyphen, parse_page_number, starts_lowercase};
-use crate::marker::{MarkerKind, is_bullet_glyph, starts_with_caption_label};
+use crate::characters::{ends_sentence, is_checkbox, is_cjk, is_hyphen, parse_page_number, starts_lowercase};
+use crate::marker::{MarkerKind, SHAPE_BULLET, is_bullet_glyph, starts_with_caption_label};
 
 /// A paragraph indent is 1 em or more. Smaller offsets are side bearings, hung quotes or OCR jitter.
 pub const MIN_INDENT_EM: f32 = 0.6;
@@ -48,7 +48,25 @@ impl StackLines<'_> {
             }
             breaks.push(kind);
         }
+        self.keep_longest_lines(&mut breaks);
         breaks
+    }
+
+    /// Among lines that mostly end on purpose, the longest ones do too, although they leave no room.
+    fn keep_longest_lines(&self, breaks: &mut [Break]) {
+        let mut lines = self.lines.iter();
+        for paragraph in breaks.chunk_by_mut(|_, next| *next != Break::Paragraph) {
+            let hard_count = paragraph.iter().filter(|&&kind| kind == Break::Hard).count();
+            let is_line_list = hard_count >= 2 && 2 * hard_count >= paragraph.len();
+            for (kind, line) in paragraph.iter_mut().zip(&mut lines) {
+                if is_line_list
+                    && *kind == Break::Wrap
+                    && self.page_lines.get_first_text(line).starts_with(char::is_uppercase)
+                {
+                    *kind = Break::Hard;
+                }
+            }
+        }
     }
 
     /// Classifies the break before the line at `index`, in the paragraph that starts at `start_index`.
@@ -59,7 +77,10 @@ impl StackLines<'_> {
         let pitch = line.baseline - previous.baseline;
         let is_spaced = pitch > PITCH_TOLERANCE * stack_pitch;
         let is_sentence_end = ends_sentence(previous_text);
-        let reads_on = !is_sentence_end && starts_lowercase(text) && line.marker.is_none();
+        let reads_on = !is_sentence_end
+            && starts_lowercase(text)
+            && line.marker.is_none()
+            && !(previous.has_tab_gap && is_spaced);
         let is_forced = self.is_break_forced(previous, line, reads_on);
 
         if is_contents_entry(self.page_lines, previous) {
@@ -74,7 +95,9 @@ impl StackLines<'_> {
         {
             return Break::Paragraph;
         }
-        if (reads_on || previous_text.ends_with(is_hyphen)) && !is_forced {
+        let is_divided =
+            previous_text.strip_suffix(is_hyphen).is_some_and(|head| head.ends_with(char::is_alphabetic));
+        if (reads_on && !is_forced) || (is_divided && !is_spaced) {
             return Break::Wrap;
         }
         let is_boundary = is_forced || is_sentence_end;
@@ -86,6 +109,9 @@ impl StackLines<'_> {
             || (is_boundary && self.starts_labelled_paragraph(line))
         {
             return Break::Paragraph;
+        }
+        if text.starts_with(is_checkbox) {
+            return Break::Hard;
         }
         if !is_forced {
             return if previous.has_tab_gap && line.has_tab_gap && line.marker == first.marker {
@@ -108,7 +134,7 @@ impl StackLines<'_> {
         word.map_or("", |word| self.page_lines.page.get_word_text(word))
     }
 
-    fn is_short_stack(&self, em: f32) -> bool {
+    pub fn is_short_stack(&self, em: f32) -> bool {
         self.bounds.width() < MAX_SHORT_STACK_WIDTH_EM * em && 2.0 * self.bounds.width() < self.column.width()
     }
 
@@ -117,13 +143,13 @@ impl StackLines<'_> {
         let em = line.font.size;
         let measure = self.bounds.width();
         if reads_on
-            && (previous.bounds.width() > MAX_SHORT_LINE_FRACTION * measure || self.is_short_stack(em))
+            && (previous.bounds.width() > MAX_SHORT_LINE_FRACTION * measure
+                || self.is_short_stack(em)
+                || is_centered(previous, line))
         {
             return false;
         }
-        let room = if is_centered(previous, line) {
-            measure - previous.bounds.width()
-        } else if self.is_short_stack(em) {
+        let room = if is_centered(previous, line) || self.is_short_stack(em) {
             self.column.width() - previous.bounds.width()
         } else if self.lines.len() == 2 && line.bounds.width() < previous.bounds.width() {
             // The longer of two lines says nothing about the measure.
@@ -136,7 +162,7 @@ impl StackLines<'_> {
     }
 
     /// Returns the width of the unbreakable start of `line`.
-    fn measure_first_word(&self, line: &Line) -> f32 {
+    pub fn measure_first_word(&self, line: &Line) -> f32 {
         if self.page_lines.get_first_text(line).starts_with(is_cjk) {
             return 2.0 * line.font.size;
         }
@@ -149,8 +175,7 @@ impl StackLines<'_> {
     fn starts_list_item(&self, first: &Line, line: &Line, is_boundary: bool) -> bool {
         let Some(marker) = line.marker else { return false };
         let em = line.font.size;
-        let is_bullet_glyph =
-            matches!(marker.kind, MarkerKind::Bullet(glyph) if is_bullet_glyph(glyph) || glyph > '\u{fff0}');
+        let is_bullet_glyph = matches!(marker.kind, MarkerKind::Bullet(glyph) if is_bullet_glyph(glyph) || glyph == SHAPE_BULLET);
         let is_sibling = first.marker.is_some_and(|open| {
             open.kind == marker.kind
                 && (marker.ordinal == open.ordinal + 1
@@ -198,7 +223,9 @@ impl StackLines<'_> {
         let (first, previous, line) = (self.lines[start_index], self.lines[index - 1], self.lines[index]);
         let tolerance = MIN_INDENT_EM * line.font.size;
         let offset = line.bounds.left - previous.bounds.left;
-        if offset.abs() < tolerance || is_centered(previous, line) {
+        let is_flush_right = self.is_short_stack(line.font.size)
+            && (line.bounds.right - previous.bounds.right).abs() < tolerance / 2.0;
+        if offset.abs() < tolerance || is_centered(previous, line) || is_flush_right {
             return false;
         }
         if index - start_index > 1 {

@@ -3,13 +3,12 @@
 use plainleaf_model::{PageContent, Word};
 
 use super::lines::{Line, PageLines};
+use crate::element::Listing;
 
 /// A page with this share of fixed-pitch text is typewritten, unless it has the punctuation of a program.
 const MIN_TYPEWRITTEN_SHARE: f32 = 0.8;
 /// Programs use brackets and operators for over 2% of their characters, and prose for almost none.
 const MIN_PROGRAM_SYMBOL_SHARE: f32 = 0.02;
-/// No listing is indented further, whatever the geometry says.
-const MAX_SPACE_COUNT: f32 = 120.0;
 
 /// Whether a fixed-pitch font marks code on `page`, as opposed to being its text face.
 pub fn is_code_marked(page: &PageContent) -> bool {
@@ -35,24 +34,25 @@ pub fn is_code_line(page_lines: &PageLines, line: &Line) -> bool {
 }
 
 /// Returns the text of `lines`, with as many spaces as their gaps and their indents from `left` hold.
-pub fn format_code(page_lines: &PageLines, lines: &[&Line], left: f32) -> String {
-    let mut code = String::new();
+pub fn format_code(page_lines: &PageLines, lines: &[&Line], left: f32) -> Listing {
+    let advance = measure_advance(page_lines.page, page_lines.get_first_word(lines[0]));
+    let mut listing = Listing { text: String::new(), font_size: lines[0].font.size, advance };
     for line in lines {
-        if !code.is_empty() {
-            code.push('\n');
+        if !listing.text.is_empty() {
+            listing.text.push('\n');
         }
-        let advance = measure_advance(page_lines.page, page_lines.get_first_word(line));
+
         let mut x = left;
         for (position, word) in page_lines.iter_words(line).enumerate() {
             let bounds = page_lines.mirror(word.bounds);
-            let space_count = ((bounds.left - x) / advance).round().min(MAX_SPACE_COUNT) as usize;
+            let space_count = listing.count_spaces(bounds.left - x);
             let min_space_count = usize::from(position > 0 && !word.is_attached);
-            code.extend(std::iter::repeat_n(' ', space_count.max(min_space_count)));
-            code.push_str(page_lines.page.get_word_text(word));
+            listing.text.extend(std::iter::repeat_n(' ', space_count.max(min_space_count)));
+            listing.text.push_str(page_lines.page.get_word_text(word));
             x = bounds.right;
         }
     }
-    code
+    listing
 }
 
 fn measure_advance(page: &PageContent, word: &Word) -> f32 {

@@ -2,8 +2,13 @@
 
 use plainleaf_model::{PageContent, Rect, ShapeKind};
 
+use super::lines::PageLines;
+use super::reading_order::{Region, get_extent};
+
 /// The parts of one drawing lie within about two text lines of each other, in points.
 const MAX_PART_DISTANCE: f32 = 20.0;
+/// Tick labels stand within a line of their axis, in points.
+const MAX_LABEL_DISTANCE: f32 = 12.0;
 /// A panel, frame or ornament has a few shapes. A chart has more.
 const MIN_SHAPE_COUNT: usize = 5;
 /// A figure is at least about half an inch in both directions, in points.
@@ -51,6 +56,23 @@ pub fn find_figures(page: &PageContent) -> Vec<Rect> {
         .filter(|(bounds, shape_count)| {
             *shape_count >= MIN_SHAPE_COUNT && bounds.width().min(bounds.height()) >= MIN_FIGURE_SIZE
         })
-        .map(|(bounds, _)| bounds)
+        .map(|(bounds, _)| bounds.expand(MAX_LABEL_DISTANCE))
+        .collect()
+}
+
+/// Returns the bounds of the images that take room among the text `regions`, as opposed to lying behind them.
+pub fn find_pictures(page_lines: &PageLines, regions: &[Region]) -> Vec<Rect> {
+    let text_area = get_extent(regions);
+    let is_clear = |picture: &Rect| {
+        let inner = picture.expand(-MIN_PART_SIZE);
+        picture.horizontal_overlap(&text_area) > 0.0
+            && !regions.iter().any(|region| region.bounds.intersects(&inner))
+    };
+    let images = page_lines.page.shapes.iter().filter(|shape| shape.kind == ShapeKind::Image);
+    images
+        .map(|image| page_lines.mirror(image.bounds))
+        .filter(|bounds| bounds.width().min(bounds.height()) >= MIN_FIGURE_SIZE)
+        .take(MAX_CLUSTER_COUNT)
+        .filter(is_clear)
         .collect()
 }

@@ -2,7 +2,7 @@
 
 use std::ops::Range;
 
-use plainleaf_model::{Rect, Word};
+use plainleaf_model::{PageContent, Rect, Word};
 
 /// A word space is 0.2 to 0.6 em, and columns are set at least about 1 em apart.
 pub const MAX_WORD_GAP_EM: f32 = 0.7;
@@ -10,6 +10,9 @@ pub const MAX_WORD_GAP_EM: f32 = 0.7;
 const MIN_SCRIPT_OVERLAP_EM: f32 = 0.28;
 /// A subscript or denominator is drawn after, and starts under, the superscript or numerator.
 const MAX_SCRIPT_BACKTRACK_EM: f32 = 5.0;
+/// The limits of a displayed sum stand about 1.3 em from its baseline.
+const MAX_OPERATOR_OFFSET_EM: f32 = 1.5;
+const LARGE_OPERATORS: [char; 7] = ['∑', '∏', '∫', '∮', '⋃', '⋂', '√'];
 /// Words within this distance share a baseline, allowing for OCR jitter.
 const BASELINE_TOLERANCE_EM: f32 = 0.25;
 /// Second-level scripts are half the text size. A larger ratio is a drop cap or unrelated display text.
@@ -43,16 +46,22 @@ impl Fragment {
         (bottom - top) / self.font_size.min(font_size)
     }
 
-    fn can_append(&self, previous: &Word, word: &Word) -> bool {
+    fn can_append(&self, previous: &Word, word: &Word, text: &str) -> bool {
         let em = self.font_size.max(word.font_size);
         let gap = word.bounds.left - self.bounds.right;
         if gap > MAX_WORD_GAP_EM * em || em > MAX_SIZE_RATIO * self.font_size.min(word.font_size) {
             return false;
         }
         if (word.baseline - previous.baseline).abs() <= BASELINE_TOLERANCE_EM * em {
-            return word.bounds.left >= previous.bounds.left;
+            return word.bounds.center_x() >= previous.bounds.left;
         }
-        self.get_overlap_em(word.baseline, word.font_size) >= MIN_SCRIPT_OVERLAP_EM
+        // A large operator hangs from an origin above its line, and its limits stand clear of the line.
+        let is_limit = word.font_size < MAX_SCRIPT_SIZE_RATIO * em
+            && word.bounds.width() <= MAX_SCRIPT_BACKTRACK_EM * em
+            && (gap >= 0.0 || (previous.baseline - self.baseline).abs() > BASELINE_TOLERANCE_EM * em);
+        let is_operator_part = (is_limit || text.starts_with(LARGE_OPERATORS))
+            && (word.baseline - self.baseline).abs() <= MAX_OPERATOR_OFFSET_EM * em;
+        (is_operator_part || self.get_overlap_em(word.baseline, word.font_size) >= MIN_SCRIPT_OVERLAP_EM)
             && word.bounds.left > self.bounds.left + BASELINE_TOLERANCE_EM * word.font_size
             && gap > -MAX_SCRIPT_BACKTRACK_EM * em
     }
@@ -73,14 +82,18 @@ impl Fragment {
 }
 
 /// Returns the fragments of the upright words that are not excluded, in drawing order.
-pub fn build_fragments(words: &[Word], is_excluded: &[bool]) -> Vec<Fragment> {
+pub fn build_fragments(page: &PageContent, is_excluded: &[bool]) -> Vec<Fragment> {
+    let words = &page.words;
     let mut fragments: Vec<Fragment> = Vec::with_capacity(words.len() / 4);
     for (index, word) in words.iter().enumerate() {
         if is_excluded[index] || word.quarter_turns != 0 {
             continue;
         }
         match fragments.last_mut() {
-            Some(last) if last.words.end as usize == index && last.can_append(&words[index - 1], word) => {
+            Some(last)
+                if last.words.end as usize == index
+                    && last.can_append(&words[index - 1], word, page.get_word_text(word)) =>
+            {
                 last.append(word);
             }
             _ => fragments.push(Fragment::new(index as u32, word)),

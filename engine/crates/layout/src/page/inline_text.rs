@@ -4,7 +4,7 @@ use plainleaf_model::{PageContent, PageMethod, RichText, TextStyle, Word};
 
 use super::fragments::MAX_SCRIPT_SIZE_RATIO;
 use crate::characters::{convert_to_superscript, is_cjk};
-use crate::line_join::prepare_wrap;
+use crate::text_edits::prepare_wrap;
 
 /// The narrowest word space, in tightly justified text, is about a sixth of an em.
 const MIN_SPACE_EM: f32 = 0.13;
@@ -41,18 +41,14 @@ impl<'a> TextBuilder<'a> {
         self.previous = None;
     }
 
-    /// Appends one line, which continues the previous one. The first `skipped_length` bytes are left out.
-    pub fn push_line(&mut self, word_indexes: &[u32], mut skipped_length: usize) {
-        let mut is_line_start = true;
+    /// Appends one line, which continues the previous one.
+    pub fn push_line(&mut self, word_indexes: &[u32]) {
         for (position, &index) in word_indexes.iter().enumerate() {
             let word = &self.page.words[index as usize];
-            let text = &self.page.get_word_text(word)[std::mem::take(&mut skipped_length)..];
-            if text.is_empty() {
-                continue;
-            }
+            let text = self.page.get_word_text(word);
             if let Some(previous) = self.previous {
-                let needs_space = if is_line_start {
-                    prepare_wrap(&mut self.text, text)
+                let needs_space = if position == 0 {
+                    !self.continues_link(previous, word) && prepare_wrap(&mut self.text, text)
                 } else {
                     self.is_space_between(word_indexes[position - 1], index)
                 };
@@ -69,7 +65,7 @@ impl<'a> TextBuilder<'a> {
             } else {
                 self.push_text(text, Some(word));
             }
-            (self.previous, is_line_start) = (Some(word), false);
+            self.previous = Some(word);
         }
     }
 
@@ -84,10 +80,26 @@ impl<'a> TextBuilder<'a> {
         }
     }
 
+    /// Whether two words are parts of the URL that they link to, which a narrow measure breaks anywhere.
+    fn continues_link(&self, previous: &Word, word: &Word) -> bool {
+        let link = word
+            .link_index
+            .filter(|_| previous.link_index == word.link_index)
+            .and_then(|index| self.page.links.get(usize::from(index)));
+        link.is_some_and(|link| {
+            let joined = [self.page.get_word_text(previous), self.page.get_word_text(word)].concat();
+            joined.contains(['/', '.']) && link.contains(joined.trim_end_matches(['.', ',', ')']))
+        })
+    }
+
     fn is_space_between(&self, previous_index: u32, index: u32) -> bool {
         let (previous, word) = (&self.page.words[previous_index as usize], &self.page.words[index as usize]);
         let get_gap_em = || -previous.bounds.horizontal_overlap(&word.bounds) / word.font_size;
-        if self.text.text.ends_with(is_cjk) && self.page.get_word_text(word).starts_with(is_cjk) {
+        let text = self.page.get_word_text(word);
+        if text == "." && self.text.text.ends_with('.') {
+            // The dots of a leader or an ellipsis.
+            false
+        } else if text.starts_with(is_cjk) && self.text.text.ends_with(is_cjk) {
             get_gap_em() >= MIN_CJK_SPACE_EM
         } else if index == previous_index + 1 {
             !word.is_attached

@@ -4,7 +4,7 @@ use plainleaf_model::{Rect, ShapeKind};
 
 use super::fragments::MAX_SIZE_RATIO;
 use super::lines::{Line, PageLines};
-use crate::marker::{Marker, is_bullet_glyph, parse_marker};
+use crate::marker::{Marker, SHAPE_BULLET, is_bullet_glyph, parse_marker};
 
 /// A bullet is between a period and a capital letter in size.
 const BULLET_SIZE_EM: std::ops::RangeInclusive<f32> = 0.15..=0.75;
@@ -20,8 +20,6 @@ const MIN_LETTER_BULLET_GAP_EM: f32 = 0.75;
 const MAX_DROP_CAP_GAP_EM: f32 = 1.5;
 /// Bounds the search for the lines beside a shape or letter, which keeps a page of any density linear in time.
 const MAX_CANDIDATE_COUNT: usize = 64;
-/// Stands for a bullet that is a shape.
-const SHAPE_BULLET: char = '\u{fffc}';
 
 /// Returns the indexes of the lines whose baseline lies between `top` and `bottom`.
 fn find_lines_between(lines: &[Line], top: f32, bottom: f32) -> std::ops::Range<usize> {
@@ -37,8 +35,8 @@ fn find_lines_between(lines: &[Line], top: f32, bottom: f32) -> std::ops::Range<
 
 /// Moves each drop cap into the first of the lines beside it.
 pub fn attach_drop_caps(page_lines: &mut PageLines) {
-    let mut is_attached = vec![false; page_lines.lines.len()];
-    for cap_index in 0..page_lines.lines.len() {
+    let mut attachment_flags = vec![false; page_lines.lines.len()];
+    for (cap_index, is_attached) in attachment_flags.iter_mut().enumerate() {
         let cap = &page_lines.lines[cap_index];
         let letters = page_lines.get_first_text(cap).trim_start_matches(['“', '"', '‘', '«']);
         if cap.words.len() > 1 || letters.chars().count() != 1 || !letters.starts_with(char::is_uppercase) {
@@ -52,13 +50,13 @@ pub fn attach_drop_caps(page_lines: &mut PageLines) {
             let is_beside = (line.bounds.left - bounds.right).abs() <= MAX_DROP_CAP_GAP_EM * line.font.size;
             let is_available = !has_drop_cap && line.drop_cap.is_none() && line.words.len() > 1;
             if is_beside && is_available && size > MAX_SIZE_RATIO * line.font.size {
-                line.drop_cap = (!is_attached[cap_index]).then_some(word_index);
+                line.drop_cap = (!*is_attached).then_some(word_index);
                 (line.bounds.left, line.text_left) = (bounds.left, bounds.left);
-                is_attached[cap_index] = true;
+                *is_attached = true;
             }
         }
     }
-    let mut flags = is_attached.into_iter();
+    let mut flags = attachment_flags.into_iter();
     page_lines.lines.retain(|_| flags.next() == Some(false));
 }
 
@@ -111,13 +109,5 @@ fn attach_shape_bullet(lines: &mut [Line], bullet: Rect) {
     if let Some(line) = line {
         line.marker = Some(Marker::bullet(SHAPE_BULLET));
         line.bounds.left = bullet.left;
-    }
-}
-
-/// Returns the number of bytes that `marker` occupies at the start of its line's first word and that a list replaces.
-pub fn get_bullet_length(marker: Option<Marker>) -> usize {
-    match marker.map(|marker| marker.kind) {
-        Some(crate::marker::MarkerKind::Bullet(glyph)) if glyph != SHAPE_BULLET => glyph.len_utf8(),
-        _ => 0,
     }
 }

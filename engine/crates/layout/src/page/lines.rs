@@ -43,7 +43,7 @@ pub struct PageLines<'a> {
 
 impl<'a> PageLines<'a> {
     pub fn build(page: &'a PageContent, is_excluded: &[bool], is_right_to_left: bool) -> Self {
-        let mut fragments = build_fragments(&page.words, is_excluded);
+        let mut fragments = build_fragments(page, is_excluded);
         fragments.sort_by(|first, second| first.baseline.total_cmp(&second.baseline));
         let next_indexes = link_fragments(page, &fragments);
         let mut is_line_start = vec![true; fragments.len()];

@@ -25,7 +25,8 @@ use self::lines::PageLines;
 use self::reading_order::{ReadingOrder, Region, get_extent};
 use self::rotated_text::RotatedText;
 use self::stacks::Stack;
-use crate::element::{Content, Element, Font, PageLayout, Zone, find_body_font};
+use crate::body_font::{PROSE_SIZE_QUANTILE, find_body_font};
+use crate::element::{Content, Element, Font, PageLayout, Zone};
 
 /// A chart's labels are a few words long. Wider text over a drawing is running text on a background.
 const MAX_LABEL_WIDTH_EM: f32 = 16.0;
@@ -35,13 +36,17 @@ enum Source {
     Stack(Stack),
     Table(TableRegion),
     RotatedText(RotatedText),
+    /// Has no text, but shows where columns start and end.
+    Picture(Rect),
 }
 
 /// Runs the stages that need one page only. Pages can be analyzed in parallel.
 pub fn analyze_page(content: &PageContent) -> PageLayout {
     let tables = find_tables(content);
     let mut is_in_table = vec![false; content.words.len()];
-    for &word_index in tables.iter().flat_map(|table| table.rows.iter().flatten().flatten()) {
+    for &word_index in
+        tables.iter().flat_map(|table| table.rows.iter().flatten().flatten().chain(&table.filler_words))
+    {
         is_in_table[word_index as usize] = true;
     }
     let mut page_lines =
@@ -62,7 +67,10 @@ pub fn analyze_page(content: &PageContent) -> PageLayout {
 
 fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Element> {
     let page = page_lines.page;
-    let body_font = find_body_font(page_lines.lines.iter().map(|line| (&line.font, line.words.len())));
+    let body_font = find_body_font(
+        page_lines.lines.iter().map(|line| (&line.font, line.words.len())),
+        PROSE_SIZE_QUANTILE,
+    );
     let em = body_font.size;
     let mut regions: Vec<Region> =
         sources.iter().enumerate().map(|(index, source)| create_region(page_lines, index, source)).collect();
@@ -72,6 +80,11 @@ fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Eleme
     let (header, rest) = regions.split_at_mut(header_count);
     let footer_count = margins::partition_footer(rest, page.height, em);
     let (footer, body) = rest.split_at_mut(footer_count);
+    let mut body = body.to_vec();
+    for bounds in figures::find_pictures(page_lines, &body) {
+        sources.push(Source::Picture(bounds));
+        body.push(create_region(page_lines, sources.len() - 1, &sources[sources.len() - 1]));
+    }
 
     let reading_order = ReadingOrder { em, is_draw_order_original: page.method == PageMethod::Text };
     let builder = ElementBuilder {
@@ -81,7 +94,7 @@ fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Eleme
         is_code_marked: code::is_code_marked(page),
     };
     let mut elements = Vec::with_capacity(2 * sources.len());
-    for (zone, regions) in [(Zone::Header, header), (Zone::Body, body), (Zone::Footer, footer)] {
+    for (zone, regions) in [(Zone::Header, header), (Zone::Body, &mut body), (Zone::Footer, footer)] {
         reading_order.sort(regions, text_area);
         let start = elements.len();
         for region in regions {
@@ -98,7 +111,7 @@ fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Eleme
 /// A page of short lines does not show its measure, so the right margin is taken to be no wider than the left.
 fn get_text_area(regions: &[Region], page_width: f32) -> Rect {
     let extent = get_extent(regions);
-    let is_narrow = 2.0 * extent.width() < page_width - 2.0 * extent.left;
+    let is_narrow = 3.0 * extent.width() < page_width && extent.right < page_width - extent.left;
     if is_narrow { Rect { right: page_width - extent.left, ..extent } } else { extent }
 }
 
@@ -112,6 +125,7 @@ fn create_region(page_lines: &PageLines, index: usize, source: &Source) -> Regio
             (page_lines.mirror(table.bounds), find_range(table.rows.iter().flatten().flatten().copied()))
         }
         Source::RotatedText(text) => (page_lines.mirror(text.bounds), (text.draw_index, text.draw_index)),
+        Source::Picture(bounds) => (*bounds, find_range(std::iter::empty())),
     };
     Region { index, bounds, first_draw_index, last_draw_index, column: bounds }
 }
@@ -155,6 +169,7 @@ impl ElementBuilder<'_> {
                 let content = Content::Paragraph(std::mem::take(&mut text.paragraph));
                 elements.push(Element { bounds, column, zone: Zone::Figure, content });
             }
+            Source::Picture(_) => {}
         }
     }
 }

@@ -1,9 +1,11 @@
 //! Decides which horizontally adjacent fragments belong to one line, and which a gutter separates.
 
+use std::cmp::Ordering;
+
 use plainleaf_model::{PageContent, Rect};
 
-use super::fragments::{Fragment, MAX_SIZE_RATIO, MAX_WORD_GAP_EM};
-use crate::characters::parse_page_number;
+use super::fragments::{Fragment, MAX_SCRIPT_SIZE_RATIO, MAX_SIZE_RATIO, MAX_WORD_GAP_EM};
+use crate::characters::{is_checkbox, parse_page_number};
 use crate::marker::{parse_marker, parse_section_depth};
 
 /// Fragments on one line overlap by at least half the height of the smaller one.
@@ -12,10 +14,15 @@ const MIN_ROW_OVERLAP_EM: f32 = 0.5;
 const MAX_KERNING_EM: f32 = 0.4;
 /// The tab after a list label or section number is half an inch or so, about 4 em.
 const MAX_LABEL_GAP_EM: f32 = 5.0;
+/// The fields of a form line up after its longest label.
+const MAX_FIELD_GAP_EM: f32 = 10.0;
+const MAX_FIELD_LABEL_WORD_COUNT: usize = 4;
 /// A text column holds at least about 18 characters a line. Labels and amounts are narrower.
 const MIN_COLUMN_WIDTH_EM: f32 = 9.0;
 /// Wide spaces in justified text line up on two lines by chance, but rarely on three.
 const MIN_ALIGNED_LINE_COUNT: usize = 3;
+/// The aligned lines follow each other, at double spacing at most.
+const MAX_ALIGNED_SPAN_EM: f32 = 5.5;
 /// The lines of a column start at the same x, allowing for side bearings and OCR jitter.
 const ALIGNMENT_TOLERANCE_EM: f32 = 0.3;
 /// A gutter extends past its aligned lines by a short paragraph or a heading.
@@ -47,7 +54,16 @@ pub fn link_fragments(page: &PageContent, fragments: &[Fragment]) -> Vec<Option<
         let is_label =
             || !has_previous[gap.left_index] && width_em <= MAX_LABEL_GAP_EM && is_label(page, left);
         let is_gutter = || gutters.iter().any(|gutter| gutter.intersects(&gap.bounds));
-        if width_em <= MAX_WORD_GAP_EM || is_label() || (is_drawn_in_sequence && !is_gutter()) {
+        // Form values are drawn after the page's own text.
+        let is_field_value = || {
+            width_em <= MAX_FIELD_GAP_EM
+                && get_last_text(page, left).ends_with([':', '：'])
+                && left.words.len() <= MAX_FIELD_LABEL_WORD_COUNT
+        };
+        if width_em <= MAX_WORD_GAP_EM
+            || is_label()
+            || ((is_drawn_in_sequence || is_field_value()) && !is_gutter())
+        {
             next_indexes[gap.left_index] = Some(gap.right_index);
             has_previous[gap.right_index] = true;
         }
@@ -73,8 +89,13 @@ fn find_gaps(fragments: &[Fragment]) -> Vec<Gap> {
             {
                 continue;
             }
-            let is_left = fragment.bounds.center_x() <= other.bounds.center_x();
-            let (left_index, right_index) = if is_left { (index, other_index) } else { (other_index, index) };
+            // A strict order keeps the links free of cycles.
+            let (left_index, right_index) =
+                match fragment.bounds.center_x().total_cmp(&other.bounds.center_x()) {
+                    Ordering::Less => (index, other_index),
+                    Ordering::Greater => (other_index, index),
+                    Ordering::Equal => continue,
+                };
             if distance < nearest_right[left_index].0 {
                 nearest_right[left_index] = (distance, right_index);
             }
@@ -117,6 +138,11 @@ fn find_gutters(fragments: &[Fragment], gaps: &[Gap]) -> Vec<Rect> {
             return None;
         }
         let first = wide_gaps().find(separates_columns)?;
+        let mut baselines: Vec<f32> = wide_gaps().map(|gap| gap.bounds.top).collect();
+        baselines.sort_unstable_by(f32::total_cmp);
+        baselines
+            .windows(MIN_ALIGNED_LINE_COUNT)
+            .find(|run| run[run.len() - 1] - run[0] <= MAX_ALIGNED_SPAN_EM * first.em)?;
         let extent = wide_gaps().fold(first.bounds, |extent, gap| extent.union(&gap.bounds));
         let x = first.bounds.right - ALIGNMENT_TOLERANCE_EM * first.em;
         let extension = GUTTER_EXTENSION_EM * first.em;
@@ -132,15 +158,17 @@ fn link_page_numbers(
     gaps: &[Gap],
     next_indexes: &mut [Option<usize>],
 ) {
-    let mut number_gaps: Vec<&Gap> = gaps
-        .iter()
-        .filter(|gap| next_indexes[gap.left_index].is_none() && next_indexes[gap.right_index].is_none())
-        .filter(|gap| get_only_word(page, &fragments[gap.right_index]).and_then(parse_page_number).is_some())
-        .filter(|gap| get_only_word(page, &fragments[gap.left_index]).and_then(parse_page_number).is_none())
-        .filter(|gap| {
-            (fragments[gap.left_index].baseline - gap.bounds.top).abs() < ALIGNMENT_TOLERANCE_EM * gap.em
-        })
-        .collect();
+    let get_number = |index: usize| get_only_word(page, &fragments[index]).and_then(parse_page_number);
+    let precedes_number = |gap: &&Gap| {
+        let (left, right) = (&fragments[gap.left_index], &fragments[gap.right_index]);
+        next_indexes[gap.left_index].is_none()
+            && next_indexes[gap.right_index].is_none()
+            && get_number(gap.right_index).is_some()
+            && get_number(gap.left_index).is_none()
+            && (left.baseline - right.baseline).abs() < ALIGNMENT_TOLERANCE_EM * gap.em
+            && right.font_size >= MAX_SCRIPT_SIZE_RATIO * left.font_size
+    };
+    let mut number_gaps: Vec<&Gap> = gaps.iter().filter(precedes_number).collect();
     let get_right_edge = |gap: &Gap| fragments[gap.right_index].bounds.right;
     number_gaps.sort_unstable_by(|first, second| get_right_edge(first).total_cmp(&get_right_edge(second)));
     let columns =
@@ -151,10 +179,15 @@ fn link_page_numbers(
 }
 
 fn get_only_word<'a>(page: &'a PageContent, fragment: &Fragment) -> Option<&'a str> {
-    (fragment.words.len() == 1).then(|| page.get_word_text(&page.words[fragment.words.start as usize]))
+    (fragment.words.len() == 1).then(|| get_last_text(page, fragment))
+}
+
+fn get_last_text<'a>(page: &'a PageContent, fragment: &Fragment) -> &'a str {
+    page.get_word_text(&page.words[fragment.words.end as usize - 1])
 }
 
 fn is_label(page: &PageContent, fragment: &Fragment) -> bool {
-    get_only_word(page, fragment)
-        .is_some_and(|word| parse_marker(word).is_some() || parse_section_depth(word).is_some())
+    get_only_word(page, fragment).is_some_and(|word| {
+        parse_marker(word).is_some() || parse_section_depth(word).is_some() || word.starts_with(is_checkbox)
+    })
 }

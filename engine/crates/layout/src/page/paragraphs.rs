@@ -2,15 +2,13 @@
 
 use plainleaf_model::Rect;
 
-use super::breaks::{Break, StackLines, is_contents_entry};
+use super::breaks::{Break, MIN_INDENT_EM, StackLines, is_contents_entry};
 use super::code::{format_code, is_code_line};
 use super::inline_text::TextBuilder;
-use super::line_starts::get_bullet_length;
+
 use super::lines::Line;
 use crate::element::{Content, Element, Font, Paragraph, Zone};
 
-/// A ragged line falls short of the measure by up to one long word.
-const MAX_FULL_LINE_SLACK_EM: f32 = 5.0;
 /// A shorter line is a label, however much of its column it fills.
 const MIN_FULL_LINE_WIDTH_EM: f32 = 8.0;
 
@@ -45,7 +43,9 @@ pub fn push_stack_elements(
 fn find_code_lines(stack: &StackLines, breaks: &[Break], is_code_marked: bool) -> Vec<bool> {
     let mut is_code = vec![false; stack.lines.len()];
     for (index, line) in stack.lines.iter().enumerate() {
-        let continues_prose = breaks[index] == Break::Wrap && !is_code[index - 1];
+        let continues_prose = breaks[index] == Break::Wrap
+            && !is_code[index - 1]
+            && line.bounds.left < stack.lines[index - 1].text_left + MIN_INDENT_EM * line.font.size;
         is_code[index] = is_code_marked && !continues_prose && is_code_line(stack.page_lines, line);
     }
     is_code
@@ -70,11 +70,13 @@ fn build_paragraph(
         if let Some(word_index) = line.drop_cap {
             builder.push_drop_cap(word_index);
         }
-        let skipped_length = if *kind == Break::Paragraph { get_bullet_length(line.marker) } else { 0 };
-        builder.push_line(page_lines.get_word_indexes(line), skipped_length);
+
+        builder.push_line(page_lines.get_word_indexes(line));
     }
-    let em = last.font.size;
-    let right_edge = if stack.lines.len() > 2 { stack.bounds.right } else { stack.column.right };
+    let shows_measure =
+        stack.lines.len() > 2 && !breaks.contains(&Break::Hard) && !stack.is_short_stack(last.font.size);
+    let right_edge = if shows_measure { stack.bounds.right } else { stack.column.right };
+    let is_label = last.bounds.width() < MIN_FULL_LINE_WIDTH_EM * last.font.size;
     Paragraph {
         text: builder.finish(),
         font: combine_fonts(lines),
@@ -82,8 +84,8 @@ fn build_paragraph(
         marker: first.marker,
         first_line_indent: first.bounds.left - bounds.left,
         text_indent: first.text_left - bounds.left,
-        is_last_line_full: right_edge - last.bounds.right <= MAX_FULL_LINE_SLACK_EM * em
-            && last.bounds.width() >= MIN_FULL_LINE_WIDTH_EM * em,
+        first_word_width: stack.measure_first_word(first),
+        last_line_room: if is_label { f32::INFINITY } else { right_edge - last.bounds.right },
         is_contents_entry: is_contents_entry(page_lines, last),
         has_tab_gap: lines.iter().any(|line| line.has_tab_gap),
         is_rotated: false,

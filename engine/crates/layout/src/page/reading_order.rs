@@ -17,7 +17,7 @@ pub struct Region {
     /// Identifies the region to the caller.
     pub index: usize,
     pub bounds: Rect,
-    /// The first and last position in the drawing order.
+    /// The first and last position in the drawing order. The range is empty for a picture.
     pub first_draw_index: u32,
     pub last_draw_index: u32,
     /// Set by the sort: the bounds of the column that holds the region.
@@ -143,12 +143,14 @@ impl ReadingOrder {
     /// Adds `band` to `section` if its columns continue there.
     fn try_extend(&self, section: &mut Section, band: &Section) -> bool {
         let is_interleaved = section.is_interleaved || band.is_interleaved;
-        let is_drawn_after = band.first_draw_index > section.last_draw_index;
-        let is_drawn_before = band.last_draw_index < section.first_draw_index;
+        let has_text = band.first_draw_index <= band.last_draw_index
+            && section.first_draw_index <= section.last_draw_index;
+        let is_drawn_after = has_text && band.first_draw_index > section.last_draw_index;
+        let is_drawn_before = has_text && band.last_draw_index < section.first_draw_index;
         if is_drawn_after && self.is_draw_order_original && !is_interleaved {
             return false;
         }
-        let is_drawn_by_column = !is_drawn_after && !is_drawn_before;
+        let is_drawn_by_column = has_text && !is_drawn_after && !is_drawn_before;
         if !is_drawn_by_column && band.top - section.bottom > MIN_SECTION_GAP_EM * self.em {
             return false;
         }

@@ -51,7 +51,7 @@ fn join_words(page: &PageContent, word_indexes: &[u32]) -> RichText {
         get_pitch_em(&page.words[first as usize], &page.words[second as usize]) < MIN_LINE_PITCH_EM
     };
     for line in word_indexes.chunk_by(is_same_line) {
-        builder.push_line(line, 0);
+        builder.push_line(line);
     }
     builder.finish()
 }

@@ -6,11 +6,14 @@ use plainleaf_tables::TableRegion;
 use super::direction::sort_logically;
 use super::inline_text::TextBuilder;
 use crate::marker::is_bullet_glyph;
+use crate::text_edits::map_span_offsets;
 
 /// Scripts move less than this from their line's baseline, and the next line more.
 const MIN_LINE_PITCH_EM: f32 = 0.7;
 /// Lines this far apart in a cell are separate paragraphs.
 const MIN_PARAGRAPH_PITCH_EM: f32 = 1.9;
+/// An ellipsis has three dots.
+const MIN_LEADER_DOT_COUNT: usize = 4;
 
 /// On a right-to-left page the rightmost column comes first.
 pub fn build_table(
@@ -49,10 +52,21 @@ fn build_cell(
         }) {
             builder.push_hard_break();
         }
-        builder.push_line(line, 0);
+        builder.push_line(line);
         previous = Some(first);
     }
-    builder.finish()
+    let mut text = builder.finish();
+    trim_leader(&mut text);
+    text
+}
+
+/// Removes the dots that lead from a row's label to its figures.
+fn trim_leader(text: &mut RichText) {
+    let length = text.text.trim_end_matches(['.', ' ']).len();
+    if length > 0 && text.text[length..].matches('.').count() >= MIN_LEADER_DOT_COUNT {
+        text.text.truncate(length);
+        map_span_offsets(text, |offset| offset.min(length));
+    }
 }
 
 /// The distance between two words across the writing direction.

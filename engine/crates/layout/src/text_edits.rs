@@ -1,4 +1,4 @@
-//! Joins the end of a line to the start of the next, within a paragraph or across columns and pages.
+//! Edits of rich text that keep its spans valid, above all the joining of wrapped lines.
 
 use plainleaf_model::{RichText, Span};
 
@@ -54,7 +54,7 @@ pub fn append_wrapped(text: &mut RichText, next: RichText) {
     append_text(text, next);
 }
 
-pub fn append_text(text: &mut RichText, next: RichText) {
+fn append_text(text: &mut RichText, next: RichText) {
     let offset = text.text.len();
     text.text.push_str(&next.text);
     for span in next.spans {
@@ -69,6 +69,14 @@ pub fn append_text(text: &mut RichText, next: RichText) {
             _ => text.spans.push(Span { range, ..span }),
         }
     }
+}
+
+/// Moves the ends of the spans after an edit of the text, and drops the spans that become empty.
+pub fn map_span_offsets(text: &mut RichText, map_offset: impl Fn(usize) -> usize) {
+    text.spans.retain_mut(|span| {
+        span.range = map_offset(span.range.start)..map_offset(span.range.end);
+        !span.range.is_empty()
+    });
 }
 
 #[cfg(test)]

@@ -1,0 +1,61 @@
+//! Joins the parts of a heading that are set too far apart, or in sizes too different, to form one paragraph.
+
+use super::heading_rules::is_display_size;
+use crate::characters::{count_letters, ends_sentence};
+use crate::element::{Content, Element, Font, PageLayout, Paragraph, Zone};
+use crate::marker::parse_section_depth;
+use crate::text_edits::append_wrapped;
+
+/// A chapter number stands within a blank line or two of its title.
+const MAX_NUMBER_DISTANCE_EM: f32 = 2.0;
+/// Display type can be leaded up to twice its size.
+const MAX_LINE_GAP_EM: f32 = 1.0;
+
+pub fn join_heading_parts(pages: &mut [PageLayout], body_font: &Font) {
+    for page in pages {
+        page.elements.dedup_by(|next, element| {
+            if !is_continued(element, next, body_font) {
+                return false;
+            }
+            if let (Content::Paragraph(first), Content::Paragraph(second)) =
+                (&mut element.content, &mut next.content)
+            {
+                append_wrapped(&mut first.text, std::mem::take(&mut second.text));
+                first.line_count += second.line_count;
+                first.font = second.font;
+            }
+            (element.bounds, element.zone) = (element.bounds.union(&next.bounds), next.zone);
+            true
+        });
+    }
+}
+
+fn is_continued(element: &Element, next: &Element, body_font: &Font) -> bool {
+    let (Some(first), Some(second)) = (element.as_paragraph(), next.as_paragraph()) else { return false };
+    let is_title_part = |part: &Paragraph| {
+        is_display_size(&part.font, body_font) && !part.is_contents_entry && !part.is_prose()
+    };
+    if next.zone != Zone::Body
+        || !is_title_part(second)
+        || second.marker.is_some()
+        || count_letters(&second.text.text) == 0
+    {
+        return false;
+    }
+    let is_within =
+        |distance_em: f32| element.bounds.expand(distance_em * second.font.size).intersects(&next.bounds);
+    if parse_section_depth(&first.text.text).is_some() {
+        return element.zone != Zone::Figure
+            && first.font.is_larger_than(body_font)
+            && is_within(MAX_NUMBER_DISTANCE_EM);
+    }
+    let has_same_font = first.font.has_size_of(&second.font)
+        && (first.font.id, first.font.color) == (second.font.id, second.font.color);
+    let is_below =
+        next.bounds.top > element.bounds.center_y() && element.bounds.horizontal_overlap(&next.bounds) > 0.0;
+    is_title_part(first)
+        && has_same_font
+        && is_below
+        && is_within(MAX_LINE_GAP_EM)
+        && !ends_sentence(&first.text.text)
+}

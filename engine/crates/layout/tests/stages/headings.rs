@@ -1,0 +1,99 @@
+use plainleaf_model::{OutlineEntry, StructureRole, StructureTag, TextStyle};
+
+use crate::test_page::{LEFT, TestPage, assemble_pages, convert_to_markdown, format_markdown};
+
+/// A page of bold headings, given as size and text, with a paragraph under each.
+fn create_page(headings: &[(f32, &str)]) -> TestPage {
+    headings.iter().zip(0..).fold(TestPage::new(), |page, (&(size, text), index)| {
+        let baseline = 200.0 + 80.0 * index as f32;
+        page.with_bold_font(size).draw_text(LEFT, baseline, text).draw_prose(baseline + 20.0)
+    })
+}
+
+fn list_headings(markdown: &str) -> Vec<&str> {
+    markdown.lines().filter(|line| line.starts_with('#')).collect()
+}
+
+/// A page with a line between two paragraphs. `set_font` selects the line's font.
+fn create_page_with_line(text: &str, set_font: impl FnOnce(TestPage) -> TestPage) -> TestPage {
+    set_font(TestPage::new().draw_prose(200.0)).draw_text(LEFT, 255.0, text).draw_prose(275.0)
+}
+
+#[test]
+fn the_largest_first_heading_is_the_title() {
+    let document = assemble_pages([create_page(&[(20.0, "Renovation Proposal"), (14.0, "Scope")])], &[]);
+    assert_eq!(document.title.as_deref(), Some("Renovation Proposal"));
+    assert_eq!(list_headings(&format_markdown(document)), ["# Renovation Proposal", "## Scope"]);
+}
+
+#[test]
+fn a_first_heading_in_the_style_of_later_ones_is_a_section() {
+    let markdown = create_page(&[(14.0, "Scope"), (14.0, "Schedule")]).into_markdown();
+    assert_eq!(list_headings(&markdown), ["## Scope", "## Schedule"]);
+}
+
+#[test]
+fn one_style_has_one_level_on_every_page() {
+    let pages = [
+        create_page(&[(16.0, "Scope"), (12.0, "Roof")]),
+        create_page(&[(12.0, "Walls"), (16.0, "Schedule")]),
+    ];
+    assert_eq!(
+        list_headings(&convert_to_markdown(pages)),
+        ["## Scope", "### Roof", "### Walls", "## Schedule"]
+    );
+}
+
+#[test]
+fn section_numbers_nest_headings_of_one_style() {
+    let markdown =
+        create_page(&[(10.0, "1. Scope"), (10.0, "1.1 Roof"), (10.0, "2. Schedule")]).into_markdown();
+    assert_eq!(list_headings(&markdown), ["## 1. Scope", "### 1.1 Roof", "## 2. Schedule"]);
+}
+
+#[test]
+fn the_outline_sets_the_levels() {
+    let outline = [("Scope", 0), ("Roof", 1)].map(|(title, depth)| OutlineEntry {
+        title: title.into(),
+        depth,
+        page_index: Some(0),
+    });
+    let document = assemble_pages([create_page(&[(12.0, "Scope"), (12.0, "Roof")])], &outline);
+    assert_eq!(list_headings(&format_markdown(document)), ["## Scope", "### Roof"]);
+}
+
+#[test]
+fn a_structure_tag_makes_a_heading_of_an_italic_line() {
+    let tag = StructureTag { role: StructureRole::Heading(1), element_id: 1 };
+    let style = TextStyle { is_italic: true, ..TextStyle::default() };
+    let page = create_page_with_line("Scope", |page| {
+        page.with_font(10.0, style).with_attributes(|word| word.tag = Some(tag))
+    });
+    assert_eq!(list_headings(&page.into_markdown()), ["## Scope"]);
+}
+
+#[test]
+fn a_coloured_line_above_text_is_a_heading() {
+    let page =
+        create_page_with_line("Scope of work", |page| page.with_attributes(|word| word.color = 0x1f_4e79));
+    assert_eq!(list_headings(&page.into_markdown()), ["## Scope of work"]);
+}
+
+#[test]
+fn a_bold_caption_is_not_a_heading() {
+    let page = create_page_with_line("Figure 2: Costs by year", |page| page.with_bold_font(10.0));
+    assert!(list_headings(&page.into_markdown()).is_empty());
+}
+
+#[test]
+fn a_bold_sentence_is_not_a_heading() {
+    let page = create_page_with_line("Do not enter the site.", |page| page.with_bold_font(10.0));
+    assert!(list_headings(&page.into_markdown()).is_empty());
+}
+
+#[test]
+fn a_wrapped_heading_is_one_line() {
+    let page =
+        TestPage::new().with_bold_font(18.0).draw_lines(LEFT, 200.0, &["Notes on the", "Second Edition"]);
+    assert_eq!(list_headings(&page.draw_prose(260.0).into_markdown()), ["# Notes on the Second Edition"]);
+}

@@ -1,0 +1,91 @@
+use plainleaf_model::{PageMethod, Rect, TextStyle};
+
+use crate::test_page::{LEFT, TestPage};
+
+#[test]
+fn words_drawn_out_of_order_read_from_left_to_right() {
+    let page = TestPage::new().draw_text(LEFT + 28.0, 300.0, "second").draw_text(LEFT, 300.0, "first");
+    assert_eq!(page.into_markdown(), "first second");
+}
+
+#[test]
+fn a_raised_number_becomes_a_superscript_in_its_line() {
+    let page = TestPage::new().draw_text(LEFT, 300.0, "An area of 10").with_size(7.0).attach_text(4.0, "2");
+    let page = page.with_regular_font().attach_text(-4.0, ", or more");
+    assert_eq!(page.into_markdown(), "An area of 10², or more");
+}
+
+#[test]
+fn a_subscript_stays_in_its_word() {
+    let page = TestPage::new().draw_text(LEFT, 300.0, "Pure H").with_size(7.0).attach_text(-2.0, "2");
+    assert_eq!(page.with_regular_font().attach_text(2.0, "O boils").into_markdown(), "Pure H2O boils");
+}
+
+#[test]
+fn a_drop_cap_starts_its_word() {
+    let page = TestPage::new().with_size(32.0).draw_text(LEFT, 312.0, "T").with_regular_font();
+    let page = page.draw_lines(
+        LEFT + 18.0,
+        300.0,
+        &["he harbour office has reviewed", "the annual budget and approved"],
+    );
+    assert_eq!(
+        page.draw_text(LEFT, 324.0, "the timetable.").into_markdown(),
+        "The harbour office has reviewed the annual budget and approved the timetable."
+    );
+}
+
+#[test]
+fn rotated_words_are_kept() {
+    let mut page =
+        TestPage::new().with_attributes(|word| word.quarter_turns = 3).draw_text(0.0, 0.0, "Annual revenue");
+    page.content.words[0].bounds = Rect::new(40.0, 370.0, 50.0, 400.0);
+    page.content.words[1].bounds = Rect::new(40.0, 332.0, 50.0, 367.0);
+    assert_eq!(page.into_markdown(), "Annual revenue");
+}
+
+#[test]
+fn a_right_to_left_line_is_in_logical_order() {
+    let page = TestPage::new().draw_text(300.0, 300.0, "התחיל 2026 בשנת החוזה");
+    assert_eq!(page.into_markdown(), "החוזה בשנת 2026 התחיל");
+}
+
+#[test]
+fn latin_words_keep_their_order_in_a_right_to_left_line() {
+    let page = TestPage::new().draw_text(300.0, 300.0, "אתמול New York בעיר נחתם החוזה");
+    assert_eq!(page.into_markdown(), "החוזה נחתם בעיר New York אתמול");
+}
+
+#[test]
+fn cjk_words_join_without_spaces() {
+    assert_eq!(
+        TestPage::new().draw_text(LEFT, 300.0, "本合同 自双方 签字").into_markdown(),
+        "本合同自双方签字"
+    );
+}
+
+#[test]
+fn styles_and_links_span_their_spaces() {
+    let mut page =
+        TestPage::new().draw_text(LEFT, 300.0, "Read the").with_bold_font(10.0).append_text("full terms");
+    page.content.links.push("https://example.org".into());
+    let page =
+        page.with_font(10.0, TextStyle { is_italic: true, ..TextStyle::default() }).append_text("right now");
+    let page =
+        page.with_regular_font().with_attributes(|word| word.link_index = Some(0)).append_text("on our site");
+    assert_eq!(
+        page.into_markdown(),
+        "Read the **full terms** *right now* [on our site](https://example.org)"
+    );
+}
+
+#[test]
+fn recognized_words_with_jitter_form_one_paragraph() {
+    let mut page = TestPage::new().draw_prose(300.0);
+    page.content.method = PageMethod::Ocr;
+    for (word, jitter) in page.content.words.iter_mut().zip([0.9, -0.7, 0.2].into_iter().cycle()) {
+        word.baseline += jitter;
+        word.font_size += jitter;
+    }
+    assert_eq!(page.into_markdown(), crate::test_page::get_prose());
+}

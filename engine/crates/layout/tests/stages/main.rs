@@ -1,0 +1,14 @@
+//! Tests of each layout stage, on pages that [`test_page::TestPage`] typesets.
+
+mod code;
+mod continuation;
+mod furniture;
+mod headings;
+mod hyphens;
+mod lines;
+mod lists;
+mod paragraphs;
+mod properties;
+mod reading_order;
+mod tables;
+mod test_page;

@@ -1,0 +1,39 @@
+use crate::test_page::{TestPage, convert_to_markdown, get_prose};
+
+const HEADER: &[&str] = &["Item", "Price"];
+const FIRST_ROWS: [&[&str]; 3] = [HEADER, &["Tiles", "120"], &["Nails", "8"]];
+const FIRST_MARKDOWN: &str = "| Item | Price |\n| --- | ---: |\n| Tiles | 120 |\n| Nails | 8 |";
+
+#[test]
+fn a_table_stands_between_its_paragraphs() {
+    let page = TestPage::new().draw_prose(200.0).draw_prose(400.0).draw_table(260.0, &FIRST_ROWS);
+    assert_eq!(page.into_markdown(), format!("{0}\n\n{FIRST_MARKDOWN}\n\n{0}", get_prose()));
+}
+
+#[test]
+fn a_wrapped_cell_is_joined_like_a_paragraph() {
+    let page = TestPage::new().draw_table(260.0, &[HEADER, &["Roof insu-\nlation", "120"], &["Nails", "8"]]);
+    assert!(page.into_markdown().contains("| Roof insulation | 120 |"));
+}
+
+#[test]
+fn a_table_across_pages_has_its_header_once() {
+    let second = TestPage::new().draw_table(100.0, &[HEADER, &["Paint", "45"], &["Glue", "6"]]);
+    let markdown = convert_to_markdown([TestPage::new().draw_table(600.0, &FIRST_ROWS), second]);
+    assert_eq!(markdown, format!("{FIRST_MARKDOWN}\n| Paint | 45 |\n| Glue | 6 |"));
+}
+
+#[test]
+fn a_table_continues_without_a_repeated_header() {
+    let second = TestPage::new().draw_table(100.0, &[&["Paint", "45"], &["Glue", "6"]]);
+    let markdown = convert_to_markdown([TestPage::new().draw_table(600.0, &FIRST_ROWS), second]);
+    assert_eq!(markdown, format!("{FIRST_MARKDOWN}\n| Paint | 45 |\n| Glue | 6 |"));
+}
+
+#[test]
+fn tables_with_text_between_them_stay_apart() {
+    let second =
+        TestPage::new().draw_prose(200.0).draw_table(260.0, &[HEADER, &["Paint", "45"], &["Glue", "6"]]);
+    let markdown = convert_to_markdown([TestPage::new().draw_table(600.0, &FIRST_ROWS), second]);
+    assert_eq!(markdown.matches("| Item | Price |").count(), 2);
+}

@@ -20,6 +20,7 @@ const MAX_SPACE_COUNT: usize = 120;
 #[derive(Debug, Clone, Default)]
 pub struct PageLayout {
     pub(crate) method: PageMethod,
+    pub(crate) width: f32,
     pub(crate) height: f32,
     /// In reading order.
     pub(crate) elements: Vec<Element>,
@@ -86,6 +87,8 @@ pub struct Paragraph {
     /// A line has a gap as wide as a tab stop.
     pub has_tab_gap: bool,
     pub is_rotated: bool,
+    /// A single line with a rule of its own length under it.
+    pub is_underlined: bool,
     pub role: Option<StructureRole>,
     pub heading_level: Option<u8>,
 }

@@ -185,7 +185,7 @@ pub fn starts_with_caption_label(text: &str) -> bool {
     let label_end = text.find(|character: char| !character.is_alphabetic()).unwrap_or(text.len());
     let (label, rest) = text.split_at(label_end);
     let number = rest.trim_start_matches(['.', ' ']).split([' ', '\n', ':']).next().unwrap_or_default();
-    let is_number = number.chars().take(3).any(|character| character.is_ascii_digit())
+    let is_number = number.chars().take(5).any(|character| character.is_ascii_digit())
         || parse_roman_numeral(number.trim_end_matches('.')).is_some();
     is_number && CAPTION_LABELS.contains(&label.to_lowercase().as_str())
 }

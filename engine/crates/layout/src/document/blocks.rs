@@ -35,15 +35,17 @@ pub fn build_blocks(layouts: Vec<PageLayout>, pages: &mut [Page]) {
     let mut builder =
         BlockBuilder { pages, open_lists: Vec::new(), list_page_index: 0, deferred_blocks: Vec::new() };
     for (page_index, layout) in layouts.into_iter().enumerate() {
-        for element in layout.elements {
-            builder.push_element(element, page_index);
+        let mut elements = layout.elements.into_iter().peekable();
+        while let Some(element) = elements.next() {
+            let next_marker = elements.peek().and_then(|next| next.as_paragraph()?.marker);
+            builder.push_element(element, next_marker, page_index);
         }
     }
     builder.close_lists(0);
 }
 
 impl BlockBuilder<'_> {
-    fn push_element(&mut self, element: Element, page_index: usize) {
+    fn push_element(&mut self, element: Element, next_marker: Option<Marker>, page_index: usize) {
         let indent = element.get_indent();
         let is_in_flow = element.zone == Zone::Body;
         let (block, em) = match element.content {
@@ -51,7 +53,8 @@ impl BlockBuilder<'_> {
                 (Some(level), _) => (Block::Heading { level, text: format_heading(paragraph.text) }, None),
                 (None, Some(marker))
                     if (is_in_flow || is_margin_bullet(marker, element.zone))
-                        && is_list_label(marker, &paragraph) =>
+                        && is_list_label(marker, &paragraph)
+                        && !self.is_note_mark(marker, next_marker) =>
                 {
                     return self.push_item(paragraph, marker, indent, page_index);
                 }
@@ -76,6 +79,13 @@ impl BlockBuilder<'_> {
         };
         self.close_lists(self.open_lists.iter().rposition(is_aligned).map_or(0, |index| index + 1));
         self.get_current_blocks(page_index).push(block);
+    }
+
+    /// An asterisk is a bullet only next to another one.
+    fn is_note_mark(&self, marker: Marker, next_marker: Option<Marker>) -> bool {
+        marker == Marker::bullet('*')
+            && next_marker != Some(marker)
+            && !self.open_lists.iter().any(|open| open.marker == marker)
     }
 
     fn push_item(&mut self, paragraph: Paragraph, marker: Marker, indent: f32, page_index: usize) {

@@ -1,7 +1,7 @@
 //! Joins paragraphs, listings and tables that continue in the next column or on the next page.
 
 use super::table_continuation::try_append_table;
-use crate::characters::{ends_sentence, is_hyphen, starts_lowercase};
+use crate::characters::{ends_sentence, is_cjk, is_hyphen, starts_lowercase};
 use crate::element::{Content, Element, Listing, PageLayout, Paragraph, Zone};
 use crate::marker::starts_with_caption_label;
 use crate::text_edits::append_wrapped;
@@ -13,8 +13,10 @@ const MAX_RAGGED_SLACK_EM: f32 = 3.0;
 const SPACE_WIDTH_EM: f32 = 0.35;
 /// Columns of one text flow have the same width, up to their ragged edges.
 const MIN_WIDTH_RATIO: f32 = 0.8;
-/// Parts of one paragraph in one column are at most a double-spaced line apart.
+/// A single line that its paragraph continues below is at most a double-spaced line away.
 const MAX_LINE_GAP_EM: f32 = 1.6;
+/// A gap this tall inside a sentence holds a picture.
+const MIN_PICTURE_HEIGHT_EM: f32 = 6.0;
 /// A table that the page break divides ends above the bottom margin by a tall row and a footnote at most.
 const MIN_PAGE_END_FRACTION: f32 = 0.7;
 /// A gap of one blank line is part of a listing. A larger one separates two listings.
@@ -113,15 +115,28 @@ fn try_append(
     let gap = next.bounds.top - target.bounds.bottom;
     let has_same_measure = target.column.width().min(next.column.width())
         >= MIN_WIDTH_RATIO * target.column.width().max(next.column.width());
-    let is_below = target.bounds.horizontal_overlap(&next.bounds) > 0.0;
+    let is_below = target.column == next.column && next.bounds.top > target.bounds.top;
     let indent_change = next.get_indent() - target.get_indent();
     let is_joined = match (&mut target.content, &mut next.content) {
         (Content::Paragraph(first), Content::Paragraph(second)) => {
+            let is_picture_between = first.line_count > 1 && gap >= MIN_PICTURE_HEIGHT_EM * second.font.size;
             let is_adjacent = is_next_column
                 || open.is_interrupted
-                || (is_below && gap <= MAX_LINE_GAP_EM * second.font.size);
-            let is_flow_break = is_next_column && has_same_measure && !open.is_interrupted;
-            let is_continued = is_adjacent && continues_paragraph(first, second, is_flow_break);
+                || (is_below && (is_picture_between || gap <= MAX_LINE_GAP_EM * second.font.size));
+            // A displayed formula or quotation is indented.
+            let is_displayed = second.has_tab_gap
+                || (!is_next_column && indent_change > first.text_indent + MIN_INDENT_EM * second.font.size);
+            // Scripts without letter case give no other sign that a loosely spaced line continues.
+            let is_caseless_wrap = is_below
+                && gap <= MAX_LINE_GAP_EM * second.font.size
+                && second.text.text.starts_with(is_cjk)
+                && !ends_sentence(&first.text.text)
+                && indent_change < MIN_INDENT_EM * second.font.size;
+            let is_flow_break = ((is_next_column && has_same_measure && first.line_count > 1)
+                || is_caseless_wrap)
+                && !open.is_interrupted;
+            let is_continued =
+                is_adjacent && !is_displayed && continues_paragraph(first, second, is_flow_break);
             if is_continued {
                 append_wrapped(&mut first.text, std::mem::take(&mut second.text));
                 first.line_count += second.line_count;
@@ -197,6 +212,5 @@ fn continues_paragraph(first: &Paragraph, second: &Paragraph, is_flow_break: boo
         && !is_indented
         && !starts_emphasized
         && has_same_font
-        && first.line_count > 1
         && (is_sentence_open || (is_wrapped && first.marker.is_none()))
 }

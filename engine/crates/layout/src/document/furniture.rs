@@ -5,11 +5,13 @@ use std::hash::{DefaultHasher, Hash, Hasher};
 
 use plainleaf_model::StructureRole;
 
-use crate::characters::{ends_sentence, parse_page_number};
+use crate::characters::{ends_sentence, parse_page_number, starts_lowercase};
 use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
 
 /// Furniture lies in the outer fifth of the page, even on a page with trim margins.
 const MARGIN_FRACTION: f32 = 0.2;
+/// Thumb tabs and download stamps run along the outer tenth of the page.
+const SIDE_MARGIN_FRACTION: f32 = 0.11;
 /// Furniture keeps its distance from the edge, allowing for the shift between scanned sheets.
 const POSITION_TOLERANCE_EM: f32 = 1.2;
 /// Left and right pages alternate, and a chapter opening or full-page figure can come between them.
@@ -78,14 +80,36 @@ pub fn remove_furniture(pages: &mut [PageLayout], body_font: &Font) {
         for &element_index in removed_indexes.iter().rev() {
             page.elements.remove(element_index);
         }
+        for element in page.elements.iter_mut().filter(|element| is_body_text_in_margin(element, body_font)) {
+            element.zone = Zone::Body;
+        }
     }
+}
+
+/// On a page without a header or footer, the first or last lines of the text lie where one would be.
+fn is_body_text_in_margin(element: &Element, body_font: &Font) -> bool {
+    matches!(element.zone, Zone::Header | Zone::Footer)
+        && element.as_paragraph().is_none_or(|paragraph| {
+            let text = &paragraph.text.text;
+            let is_wrapped = paragraph.line_count > 1 && !text.contains('\n');
+            let is_full_line = paragraph.last_line_room < paragraph.font.size
+                && element.bounds.width() > element.column.width() / 2.0;
+            let is_running_text = is_wrapped
+                || is_full_line
+                || ends_sentence(text)
+                || (starts_lowercase(text) && text.contains(' '));
+            paragraph.font.has_size_of(body_font)
+                && paragraph.role != Some(StructureRole::Artifact)
+                && (paragraph.marker.is_some() || (is_running_text && !paragraph.has_tab_gap))
+        })
 }
 
 fn find_candidates(page: &PageLayout, page_index: usize, body_font: &Font) -> Vec<Candidate> {
     let create_candidate = |(element_index, element): (usize, &Element)| {
         let paragraph = element.as_paragraph().filter(|paragraph| paragraph.line_count <= MAX_LINE_COUNT)?;
         let (edge, edge_distance) = if paragraph.is_rotated {
-            (element.bounds.left <= element.column.left || element.bounds.right >= element.column.right)
+            (element.bounds.center_x().min(page.width - element.bounds.center_x())
+                <= SIDE_MARGIN_FRACTION * page.width)
                 .then_some((Edge::Side, element.bounds.center_y()))?
         } else if element.bounds.bottom <= MARGIN_FRACTION * page.height {
             (Edge::Top, element.bounds.top)
@@ -95,7 +119,8 @@ fn find_candidates(page: &PageLayout, page_index: usize, body_font: &Font) -> Ve
             return None;
         };
         let is_artifact = paragraph.role == Some(StructureRole::Artifact);
-        let is_separated = matches!(element.zone, Zone::Header | Zone::Footer) || is_artifact;
+        let is_separated =
+            matches!(element.zone, Zone::Header | Zone::Footer) || is_artifact || edge == Edge::Side;
         let is_large = paragraph.font.size > MAX_SIZE_RATIO * body_font.size
             && paragraph.text.text.chars().any(char::is_alphabetic);
         if is_large && edge == Edge::Top && !is_artifact {

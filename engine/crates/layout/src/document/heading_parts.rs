@@ -1,15 +1,16 @@
 //! Joins the parts of a heading that are set too far apart, or in sizes too different, to form one paragraph.
 
 use super::heading_rules::is_display_size;
-use crate::characters::{count_letters, ends_sentence};
+use crate::characters::{count_letters, ends_sentence, is_all_uppercase};
 use crate::element::{Content, Element, Font, PageLayout, Paragraph, Zone};
-use crate::marker::parse_section_depth;
+use crate::marker::{is_division_label, parse_section_depth};
 use crate::text_edits::append_wrapped;
 
 /// A chapter number stands within a blank line or two of its title.
 const MAX_NUMBER_DISTANCE_EM: f32 = 2.0;
 /// Display type can be leaded up to twice its size.
 const MAX_LINE_GAP_EM: f32 = 1.0;
+const MAX_SOLID_GAP_EM: f32 = 0.15;
 
 pub fn join_heading_parts(pages: &mut [PageLayout], body_font: &Font) {
     for page in pages {
@@ -49,7 +50,11 @@ fn is_continued(element: &Element, next: &Element, body_font: &Font) -> bool {
             && first.font.is_larger_than(body_font)
             && is_within(MAX_NUMBER_DISTANCE_EM);
     }
-    let has_same_font = first.font.has_size_of(&second.font)
+    // The lines of a poster title are scaled to one width and set solid.
+    let is_fitted = is_all_uppercase(&first.text.text)
+        && is_all_uppercase(&second.text.text)
+        && is_within(MAX_SOLID_GAP_EM);
+    let has_same_font = (first.font.has_size_of(&second.font) || is_fitted)
         && (first.font.id, first.font.color) == (second.font.id, second.font.color);
     let is_below =
         next.bounds.top > element.bounds.center_y() && element.bounds.horizontal_overlap(&next.bounds) > 0.0;
@@ -58,4 +63,5 @@ fn is_continued(element: &Element, next: &Element, body_font: &Font) -> bool {
         && is_below
         && is_within(MAX_LINE_GAP_EM)
         && !ends_sentence(&first.text.text)
+        && !is_division_label(&first.text.text)
 }

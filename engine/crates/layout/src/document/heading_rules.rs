@@ -19,8 +19,11 @@ const MAX_MINOR_WORD_LENGTH: usize = 4;
 const DISPLAY_SIZE_RATIO: f32 = 1.3;
 /// Bold, capital or sans-serif headings can be a point smaller than the body. Smaller text is a label.
 const MIN_SIZE_RATIO: f32 = 0.88;
+/// Bold sans-serif type looks as large as a serif text face two points larger.
+const MIN_EMPHASIZED_SIZE_RATIO: f32 = 0.78;
 /// A heading has more space above it than lines have between them.
 const MIN_SPACE_ABOVE_EM: f32 = 0.5;
+const ALIGNMENT_TOLERANCE_EM: f32 = 0.5;
 /// A heading stands at most a few lines above the text that it introduces.
 const MAX_SPACE_BELOW_EM: f32 = 3.5;
 /// A running head stands further above the text than one blank line.
@@ -49,7 +52,6 @@ pub fn has_heading_form(paragraph: &Paragraph) -> bool {
     paragraph.line_count <= MAX_LINE_COUNT
         && !paragraph.is_contents_entry
         && !paragraph.is_rotated
-        && !paragraph.marker.is_some_and(|marker| marker.is_bullet())
         && text.chars().count() <= MAX_CHARACTER_COUNT
         && text.chars().filter(|character| character.is_alphabetic()).nth(1).is_some()
 }
@@ -66,8 +68,14 @@ pub fn is_caption(paragraph: &Paragraph) -> bool {
 
 /// Whether `text` is mostly words, unlike a formula, a row of figures or an address on the web.
 fn is_phrase(text: &str) -> bool {
+    let text = text
+        .split_once(' ')
+        .filter(|(label, _)| parse_section_depth(label).is_some())
+        .map_or(text, |(_, title)| title);
+    let is_aside = text.starts_with(['(', '[']) && text.find([')', ']']) == Some(text.len() - 1);
     let visible_count = text.chars().filter(|character| !character.is_whitespace()).count();
-    2 * count_letters(text) > visible_count
+    !is_aside
+        && 2 * count_letters(text) > visible_count
         && !text.contains(['=', '@', '≤', '≥', '∑', '∫'])
         && !text.contains("://")
 }
@@ -100,6 +108,7 @@ impl<'a> Candidate<'a> {
     /// Whether the type differs from the body's, so that the outline or a tag may declare a heading.
     pub fn is_distinct(&self) -> bool {
         self.element.zone != Zone::Footnote
+            && !self.is_bullet_item()
             && !self.body_font.is_larger_than(&self.paragraph.font)
             && self.count_distinctions() > 0
     }
@@ -114,8 +123,9 @@ impl<'a> Candidate<'a> {
         }
         let is_strong = (font.is_bold && !body_font.is_bold) || font.is_larger_than(body_font);
         if (is_sentence && !is_strong)
-            || font.size < MIN_SIZE_RATIO * body_font.size
+            || !self.is_large_enough()
             || !self.is_in_text_flow()
+            || self.is_bullet_item()
         {
             return false;
         }
@@ -145,14 +155,39 @@ impl<'a> Candidate<'a> {
         if is_strong {
             return self.is_more_prominent_than_next() && (is_numbered || self.has_content_below());
         }
-        let evidence_count = self.count_distinctions()
-            + usize::from(is_numbered || (!font.is_italic && self.is_plain_heading()));
-        let min_evidence_count = if font.is_italic || text.ends_with(':') { 2 } else { 1 };
+        // A line in the text's own font needs another sign, and so does a lead-in that ends in a colon.
+        let is_plain_heading =
+            is_title_case(text) && self.is_aligned_with_next() && !body_font.is_larger_than(font);
+        let evidence_count = self.count_distinctions() + usize::from(is_numbered || is_plain_heading);
+        let may_be_emphasis = font.is_italic
+            && (paragraph.line_count > 1
+                || !self.is_aligned_with_next()
+                || self.get_next_paragraph().is_some_and(|next| next.font.is_italic));
+        let min_evidence_count = if may_be_emphasis || text.ends_with(':') { 2 } else { 1 };
         evidence_count >= min_evidence_count
             && paragraph.line_count <= 2
             && self.is_set_apart()
             && self.introduces_text()
             && !self.is_list_item()
+    }
+
+    fn is_large_enough(&self) -> bool {
+        let ratio = self.paragraph.font.size / self.body_font.size;
+        let is_emphasized = || self.paragraph.font.is_bold || self.count_distinctions() > 1;
+        ratio >= MIN_SIZE_RATIO
+            || (ratio >= MIN_EMPHASIZED_SIZE_RATIO
+                && is_emphasized()
+                && self.is_set_apart()
+                && self.is_aligned_with_next()
+                && self.introduces_text())
+    }
+
+    /// A bullet before a heading is an ornament, and the heading is larger than the text.
+    fn is_bullet_item(&self) -> bool {
+        self.paragraph.marker.is_some_and(|marker| marker.is_bullet())
+            && (!self.paragraph.font.is_larger_than(self.body_font)
+                || !self.paragraph.font.is_bold
+                || self.is_list_item())
     }
 
     /// Counts the ways in which the type differs from the body text.
@@ -165,6 +200,7 @@ impl<'a> Candidate<'a> {
                 || (font.is_uniform && !font.is_monospaced && font.id != body_font.id),
             font.is_uniform && !has_link && font.color != body_font.color,
             is_all_uppercase(&self.paragraph.text.text),
+            self.paragraph.is_underlined && !has_link,
         ];
         distinctions.into_iter().filter(|&is_distinct| is_distinct).count()
     }
@@ -195,7 +231,12 @@ impl<'a> Candidate<'a> {
                     && ((font.is_larger_than(self.body_font) && font.size > MAX_RUNNING_HEAD_SIZE)
                         || self.get_space_below_em() <= MAX_FIRST_LINE_SPACE_BELOW_EM)
             }
-            Zone::Footer | Zone::Footnote | Zone::Figure => false,
+            // Ornaments around a heading look like a drawing.
+            Zone::Figure => {
+                self.paragraph.font.is_larger_than(self.body_font)
+                    && (self.introduces_text() || self.index == 0)
+            }
+            Zone::Footer | Zone::Footnote => false,
         }
     }
 
@@ -234,7 +275,7 @@ impl<'a> Candidate<'a> {
                         == (font.id, font.color, font.is_bold)
                     && other.font.is_uniform
                     && is_all_uppercase(&other.text.text) == is_all_uppercase(&self.paragraph.text.text)
-                    && get_section_depth(other) <= get_section_depth(self.paragraph)
+                    && get_section_depth(other) == get_section_depth(self.paragraph)
                     && !is_caption(other)
             })
         };
@@ -271,15 +312,11 @@ impl<'a> Candidate<'a> {
             && !paragraph.text.text.contains('@')
     }
 
-    /// Whether the line is in title case and starts where the text below it does.
-    fn is_plain_heading(&self) -> bool {
-        let is_aligned = |next: &Element| {
-            (next.bounds.left - self.element.bounds.left).abs()
-                < MIN_SPACE_ABOVE_EM * self.paragraph.font.size
-        };
-        !self.body_font.is_larger_than(&self.paragraph.font)
-            && is_title_case(&self.paragraph.text.text)
-            && self.following.first().is_some_and(is_aligned)
+    fn is_aligned_with_next(&self) -> bool {
+        let tolerance = ALIGNMENT_TOLERANCE_EM * self.paragraph.font.size;
+        self.following
+            .first()
+            .is_some_and(|next| (next.bounds.left - self.element.bounds.left).abs() < tolerance)
     }
 
     fn is_set_apart(&self) -> bool {

@@ -6,6 +6,7 @@ use super::heading_rules::{Candidate, get_section_depth, has_heading_form, is_ca
 use super::outline::OutlineIndex;
 use crate::characters::is_all_uppercase;
 use crate::element::{Element, Font, PageLayout, Paragraph};
+use crate::marker::is_division_label;
 
 /// A cover holds a title, a subtitle, authors, a date and a publisher.
 const MAX_COVER_ELEMENT_COUNT: usize = 20;
@@ -37,7 +38,21 @@ pub fn find_headings(pages: &[PageLayout], body_font: &Font, outline: &[OutlineE
             keep_cover_title(&mut headings, body_font);
         }
     }
+    adopt_title_styles(&mut headings, pages);
     headings
+}
+
+/// A label such as "Chapter 4" is smaller than the title under it, but heads the same section.
+fn adopt_title_styles(headings: &mut [Heading], pages: &[PageLayout]) {
+    for index in 1..headings.len() {
+        let (label, title) = (&headings[index - 1], &headings[index]);
+        let is_adjacent =
+            (label.page_index, label.element_index + 1) == (title.page_index, title.element_index);
+        let paragraph = pages[label.page_index].elements[label.element_index].as_paragraph();
+        if is_adjacent && paragraph.is_some_and(|paragraph| is_division_label(&paragraph.text.text)) {
+            headings[index - 1] = Heading { element_index: label.element_index, ..*title };
+        }
+    }
 }
 
 fn create_heading(candidate: &Candidate, page_index: usize, outline: &mut OutlineIndex) -> Option<Heading> {

@@ -15,8 +15,12 @@ const FIT_MARGIN_EM: f32 = 1.0;
 const MAX_SHORT_STACK_WIDTH_EM: f32 = 22.0;
 /// Lines this far apart with a forced break between them are separate paragraphs.
 const MAX_HARD_BREAK_PITCH_EM: f32 = 1.7;
-/// A line under this fraction of the measure was ended on purpose, even in mid-sentence.
+/// A line under this fraction of the next one was ended on purpose, even in mid-sentence.
 const MAX_SHORT_LINE_FRACTION: f32 = 0.55;
+/// No measure is narrower than this, so a line that reads on in lowercase is short only below it.
+const MAX_SHORT_LINE_WIDTH_EM: f32 = 14.0;
+/// A line in mid-sentence that falls short of the measure by less than this fraction was wrapped.
+const MAX_RAGGED_FRACTION: f32 = 0.25;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum Break {
@@ -42,7 +46,7 @@ impl StackLines<'_> {
         let mut breaks = vec![Break::Paragraph];
         let mut start_index = 0;
         for index in 1..self.lines.len() {
-            let kind = self.classify_break(start_index, index, pitch);
+            let kind = self.classify_break(start_index, index, pitch, breaks[index - 1] == Break::Wrap);
             if kind == Break::Paragraph {
                 start_index = index;
             }
@@ -70,7 +74,7 @@ impl StackLines<'_> {
     }
 
     /// Classifies the break before the line at `index`, in the paragraph that starts at `start_index`.
-    fn classify_break(&self, start_index: usize, index: usize, stack_pitch: f32) -> Break {
+    fn classify_break(&self, start_index: usize, index: usize, stack_pitch: f32, is_in_prose: bool) -> Break {
         let (first, previous, line) = (self.lines[start_index], self.lines[index - 1], self.lines[index]);
         let previous_text = self.get_ending(previous);
         let text = self.page_lines.get_first_text(line);
@@ -81,7 +85,20 @@ impl StackLines<'_> {
             && starts_lowercase(text)
             && line.marker.is_none()
             && !(previous.has_tab_gap && is_spaced);
-        let is_forced = self.is_break_forced(previous, line, reads_on);
+        let width = previous.bounds.width();
+        let may_be_forced = if reads_on {
+            width
+                < (MAX_SHORT_LINE_FRACTION * line.bounds.width())
+                    .min(MAX_SHORT_LINE_WIDTH_EM * line.font.size)
+                && !is_centered(previous, line)
+        } else {
+            is_sentence_end
+                || line.marker.is_some()
+                || !is_in_prose
+                || width < (1.0 - MAX_RAGGED_FRACTION) * self.bounds.width()
+                || self.changes_style(previous, line)
+        };
+        let is_forced = may_be_forced && self.is_break_forced(index, is_in_prose);
 
         if is_contents_entry(self.page_lines, previous) {
             return if is_spaced || line.marker.is_some() || first.marker.is_some() {
@@ -138,23 +155,20 @@ impl StackLines<'_> {
         self.bounds.width() < MAX_SHORT_STACK_WIDTH_EM * em && 2.0 * self.bounds.width() < self.column.width()
     }
 
-    /// Whether the first word of `line` would have fitted on `previous`.
-    fn is_break_forced(&self, previous: &Line, line: &Line, reads_on: bool) -> bool {
+    /// Whether the first word of the line at `index` would have fitted on the line before it.
+    /// `is_in_prose` states that the line before it continues a wrapped line.
+    fn is_break_forced(&self, index: usize, is_in_prose: bool) -> bool {
+        let (previous, line) = (self.lines[index - 1], self.lines[index]);
         let em = line.font.size;
-        let measure = self.bounds.width();
-        if reads_on
-            && (previous.bounds.width() > MAX_SHORT_LINE_FRACTION * measure
-                || self.is_short_stack(em)
-                || is_centered(previous, line))
-        {
-            return false;
-        }
-        let room = if is_centered(previous, line) || self.is_short_stack(em) {
+        let room = if !is_in_prose && (is_centered(previous, line) || self.is_short_stack(em)) {
             self.column.width() - previous.bounds.width()
         } else if self.lines.len() == 2 && line.bounds.width() < previous.bounds.width() {
             // The longer of two lines says nothing about the measure.
-            (self.column.right - previous.bounds.right)
-                - (1.0 - MAX_SHORT_LINE_FRACTION) * self.column.width() / 2.0
+            (self.column.right - previous.bounds.right) - MAX_RAGGED_FRACTION * self.column.width()
+        } else if is_in_prose {
+            // Beside a picture the measure is narrower than the stack.
+            let nearby_lines = self.lines[index.saturating_sub(2)..].iter().take(4);
+            nearby_lines.map(|nearby| nearby.bounds.right - previous.bounds.right).fold(0.0, f32::max)
         } else {
             self.bounds.right - previous.bounds.right
         };
@@ -245,7 +259,7 @@ impl StackLines<'_> {
         let is_full = self.bounds.right - line.bounds.right < tolerance;
         !is_hanging
             && is_boundary
-            && ((offset > 0.0 && returns_to_edge && is_full) || self.is_break_forced(previous, line, false))
+            && ((offset > 0.0 && returns_to_edge && is_full) || self.is_break_forced(index, false))
     }
 
     /// Whether `line` starts with a caption label or a raised note number.

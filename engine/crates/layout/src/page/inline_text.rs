@@ -10,6 +10,8 @@ use crate::text_edits::prepare_wrap;
 const MIN_SPACE_EM: f32 = 0.13;
 /// Justified or recognized CJK text has gaps between characters. Only one near a full em is a space.
 const MIN_CJK_SPACE_EM: f32 = 0.6;
+/// A thin space before a superscript belongs to it.
+const MIN_SPACE_BEFORE_SUPERSCRIPT_EM: f32 = 0.24;
 /// A superscript is raised by a third of an em or so.
 pub const MIN_SUPERSCRIPT_RISE_EM: f32 = 0.2;
 
@@ -46,9 +48,13 @@ impl<'a> TextBuilder<'a> {
         for (position, &index) in word_indexes.iter().enumerate() {
             let word = &self.page.words[index as usize];
             let text = self.page.get_word_text(word);
+            let is_superscript = self.is_superscript(word_indexes, position);
             if let Some(previous) = self.previous {
                 let needs_space = if position == 0 {
                     !self.continues_link(previous, word) && prepare_wrap(&mut self.text, text)
+                } else if is_superscript && previous.font_size > word.font_size {
+                    word.bounds.left - previous.bounds.right
+                        >= MIN_SPACE_BEFORE_SUPERSCRIPT_EM * previous.font_size
                 } else {
                     self.is_space_between(word_indexes[position - 1], index)
                 };
@@ -57,7 +63,7 @@ impl<'a> TextBuilder<'a> {
                     self.push_text(" ", is_same_run.then_some(word));
                 }
             }
-            if self.is_superscript(word_indexes, position) {
+            if is_superscript {
                 self.push_text(
                     &text.chars().filter_map(convert_to_superscript).collect::<String>(),
                     Some(word),

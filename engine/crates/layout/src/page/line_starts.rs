@@ -16,6 +16,8 @@ const MAX_BULLET_GAP_EM: f32 = 2.5;
 const MAX_BULLET_SIZE: f32 = 16.0;
 /// Word's second-level bullet is the letter "o" and a tab. The word "o" is followed by a space.
 const MIN_LETTER_BULLET_GAP_EM: f32 = 0.75;
+/// Wider than a word space.
+const MIN_SYMBOL_BULLET_GAP_EM: f32 = 0.4;
 /// The lines beside a drop cap start within this distance of it.
 const MAX_DROP_CAP_GAP_EM: f32 = 1.5;
 /// Bounds the search for the lines beside a shape or letter, which keeps a page of any density linear in time.
@@ -90,11 +92,22 @@ fn read_marker(page_lines: &PageLines, line: &Line) -> Option<(Marker, f32)> {
     }
     let second_word = page_lines.iter_words(line).nth(1)?;
     let text_left = page_lines.mirror(second_word.bounds).left;
-    let is_letter_bullet =
-        text == "o" && text_left - first.right >= MIN_LETTER_BULLET_GAP_EM * line.font.size;
-    let marker = if is_letter_bullet { Marker::bullet('o') } else { parse_marker(text)? };
+    let gap_em = (text_left - first.right) / line.font.size;
+    let is_font_changed = page_lines.get_first_word(line).font_id != second_word.font_id;
+    let marker = match text.parse::<char>() {
+        Ok('o') if gap_em >= MIN_LETTER_BULLET_GAP_EM => Marker::bullet('o'),
+        Ok(glyph) if is_font_changed && gap_em >= MIN_SYMBOL_BULLET_GAP_EM && is_unmapped_symbol(glyph) => {
+            Marker::bullet(glyph)
+        }
+        _ => parse_marker(text)?,
+    };
     let is_separate = !second_word.is_attached || text.starts_with(is_bullet_glyph);
     is_separate.then_some((marker, text_left))
+}
+
+/// What the bullets of a symbol font decode to when the font maps its codes as if it held letters.
+fn is_unmapped_symbol(glyph: char) -> bool {
+    matches!(glyph, '§' | 'Ø' | 'ü' | '¾' | '¨' | '\u{ff61}'..='\u{ff9f}' | char::REPLACEMENT_CHARACTER)
 }
 
 fn attach_shape_bullet(lines: &mut [Line], bullet: Rect) {

@@ -1,6 +1,7 @@
 //! The stages that need one page only.
 
 mod breaks;
+mod checkboxes;
 mod code;
 mod direction;
 mod figures;
@@ -42,6 +43,8 @@ enum Source {
 
 /// Runs the stages that need one page only. Pages can be analyzed in parallel.
 pub fn analyze_page(content: &PageContent) -> PageLayout {
+    let with_checkboxes = checkboxes::insert_checkboxes(content);
+    let content = with_checkboxes.as_ref().unwrap_or(content);
     let tables = find_tables(content);
     let mut is_in_table = vec![false; content.words.len()];
     for &word_index in
@@ -62,7 +65,7 @@ pub fn analyze_page(content: &PageContent) -> PageLayout {
     );
 
     let elements = build_elements(&page_lines, sources);
-    PageLayout { method: content.method, height: content.height, elements }
+    PageLayout { method: content.method, width: content.width, height: content.height, elements }
 }
 
 fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Element> {

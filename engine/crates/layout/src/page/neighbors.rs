@@ -14,6 +14,8 @@ const MIN_ROW_OVERLAP_EM: f32 = 0.5;
 const MAX_KERNING_EM: f32 = 0.4;
 /// The tab after a list label or section number is half an inch or so, about 4 em.
 const MAX_LABEL_GAP_EM: f32 = 5.0;
+/// A label drawn apart from its text could be an equation number across a gutter, unless it is this close.
+const MAX_DETACHED_LABEL_GAP_EM: f32 = 1.9;
 /// The fields of a form line up after its longest label.
 const MAX_FIELD_GAP_EM: f32 = 10.0;
 const MAX_FIELD_LABEL_WORD_COUNT: usize = 4;
@@ -51,8 +53,10 @@ pub fn link_fragments(page: &PageContent, fragments: &[Fragment]) -> Vec<Option<
         let (left, right) = (&fragments[gap.left_index], &fragments[gap.right_index]);
         let width_em = gap.bounds.width() / gap.em;
         let is_drawn_in_sequence = left.words.end == right.words.start || right.words.end == left.words.start;
+        let max_label_gap_em =
+            if is_drawn_in_sequence { MAX_LABEL_GAP_EM } else { MAX_DETACHED_LABEL_GAP_EM };
         let is_label =
-            || !has_previous[gap.left_index] && width_em <= MAX_LABEL_GAP_EM && is_label(page, left);
+            || !has_previous[gap.left_index] && width_em <= max_label_gap_em && is_label(page, left);
         let is_gutter = || gutters.iter().any(|gutter| gutter.intersects(&gap.bounds));
         // Form values are drawn after the page's own text.
         let is_field_value = || {

@@ -6,9 +6,13 @@ use super::breaks::{Break, MIN_INDENT_EM, StackLines, is_contents_entry};
 use super::code::{format_code, is_code_line};
 use super::inline_text::TextBuilder;
 
-use super::lines::Line;
+use super::lines::{Line, PageLines};
 use crate::element::{Content, Element, Font, Paragraph, Zone};
 
+/// An underline runs through the descenders.
+const MAX_UNDERLINE_OFFSET_EM: f32 = 0.35;
+/// Bounds the search for an underline, which keeps a page of any density linear in time.
+const MAX_UNDERLINE_CANDIDATE_COUNT: usize = 128;
 /// A shorter line is a label, however much of its column it fills.
 const MIN_FULL_LINE_WIDTH_EM: f32 = 8.0;
 
@@ -89,9 +93,20 @@ fn build_paragraph(
         is_contents_entry: is_contents_entry(page_lines, last),
         has_tab_gap: lines.iter().any(|line| line.has_tab_gap),
         is_rotated: false,
+        is_underlined: lines.len() == 1 && is_underlined(page_lines, first),
         role: page_lines.get_last_word(first).tag.map(|tag| tag.role),
         heading_level: None,
     }
+}
+
+fn is_underlined(page_lines: &PageLines, line: &Line) -> bool {
+    let em = line.font.size;
+    page_lines.page.rules.iter().take(MAX_UNDERLINE_CANDIDATE_COUNT).any(|rule| {
+        let bounds = page_lines.mirror(rule.bounds);
+        (0.0..=MAX_UNDERLINE_OFFSET_EM * em).contains(&(bounds.bottom - line.baseline))
+            && (bounds.right - line.bounds.right).abs() <= em
+            && (line.bounds.left - em..=line.text_left + em).contains(&bounds.left)
+    })
 }
 
 /// Returns the font of the middle line, with the flags that all `lines` share.

@@ -135,8 +135,7 @@ pub fn ends_sentence(word: &str) -> bool {
 /// Whether `word` can be a page number, alone or in an index entry's list.
 pub fn is_page_number(word: &str) -> bool {
     let word = word.trim_end_matches(',');
-    is_roman_numeral(word)
-        || (word.len() <= 4 && word.bytes().all(|byte| byte.is_ascii_digit()) && !is_year(word))
+    is_roman_numeral(word) || (word.len() <= 4 && word.bytes().all(|byte| byte.is_ascii_digit()))
 }
 
 /// Whether `word` has too many letters to be a variable. One ideograph or syllable block is a word.

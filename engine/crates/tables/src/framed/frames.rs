@@ -9,6 +9,10 @@ const MIN_COLUMN_WIDTH: f32 = 8.0;
 /// Double borders and cell spacing leave gaps wider than a line width at the joints.
 const JOINT_TOLERANCE: f32 = RULING_TOLERANCE * 1.5;
 
+/// More joints than this are hatching or graph paper, whose cost grows with the square of the rule count.
+const MAX_JOINT_COUNT: usize = 1_000_000;
+/// Bounds the work on drawings. Only the largest frames are kept.
+const MAX_FRAME_COUNT: usize = 128;
 /// A box around text has a top, a bottom, and rules that set off a title and a footer.
 const MAX_BOX_EDGE_COUNT: usize = 4;
 
@@ -35,7 +39,7 @@ pub fn find_frames(page: &PageIndex) -> Vec<Frame> {
     if horizontal.is_empty() || vertical.is_empty() {
         return Vec::new();
     }
-    let roots = connect_rulings(page);
+    let Some(roots) = connect_rulings(page) else { return Vec::new() };
     let mut indexes: Vec<usize> = (0..roots.len()).collect();
     indexes.sort_by_key(|&index| roots[index]);
     let mut frames: Vec<Frame> = indexes
@@ -53,22 +57,25 @@ pub fn find_frames(page: &PageIndex) -> Vec<Frame> {
         })
         .collect();
     frames.sort_by(|first, second| first.bounds.area().total_cmp(&second.bounds.area()));
-    frames
+    frames.split_off(frames.len().saturating_sub(MAX_FRAME_COUNT))
 }
 
 /// Returns the component of each horizontal segment, followed by that of each vertical segment.
-fn connect_rulings(page: &PageIndex) -> Vec<usize> {
+/// Returns `None` when the rulings have more than `MAX_JOINT_COUNT` joints.
+fn connect_rulings(page: &PageIndex) -> Option<Vec<usize>> {
+    let mut remaining_joint_count = MAX_JOINT_COUNT;
     let horizontal_count = page.horizontal_rulings.segments.len();
     let mut parents: Vec<usize> = (0..horizontal_count + page.vertical_rulings.segments.len()).collect();
     for (index, segment) in page.vertical_rulings.segments.iter().enumerate() {
         let positions = segment.start - JOINT_TOLERANCE..segment.end + JOINT_TOLERANCE;
         let extent = segment.position - JOINT_TOLERANCE..segment.position + JOINT_TOLERANCE;
         for horizontal_index in page.horizontal_rulings.find_indexes(positions, extent) {
+            remaining_joint_count = remaining_joint_count.checked_sub(1)?;
             let root = find_root(&mut parents, horizontal_index);
             parents[root] = horizontal_count + index;
         }
     }
-    (0..parents.len()).map(|index| find_root(&mut parents, index)).collect()
+    Some((0..parents.len()).map(|index| find_root(&mut parents, index)).collect())
 }
 
 fn find_root(parents: &mut [usize], mut index: usize) -> usize {

@@ -3,6 +3,8 @@
 mod frames;
 mod sections;
 mod single_column;
+#[cfg(test)]
+mod tests;
 
 use std::ops::Range;
 
@@ -113,13 +115,7 @@ impl PhrasePool<'_> {
     }
 
     fn is_in_frame(&self, phrase: &Phrase) -> bool {
-        /// Bounds the work on pages with very many frames. Tables are among the largest.
-        const MAX_FRAME_COUNT: usize = 32;
-        self.frames
-            .iter()
-            .rev()
-            .take(MAX_FRAME_COUNT)
-            .any(|frame| frame.bounds.contains_center_of(&phrase.bounds))
+        self.frames.iter().any(|frame| frame.bounds.contains_center_of(&phrase.bounds))
     }
 
     /// Adds the lines next to `frame` that keep its columns: an unboxed header, or rows under a boxed header.

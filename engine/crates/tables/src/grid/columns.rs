@@ -1,10 +1,8 @@
 //! Finds the column edges of a candidate from its vertical rulings and its whitespace.
 
-use plainleaf_model::Rect;
-
+use super::gutters::{divides_ruled_column, remove_false_gutters};
 use crate::framed::Frame;
 use crate::page::{Line, PageIndex, Phrase};
-use crate::statistics::compute_share;
 
 /// Spanning headers and overlong labels cross a gutter in fewer lines than this share of its columns' lines.
 const MAX_CROSSING_SHARE: f32 = 0.4;
@@ -12,8 +10,6 @@ const MAX_CROSSING_SHARE: f32 = 0.4;
 const MIN_GUTTER_WIDTH_EM: f32 = 0.25;
 /// A spreadsheet leaves only its cell padding between a right-aligned number and the next left-aligned label.
 const MIN_CLEAR_GUTTER_WIDTH: f32 = 0.5;
-/// Where rulings divide the columns, a further gutter must show in this many lines.
-const MIN_UNRULED_GUTTER_LINE_COUNT: usize = 3;
 
 /// Spanning headers take no more lines than this.
 const MAX_SPANNING_HEADER_LINE_COUNT: usize = 3;
@@ -40,7 +36,7 @@ impl Edge {
 pub fn find_edges(page: &PageIndex, lines: &[Line], frame: Option<&Frame>) -> Vec<Edge> {
     let mut gutters = find_gutters(lines);
     let Some(frame) = frame else {
-        remove_indentation_gutters(page, lines, &mut gutters);
+        remove_false_gutters(page, lines, &mut gutters);
         return gutters;
     };
     let mut edges = find_ruled_edges(lines, frame);
@@ -130,59 +126,4 @@ fn compute_profile(lines: &[Line]) -> Vec<(f32, i32)> {
         step.1 = depth;
     }
     steps
-}
-
-/// Returns the phrases of `line` on either side of `gutter` that lie between `left` and `right`.
-fn find_neighbors<'a>(
-    line: &'a Line,
-    gutter: &Edge,
-    left: f32,
-    right: f32,
-) -> (Option<&'a Phrase>, Option<&'a Phrase>) {
-    let index = line.phrases.partition_point(|phrase| phrase.bounds.center_x() < gutter.center());
-    let is_inside = |phrase: &&Phrase| (left..right).contains(&phrase.bounds.center_x());
-    (line.phrases[..index].last().filter(is_inside), line.phrases.get(index).filter(is_inside))
-}
-
-/// Removes the gutters between entries of one column that are aligned differently, such as a left-aligned header
-/// over right-aligned amounts. No line has text on both sides of those, but that also holds for debit and credit
-/// columns, which are told apart by having values on both sides.
-fn remove_indentation_gutters(page: &PageIndex, lines: &[Line], gutters: &mut Vec<Edge>) {
-    let mut index = 0;
-    while index < gutters.len() {
-        let left = index.checked_sub(1).map_or(f32::MIN, |previous| gutters[previous].center());
-        let right = gutters.get(index + 1).map_or(f32::MAX, Edge::center);
-        let neighbors = || lines.iter().map(|line| find_neighbors(line, &gutters[index], left, right));
-        let is_quantity = |phrase: Option<&Phrase>| phrase.is_some_and(|phrase| page.is_quantity(phrase));
-        let is_column_edge = neighbors().any(|(before, after)| before.is_some() && after.is_some())
-            || (neighbors().any(|(before, _)| is_quantity(before))
-                && neighbors().any(|(_, after)| is_quantity(after)));
-        if is_column_edge {
-            index += 1;
-        } else {
-            gutters.remove(index);
-        }
-    }
-}
-
-/// Whether `gutter` separates columns inside one ruled column, as where rulings only divide groups of columns.
-fn divides_ruled_column(page: &PageIndex, lines: &[Line], gutter: &Edge, ruled_edges: &[Edge]) -> bool {
-    let index = ruled_edges.partition_point(|edge| edge.right < gutter.left);
-    let left = index.checked_sub(1).map_or(f32::MIN, |previous| ruled_edges[previous].right);
-    let right = ruled_edges.get(index).map_or(f32::MAX, |edge| edge.left);
-    if right <= gutter.right {
-        return false;
-    }
-    let neighbors = || lines.iter().map(|line| find_neighbors(line, gutter, left, right));
-    let pairs: Vec<(&Phrase, &Phrase)> =
-        neighbors().filter_map(|(before, after)| before.zip(after)).collect();
-    let line_count = neighbors().filter(|(before, after)| before.or(*after).is_some()).count();
-    let is_label =
-        |phrase: &Phrase| phrase.word_count() == 1 && crate::text::is_list_label(page.get_text(phrase.start));
-    let is_list = compute_share(&pairs, |(before, after)| is_label(before) && !page.is_value(after)) > 0.5;
-    let is_wide = |before: Rect, after: Rect| after.left - before.right >= before.height();
-    pairs.iter().filter(|(before, after)| is_wide(before.bounds, after.bounds)).count()
-        >= MIN_UNRULED_GUTTER_LINE_COUNT
-        && pairs.len() * 2 > line_count
-        && !is_list
 }

@@ -5,12 +5,15 @@ mod centering;
 mod columns;
 mod continuation;
 mod fragments;
+mod gutters;
 mod header;
 mod pieces;
 mod rows;
 mod separators;
 mod spacing;
 mod spans;
+#[cfg(test)]
+mod tests;
 mod wrapping;
 
 use plainleaf_model::{PageMethod, Rect};
@@ -67,7 +70,9 @@ impl Grid {
         }
         let separators = separators::find_separators(page, &lines, &layout.columns);
         if layout.is_framed {
-            lines.iter_mut().for_each(|line| spans::widen_to_rulings(page, &layout, line));
+            for band in rows::split_before(0..lines.len(), |index| separators[index].is_present()) {
+                spans::widen_to_rulings(page, &layout, &mut lines[band]);
+            }
         }
 
         let header_line_count = header::count_header_lines(page, &layout, &lines, &separators);

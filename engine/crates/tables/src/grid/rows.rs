@@ -49,7 +49,8 @@ pub fn build_rows(
     rows
 }
 
-fn split_before(range: Range<usize>, starts_part: impl Fn(usize) -> bool) -> Vec<Range<usize>> {
+/// Splits `range` before each index for which `starts_part` holds.
+pub fn split_before(range: Range<usize>, starts_part: impl Fn(usize) -> bool) -> Vec<Range<usize>> {
     let mut parts: Vec<Range<usize>> = Vec::new();
     for index in range {
         match parts.last_mut() {
@@ -70,7 +71,10 @@ fn has_unruled_rows(layout: &Layout, breaks: &[RowBreak], band_count: usize, bod
     let is_regular =
         labeled_count >= 2 && (weak_count == 0 || (layout.columns.len() > 2 && weak_count < labeled_count));
     if is_main_band {
-        !layout.is_framed || count(RowBreak::Record) > 0 || is_regular || gap_count > weak_count
+        (!layout.is_framed && band_count == 1)
+            || count(RowBreak::Record) > 0
+            || is_regular
+            || gap_count > weak_count
     } else {
         count(RowBreak::Record) > 0
             || gap_count > usize::from(layout.is_framed)

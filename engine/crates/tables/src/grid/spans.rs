@@ -8,24 +8,25 @@ use crate::page::PageIndex;
 /// A centered header is within this distance of the middle of its columns.
 const CENTERING_TOLERANCE_EM: f32 = 1.2;
 
-/// Extends each fragment of `line` across the ruled edges that are interrupted there.
-pub fn widen_to_rulings(page: &PageIndex, layout: &Layout, line: &mut GridLine) {
-    let is_open =
-        |edge: usize| layout.edges[edge].is_ruled && !layout.edges[edge].is_ruled_at(page, line.middle);
-    for index in 0..line.fragments.len() {
-        let (min_column, max_column) = find_free_columns(&line.fragments, index, layout.columns.len());
-        let Fragment { mut first_column, mut last_column, .. } = line.fragments[index];
-        while first_column > 0 && is_open(first_column - 1) {
-            first_column -= 1;
+/// Extends the fragments of `band`, the lines between two horizontal rulings, across the ruled edges that are
+/// interrupted there.
+pub fn widen_to_rulings(page: &PageIndex, layout: &Layout, band: &mut [GridLine]) {
+    let middle = band[band.len() / 2].middle;
+    let mut is_open: Vec<bool> =
+        layout.edges.iter().map(|edge| edge.is_ruled && !edge.is_ruled_at(page, middle)).collect();
+    // Text side by side in one box shows that the band has columns without rulings.
+    for pair in band.iter().flat_map(|line| line.fragments.windows(2)) {
+        let box_start =
+            is_open[..pair[0].first_column].iter().rposition(|&open| !open).map_or(0, |edge| edge + 1);
+        let box_end = box_start + is_open[box_start..].iter().take_while(|&&open| open).count();
+        if pair[1].first_column <= box_end {
+            is_open[box_start..box_end].fill(false);
         }
-        while last_column < layout.edges.len() && is_open(last_column) {
-            last_column += 1;
-        }
-        // Other text in the same box shows that the row has columns without rulings.
-        if first_column >= min_column && last_column <= max_column {
-            (line.fragments[index].first_column, line.fragments[index].last_column) =
-                (first_column, last_column);
-        }
+    }
+    for fragment in band.iter_mut().flat_map(|line| &mut line.fragments) {
+        fragment.first_column -=
+            is_open[..fragment.first_column].iter().rev().take_while(|&&open| open).count();
+        fragment.last_column += is_open[fragment.last_column..].iter().take_while(|&&open| open).count();
     }
 }
 

@@ -5,6 +5,8 @@ mod lines;
 mod phrases;
 mod rulings;
 mod shading;
+#[cfg(test)]
+mod tests;
 
 use std::ops::Range;
 

@@ -75,17 +75,13 @@ impl Phrase {
 pub fn find_filler_words(content: &PageContent) -> Vec<u32> {
     let mut filler_words = Vec::new();
     let mut index = 0;
-    while index < content.words.len() {
-        let first = &content.words[index];
-        let (word_count, dot_count) = content.words[index..]
-            .iter()
-            .take_while(|word| word.baseline == first.baseline)
-            .scan(first.bounds.left, |right, word| {
-                let is_near = word.bounds.left - *right < word.font_size;
-                *right = word.bounds.right;
-                text::count_leader_dots(content.get_word_text(word)).filter(|_| is_near)
-            })
-            .fold((0, 0), |(word_count, sum), dot_count| (word_count + 1, sum + dot_count));
+    while let Some(first) = content.words.get(index) {
+        if content.text.as_bytes().get(first.text_range.start as usize).is_some_and(u8::is_ascii_alphanumeric)
+        {
+            index += 1;
+            continue;
+        }
+        let (word_count, dot_count) = count_dots(content, &content.words[index..]);
         let end = index + word_count.max(1);
         if dot_count >= MIN_LEADER_DOT_COUNT || text::is_typed_rule(content.get_word_text(first)) {
             filler_words.extend(index as u32..end as u32);
@@ -93,6 +89,21 @@ pub fn find_filler_words(content: &PageContent) -> Vec<u32> {
         index = end;
     }
     filler_words
+}
+
+/// Returns how many of the leading `words` are dots that follow each other closely, and how many dots they hold.
+fn count_dots(content: &PageContent, words: &[Word]) -> (usize, usize) {
+    let (mut word_count, mut dot_count) = (0, 0);
+    let mut previous = &words[0];
+    for word in words {
+        let is_near =
+            word.baseline == previous.baseline && word.bounds.left - previous.bounds.right < word.font_size;
+        let Some(count) = text::count_leader_dots(content.get_word_text(word)).filter(|_| is_near) else {
+            break;
+        };
+        (word_count, dot_count, previous) = (word_count + 1, dot_count + count, word);
+    }
+    (word_count, dot_count)
 }
 
 /// Joins words that are consecutive in drawing order, which keeps superscripts with their line.

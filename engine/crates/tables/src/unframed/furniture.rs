@@ -3,7 +3,7 @@
 use crate::page::{Line, PageIndex};
 
 /// Running headers and footers lie within this share of the page's height from its edge.
-const PAGE_MARGIN_SHARE: f32 = 0.09;
+const PAGE_MARGIN_SHARE: f32 = 0.13;
 /// They have a left, a center and a right part at most.
 const MAX_PART_COUNT: usize = 3;
 /// They stand at least this far from the body, and this much farther than its rows from each other.

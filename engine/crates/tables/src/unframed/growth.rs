@@ -6,13 +6,15 @@ use super::profile::{Fit, Profile};
 use crate::page::{Line, PageIndex};
 
 /// Rows follow each other within about one blank line.
-const MAX_ROW_GAP_EM: f32 = 1.7;
+pub const MAX_ROW_GAP_EM: f32 = 1.7;
 /// A row that lines up with the columns, or that a ruling ties to them, may follow a wider gap.
 const MAX_ALIGNED_ROW_GAP_EM: f32 = 3.5;
 /// A label that starts a group of rows follows a blank row.
 const MAX_SECTION_GAP_EM: f32 = 2.4;
-/// The blank height between the lines of one cell.
-const MAX_WRAP_GAP_EM: f32 = 0.6;
+/// Two phrases that line up with no column are a row only when they follow this closely.
+const MAX_UNALIGNED_PAIR_GAP_EM: f32 = 1.0;
+/// Text across more than this share of the run's width is a paragraph and not a label.
+const MAX_LABEL_WIDTH_SHARE: f32 = 0.75;
 /// A line this much larger than the table's text is a heading.
 const MIN_HEADING_SIZE_RATIO: f32 = 1.3;
 /// A label across the columns takes one line, or two when it wraps. More lines are a paragraph.
@@ -26,7 +28,7 @@ pub struct Run {
 
 /// What a line can be in the run.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
-enum Role {
+pub enum Role {
     /// It has entries in several columns.
     Row,
     /// It has text inside one column: a wrapped cell or a section label.
@@ -40,16 +42,17 @@ pub fn grow_run(page: &PageIndex, lines: &[Line], seed: usize, is_available: imp
     let mut growth = Growth { page, lines, seed, profile: Profile::new(&lines[seed]) };
     let (last, below) = growth.extend((seed + 1..lines.len()).take_while(|&index| is_available(index)));
     let (first, above) = growth.extend((0..seed).rev().take_while(|&index| is_available(index)));
-    let range = first - growth.count_header_lines(first, &above)
+    let range = first - growth.count_header_lines(first, last, &above)
         ..last + 1 + growth.count_closing_lines(first, last, &below);
     Run { range, profile: growth.profile }
 }
 
-struct Growth<'a> {
-    page: &'a PageIndex<'a>,
-    lines: &'a [Line],
+/// A run while it grows.
+pub struct Growth<'a> {
+    pub page: &'a PageIndex<'a>,
+    pub lines: &'a [Line],
     seed: usize,
-    profile: Profile,
+    pub profile: Profile,
 }
 
 impl Growth<'_> {
@@ -71,6 +74,7 @@ impl Growth<'_> {
                 pending.clear();
                 (last_row, spanning_count) = (index, 0);
             } else {
+                // Prose beside the run reveals a gutter between page columns.
                 if fit.outside_count > 0 && role == Role::Partial && self.page.is_prose(&line.phrases[0]) {
                     self.profile.add(line);
                 }
@@ -81,111 +85,42 @@ impl Growth<'_> {
         (last_row, pending)
     }
 
-    fn has_rule_between(&self, top: f32, bottom: f32) -> bool {
+    pub fn has_rule_between(&self, top: f32, bottom: f32) -> bool {
         self.page.has_rule(top.min(bottom)..top.max(bottom), self.profile.left()..self.profile.right())
     }
 
     /// Returns `None` when `line`, which is next to `previous`, ends the run.
     fn classify_line(&self, line: &Line, previous: &Line, fit: &Fit) -> Option<Role> {
         let gap_em = line.measure_gap_em(previous);
-        let is_aligned = fit.closed_gutter_count == 0
-            && fit.aligned_count >= 2
-            && fit.aligned_count * 3 >= line.phrases.len() * 2;
+        let keeps_gutters = fit.closed_gutter_count == 0;
+        let is_aligned =
+            keeps_gutters && fit.aligned_count >= 2 && fit.aligned_count * 3 >= line.phrases.len() * 2;
         let is_heading =
             !is_aligned && line.font_size > self.lines[self.seed].font_size * MIN_HEADING_SIZE_RATIO;
-        if gap_em > MAX_ALIGNED_ROW_GAP_EM
+        let max_gap_em = if is_aligned || self.has_rule_between(previous.middle(), line.middle()) {
+            MAX_ALIGNED_ROW_GAP_EM
+        } else if keeps_gutters && fit.has_stub && !line.has_gutter() {
+            MAX_SECTION_GAP_EM
+        } else {
+            MAX_ROW_GAP_EM
+        };
+        if gap_em > max_gap_em
             || is_heading
             || (fit.has_stub && fit.aligned_count < 3 && self.page.is_caption_or_note(line))
         {
             return None;
         }
-        let is_section_label =
-            fit.has_stub && !line.has_gutter() && fit.closed_gutter_count == 0 && gap_em < MAX_SECTION_GAP_EM;
-        if gap_em > MAX_ROW_GAP_EM
-            && !is_aligned
-            && !is_section_label
-            && !self.has_rule_between(previous.middle(), line.middle())
-        {
-            return None;
-        }
-        if fit.closed_gutter_count == 0 {
-            let is_row =
-                line.has_gutter() && (fit.aligned_count >= 2 || gap_em < 1.0 || line.phrases.len() > 2);
+        if keeps_gutters {
+            let is_row = line.has_gutter()
+                && (fit.aligned_count >= 2 || gap_em < MAX_UNALIGNED_PAIR_GAP_EM || line.phrases.len() > 2);
             return Some(if is_row { Role::Row } else { Role::Partial });
         }
         if fit.aligned_count >= 2 && fit.closed_gutter_count * 2 <= self.profile.gutter_count() {
             return Some(Role::Row);
         }
-        let width = self.profile.right() - self.profile.left();
-        let prose_width: f32 = line
-            .phrases
-            .iter()
-            .filter(|phrase| self.page.is_prose(phrase))
-            .map(|phrase| phrase.bounds.width())
-            .sum();
-        let is_paragraph = fit.has_stub && prose_width > width * 0.75;
-        (!is_paragraph).then_some(Role::Spanning)
-    }
-
-    /// Returns how many of the lines above row `first`, which have `roles`, belong to the header.
-    fn count_header_lines(&self, first: usize, roles: &[(Role, Fit)]) -> usize {
-        let mut count = 0;
-        // Whether every line so far is set as part of a header, with or without a ruling above it.
-        let mut is_attached = true;
-        for (offset, (role, fit)) in roles.iter().enumerate() {
-            let (line, below) = (&self.lines[first - offset - 1], &self.lines[first - offset]);
-            let is_ruled_off = self.has_rule_between(line.middle(), below.middle());
-            let is_title = !line.has_gutter() && fit.has_stub;
-            let gap_em = line.measure_gap_em(below);
-            is_attached &= !is_title
-                && gap_em < if is_ruled_off || line.has_gutter() { 1.5 } else { 1.0 }
-                && (line.has_gutter() || !is_ruled_off);
-            let is_under_rule = self.has_rule_between(line.middle() - line.font_size * 1.8, line.middle());
-            if is_title && (*role == Role::Spanning || is_ruled_off && !is_under_rule)
-                || gap_em > MAX_ROW_GAP_EM
-            {
-                break;
-            }
-            if is_attached || is_under_rule {
-                count = offset + 1;
-            }
-        }
-        count
-    }
-
-    /// Returns how many of the lines below row `last`, which have `roles`, belong to the table.
-    fn count_closing_lines(&self, first: usize, last: usize, roles: &[(Role, Fit)]) -> usize {
-        let is_ruled = self.has_rule_between(
-            self.lines[first].middle() - self.lines[first].font_size * 2.0,
-            self.lines[last].middle(),
-        );
-        let mut count = 0;
-        let mut is_attached = true;
-        for (offset, (role, fit)) in roles.iter().enumerate() {
-            let (above, line) = (&self.lines[last + offset], &self.lines[last + offset + 1]);
-            let is_total = line.has_gutter()
-                && line.phrases.last().is_some_and(|phrase| self.page.is_value(phrase))
-                && fit.aligned_count > 0;
-            if !is_total && (*role == Role::Spanning || self.has_rule_between(above.middle(), line.middle()))
-            {
-                break;
-            }
-            let continues_stub = crate::text::starts_lowercase(self.page.get_text(line.phrases[0].start))
-                || (line.font_size == above.font_size
-                    && above.bounds.left <= line.bounds.left + line.font_size / 2.0
-                    && line.bounds.right <= self.profile.bands[0].right);
-            let gap_em = line.measure_gap_em(above);
-            is_attached &= if is_total {
-                gap_em < MAX_ROW_GAP_EM
-            } else {
-                gap_em < MAX_WRAP_GAP_EM && fit.outside_count == 0 && (!fit.has_stub || continues_stub)
-            };
-            if is_attached
-                || (is_ruled && self.has_rule_between(line.middle(), line.middle() + line.font_size * 1.8))
-            {
-                count = offset + 1;
-            }
-        }
-        count
+        let prose = line.phrases.iter().filter(|phrase| self.page.is_prose(phrase));
+        let prose_share = prose.map(|phrase| phrase.bounds.width()).sum::<f32>()
+            / (self.profile.right() - self.profile.left());
+        (!fit.has_stub || prose_share <= MAX_LABEL_WIDTH_SHARE).then_some(Role::Spanning)
     }
 }

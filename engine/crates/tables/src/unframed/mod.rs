@@ -1,10 +1,13 @@
 //! Finds tables without a frame, from the gutters that consecutive lines share.
 
+mod borders;
 mod furniture;
 mod growth;
 mod page_columns;
 mod profile;
 mod stacking;
+#[cfg(test)]
+mod tests;
 
 use std::cmp::Reverse;
 use std::ops::Range;
@@ -13,64 +16,88 @@ use crate::grid::Grid;
 use crate::page::{Line, PageIndex, Phrase, compute_bounds, group_lines};
 use crate::{TableRegion, validation};
 
-/// Pages have no more columns than this many divisions give.
+/// Page columns and stacked tables nest no deeper than this.
 const MAX_DIVISION_DEPTH: usize = 6;
 /// A line of a rejected run may join this many runs in all, which keeps the search linear.
 const MAX_VISIT_COUNT: u8 = 3;
+/// Validation reads all shapes of the page for each candidate, so their number is bounded.
+const MAX_CANDIDATE_COUNT: usize = 256;
 
 pub fn find_tables(page: &PageIndex, mut lines: Vec<Line>) -> Vec<TableRegion> {
     if lines.iter().flat_map(|line| &line.phrases).any(|phrase| phrase.is_rotated) {
         lines = regroup_lines(&lines, |phrase| !phrase.is_rotated);
     }
-    let mut tables = Vec::new();
-    search_lines(page, &lines, 0, &mut tables);
-    tables
+    let mut search = Search { page, tables: Vec::new(), remaining_candidate_count: MAX_CANDIDATE_COUNT };
+    search.search_lines(&lines, 0);
+    search.tables
+}
+
+struct Search<'a> {
+    page: &'a PageIndex<'a>,
+    tables: Vec<TableRegion>,
+    remaining_candidate_count: usize,
+}
+
+impl Search<'_> {
+    /// Grows a run from each line with gutters, starting with the lines that show the most columns.
+    /// A run that holds several things is divided, and each part is searched again at `depth` + 1.
+    fn search_lines(&mut self, lines: &[Line], depth: usize) {
+        let page = self.page;
+        let is_seed = |line: &Line| line.has_gutter() && !page.is_caption_or_note(line);
+        let mut seeds: Vec<usize> = (0..lines.len()).filter(|&index| is_seed(&lines[index])).collect();
+        if seeds.len() < 2 || depth > MAX_DIVISION_DEPTH {
+            return;
+        }
+        seeds.sort_by_key(|&index| Reverse(lines[index].phrases.len()));
+        let mut visit_counts = vec![0; lines.len()];
+        for seed in seeds {
+            if visit_counts[seed] > 0 {
+                continue;
+            }
+            let is_available = |index: usize| visit_counts[index] < MAX_VISIT_COUNT;
+            let run = growth::grow_run(page, lines, seed, is_available);
+            let run_lines = &lines[run.range.clone()];
+            if run_lines.len() < 2 {
+                continue;
+            }
+            if let Some(x) = page_columns::find_page_gutter(page, run_lines, &run.profile) {
+                let range = extend_along_gutter(lines, run.range, x, is_available);
+                for is_left in [true, false] {
+                    let side = regroup_lines(&lines[range.clone()], |phrase| {
+                        (phrase.bounds.center_x() < x) == is_left
+                    });
+                    self.search_lines(&side, depth + 1);
+                }
+                visit_counts[range].fill(MAX_VISIT_COUNT);
+            } else if let parts @ [_, _, ..] = stacking::split_at_headers(page, run_lines).as_slice() {
+                parts.iter().for_each(|part| self.search_lines(&run_lines[part.clone()], depth + 1));
+                visit_counts[run.range].fill(MAX_VISIT_COUNT);
+            } else if let Some(table) = self.build_table(furniture::trim_page_furniture(page, run_lines)) {
+                self.tables.push(table);
+                visit_counts[run.range].fill(MAX_VISIT_COUNT);
+            } else {
+                visit_counts[run.range].iter_mut().for_each(|count| *count += 1);
+            }
+        }
+    }
+
+    fn build_table(&mut self, lines: &[Line]) -> Option<TableRegion> {
+        let page = self.page;
+        if lines.iter().filter(|line| line.has_gutter()).count() < 2
+            || validation::has_page_references(page, lines)
+        {
+            return None;
+        }
+        self.remaining_candidate_count = self.remaining_candidate_count.checked_sub(1)?;
+        let grid = Grid::build(page, lines, compute_bounds(lines), None)?;
+        validation::is_unframed_table(page, &grid).then(|| grid.into_region(page))
+    }
 }
 
 fn regroup_lines(lines: &[Line], is_included: impl Fn(&Phrase) -> bool) -> Vec<Line> {
     group_lines(
         lines.iter().flat_map(|line| &line.phrases).filter(|phrase| is_included(phrase)).copied().collect(),
     )
-}
-
-/// Grows a run from each line with gutters, starting with the lines that show the most columns.
-/// A run that holds several things is divided, and each part is searched again at `depth` + 1.
-fn search_lines(page: &PageIndex, lines: &[Line], depth: usize, tables: &mut Vec<TableRegion>) {
-    let is_seed = |line: &Line| line.has_gutter() && !page.is_caption_or_note(line);
-    let mut seeds: Vec<usize> = (0..lines.len()).filter(|&index| is_seed(&lines[index])).collect();
-    if seeds.len() < 2 || depth > MAX_DIVISION_DEPTH {
-        return;
-    }
-    seeds.sort_by_key(|&index| Reverse(lines[index].phrases.len()));
-    let mut visit_counts = vec![0; lines.len()];
-    for seed in seeds {
-        if visit_counts[seed] > 0 {
-            continue;
-        }
-        let is_available = |index: usize| visit_counts[index] < MAX_VISIT_COUNT;
-        let run = growth::grow_run(page, lines, seed, is_available);
-        let run_lines = &lines[run.range.clone()];
-        if run_lines.len() < 2 {
-            continue;
-        }
-        if let Some(x) = page_columns::find_page_gutter(page, run_lines, &run.profile) {
-            let range = extend_along_gutter(lines, run.range, x, is_available);
-            for is_left in [true, false] {
-                let side =
-                    regroup_lines(&lines[range.clone()], |phrase| (phrase.bounds.center_x() < x) == is_left);
-                search_lines(page, &side, depth + 1, tables);
-            }
-            visit_counts[range].fill(MAX_VISIT_COUNT);
-        } else if let parts @ [_, _, ..] = stacking::split_at_headers(page, run_lines).as_slice() {
-            parts.iter().for_each(|part| search_lines(page, &run_lines[part.clone()], depth + 1, tables));
-            visit_counts[run.range].fill(MAX_VISIT_COUNT);
-        } else if let Some(table) = build_table(page, furniture::trim_page_furniture(page, run_lines)) {
-            tables.push(table);
-            visit_counts[run.range].fill(MAX_VISIT_COUNT);
-        } else {
-            visit_counts[run.range].iter_mut().for_each(|count| *count += 1);
-        }
-    }
 }
 
 /// Extends `range` over the neighboring lines that leave the gutter at `x` open.
@@ -84,16 +111,7 @@ fn extend_along_gutter(
         is_available(*index)
             && !lines[*index].phrases.iter().any(|phrase| phrase.bounds.left < x && x < phrase.bounds.right)
     };
-    range.start - (0..range.start).rev().take_while(is_open).count()
-        ..range.end + (range.end..lines.len()).take_while(is_open).count()
-}
-
-fn build_table(page: &PageIndex, lines: &[Line]) -> Option<TableRegion> {
-    if lines.iter().filter(|line| line.has_gutter()).count() < 2
-        || validation::has_page_references(page, lines)
-    {
-        return None;
-    }
-    let grid = Grid::build(page, lines, compute_bounds(lines), None)?;
-    validation::is_unframed_table(page, &grid).then(|| grid.into_region(page))
+    let above_count = (0..range.start).rev().take_while(is_open).count();
+    let below_count = (range.end..lines.len()).take_while(is_open).count();
+    range.start - above_count..range.end + below_count
 }

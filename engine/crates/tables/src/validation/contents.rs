@@ -31,8 +31,10 @@ pub fn is_contents(page: &PageIndex, grid: &Grid) -> bool {
     let last_column = grid.column_count() - 1;
     let entries: Vec<&Phrase> =
         grid.iter_column(last_column).flatten().map(|fragment| &fragment.phrase).collect();
-    let is_page_number =
-        |phrase: &Phrase| phrase.word_count() == 1 && text::is_page_number(page.get_text(phrase.start));
+    let is_page_number = |phrase: &Phrase| {
+        phrase.word_count() == 1
+            && page.iter_texts(phrase).all(|word| text::is_page_number(word) && !text::is_year(word))
+    };
     let is_page_label =
         |phrase: &Phrase| PAGE_LABELS.contains(&page.get_text(phrase.start).to_lowercase().as_str());
     let has_other_header =

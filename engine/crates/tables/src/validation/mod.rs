@@ -3,6 +3,8 @@
 mod charts;
 mod contents;
 mod regularity;
+#[cfg(test)]
+mod tests;
 mod text_blocks;
 
 use crate::grid::Grid;
@@ -40,8 +42,9 @@ fn is_blank_form(grid: &Grid) -> bool {
 
 pub fn is_unframed_table(page: &PageIndex, grid: &Grid) -> bool {
     let is_ruled = is_ruled(page, grid);
-    let has_header =
-        grid.header_row_count > 0 && count_cells(&grid.rows[0]) >= 2.min(grid.column_count() - 1);
+    let has_header = grid.rows[..grid.header_row_count]
+        .iter()
+        .any(|row| count_cells(&row[1..]) >= 2.min(grid.column_count() - 1));
     let fill_share = compute_fill_share(grid);
     let has_rows = find_min_row_count(page, grid, is_ruled, has_header)
         .is_some_and(|count| count_full_rows(grid) >= count);
@@ -79,7 +82,7 @@ fn find_min_row_count(page: &PageIndex, grid: &Grid, is_ruled: bool, has_header:
     let last_column = grid.column_count() - 1;
     match (grid.column_count(), has_header, has_values) {
         // Terms with definitions, or notes in columns.
-        (2, false, false) if is_prose(1) => None,
+        (_, false, false) if (1..=last_column).any(is_prose) => None,
         (_, false, _) if is_prose(0) && is_prose(last_column) => None,
         // Headings with a date at the right margin, as in a résumé, have other text between them.
         (2, false, _) if !has_quantities() && compute_fill_share(grid) <= MIN_DENSE_FILL_SHARE => None,

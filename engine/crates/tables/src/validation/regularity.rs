@@ -1,6 +1,6 @@
 //! Measures how regular a grid is. The labels of a drawing and stray text line up only here and there.
 
-use crate::grid::{Cell, Grid, Row};
+use crate::grid::{Cell, Grid};
 use crate::statistics::compute_share;
 
 /// Entries of one column share their left edge, right edge or center within this distance.
@@ -15,7 +15,7 @@ const MIN_SPARSE_ROW_COUNT: usize = 6;
 /// A row with this many cells is dense however many columns the table has.
 const DENSE_CELL_COUNT: usize = 4;
 
-pub fn count_cells(row: &Row) -> usize {
+pub fn count_cells(row: &[Cell]) -> usize {
     row.iter().filter(|cell| !cell.is_empty()).count()
 }
 
@@ -28,9 +28,11 @@ pub fn compute_fill_share(grid: &Grid) -> f32 {
     compute_share(grid.rows.iter().flatten(), |cell| !cell.is_empty())
 }
 
-/// Whether a grid that has rulings also has row labels and aligned entries.
+/// Whether a grid that has rulings also has row labels, mostly full rows and aligned entries.
 pub fn is_aligned(grid: &Grid) -> bool {
-    has_first_column(grid) && compute_aligned_share(grid) >= MIN_RULED_ALIGNED_SHARE
+    count_full_rows(grid) * 2 >= grid.rows.len()
+        && has_first_column(grid)
+        && compute_aligned_share(grid) >= MIN_RULED_ALIGNED_SHARE
 }
 
 /// Whether a grid without rulings repeats one kind of row.

@@ -35,14 +35,18 @@ pub fn is_list(page: &PageIndex, grid: &Grid) -> bool {
 /// Whether the grid is a listing. On a page that is typed throughout, the font tells nothing.
 pub fn is_code(page: &PageIndex, grid: &Grid) -> bool {
     let is_monospaced = |fragment: &Fragment| page.get_word(fragment.phrase.start).style.is_code;
-    let is_comment = |fragment: &Fragment| {
-        ["#", "//", "/*"].iter().any(|marker| page.get_text(fragment.phrase.start).starts_with(marker))
-    };
-    let code_fragments = grid
-        .rows
-        .iter()
-        .flat_map(|row| row.iter().take_while(|cell| !cell.first().is_some_and(is_comment)).flatten());
-    if compute_share(code_fragments, is_monospaced) < MIN_COLUMN_SHARE {
+    let is_comment =
+        |fragment: &Fragment| matches!(page.get_text(fragment.phrase.start), "#" | "##" | "//" | "/*");
+    let code_fragments = grid.rows.iter().flat_map(|row| {
+        row.iter()
+            .take_while(|cell| {
+                !cell.first().is_some_and(|fragment| is_comment(fragment) && !is_monospaced(fragment))
+            })
+            .flatten()
+    });
+    if compute_share(code_fragments, is_monospaced) < MIN_COLUMN_SHARE
+        && compute_share(&grid.rows, |row| row.iter().flatten().any(is_comment)) < MIN_COLUMN_SHARE
+    {
         return false;
     }
     let header = || grid.rows[0].iter().flatten();

@@ -1,0 +1,98 @@
+//! Decides which channels of whitespace separate columns.
+
+use std::ops::Range;
+
+use super::columns::Edge;
+use crate::page::{Line, PageIndex, Phrase};
+use crate::statistics::compute_share;
+use crate::text;
+
+/// Where rulings divide the columns, a further gutter must show in this many lines, at this width.
+const MIN_UNRULED_GUTTER_LINE_COUNT: usize = 3;
+const MIN_UNRULED_GUTTER_WIDTH_EM: f32 = 1.0;
+
+/// The phrases of one line in the columns on either side of a gutter.
+type Neighbors<'a> = (Option<&'a Phrase>, Option<&'a Phrase>);
+
+/// `extent` is the x range of the two columns.
+fn iter_neighbors<'a>(
+    lines: &'a [Line],
+    gutter: &Edge,
+    extent: Range<f32>,
+) -> impl Iterator<Item = Neighbors<'a>> + Clone {
+    let x = gutter.center();
+    lines.iter().map(move |line| {
+        let index = line.phrases.partition_point(|phrase| phrase.bounds.center_x() < x);
+        let is_inside = |phrase: &&Phrase| extent.contains(&phrase.bounds.center_x());
+        (line.phrases[..index].last().filter(is_inside), line.phrases.get(index).filter(is_inside))
+    })
+}
+
+/// Removes the gutters that lie inside one column.
+pub fn remove_false_gutters(page: &PageIndex, lines: &[Line], gutters: &mut Vec<Edge>) {
+    let mut index = 0;
+    while index < gutters.len() {
+        let left = index.checked_sub(1).map_or(f32::MIN, |previous| gutters[previous].center());
+        let right = gutters.get(index + 1).map_or(f32::MAX, Edge::center);
+        let gutter = gutters[index];
+        let neighbors = iter_neighbors(lines, &gutter, left..right);
+        if is_indentation(page, neighbors.clone()) || is_river(page, &gutter, neighbors) {
+            gutters.remove(index);
+        } else {
+            index += 1;
+        }
+    }
+}
+
+/// Whether the gutter only separates entries that are aligned differently, such as a left-aligned header over
+/// right-aligned amounts. No line has text on both of its sides. That also holds for debit and credit columns,
+/// which have quantities on both sides.
+fn is_indentation<'a>(page: &PageIndex, mut neighbors: impl Iterator<Item = Neighbors<'a>> + Clone) -> bool {
+    let is_quantity = |phrase: Option<&Phrase>| phrase.is_some_and(|phrase| page.is_quantity(phrase));
+    !neighbors.clone().any(|(before, after)| before.is_some() && after.is_some())
+        && !(neighbors.clone().any(|(before, _)| is_quantity(before))
+            && neighbors.any(|(_, after)| is_quantity(after)))
+}
+
+/// Whether the gutter is a wide space in a few lines of prose, which as many other lines run across.
+fn is_river<'a>(page: &PageIndex, gutter: &Edge, neighbors: impl Iterator<Item = Neighbors<'a>>) -> bool {
+    let (mut crossing_count, mut entry_count) = (0, 0);
+    for (before, after) in neighbors {
+        let crosses =
+            |phrase: &Phrase| phrase.bounds.left < gutter.left && gutter.right < phrase.bounds.right;
+        match before.into_iter().chain(after).find(|phrase| crosses(phrase)) {
+            Some(phrase) => crossing_count += usize::from(page.is_prose(phrase)),
+            None => entry_count += after.map_or(0, |phrase| if page.is_value(phrase) { 2 } else { 1 }),
+        }
+    }
+    crossing_count > 0 && crossing_count >= entry_count
+}
+
+/// Whether `gutter` separates columns inside one ruled column, as where rulings only divide groups of columns.
+pub fn divides_ruled_column(page: &PageIndex, lines: &[Line], gutter: &Edge, ruled_edges: &[Edge]) -> bool {
+    let index = ruled_edges.partition_point(|edge| edge.right < gutter.left);
+    let left = index.checked_sub(1).map_or(f32::MIN, |previous| ruled_edges[previous].right);
+    let right = ruled_edges.get(index).map_or(f32::MAX, |edge| edge.left);
+    if right <= gutter.right {
+        return false;
+    }
+    let neighbors = iter_neighbors(lines, gutter, left..right);
+    let line_count = neighbors.clone().filter(|(before, after)| before.or(*after).is_some()).count();
+    let pairs: Vec<(&Phrase, &Phrase)> = neighbors
+        .filter_map(|(before, after)| before.zip(after))
+        .filter(|(before, after)| {
+            after.bounds.left - before.bounds.right >= before.font_size * MIN_UNRULED_GUTTER_WIDTH_EM
+        })
+        .collect();
+    let is_label =
+        |phrase: &Phrase| phrase.word_count() == 1 && text::is_list_label(page.get_text(phrase.start));
+    let is_list = compute_share(&pairs, |(before, after)| is_label(before) && !page.is_value(after)) > 0.5;
+    let has_values =
+        compute_share(&pairs, |(before, after)| page.is_value(before) && page.is_value(after)) >= 0.5;
+    let min_pair_count = if has_values {
+        MIN_UNRULED_GUTTER_LINE_COUNT.min(line_count).max(2)
+    } else {
+        MIN_UNRULED_GUTTER_LINE_COUNT.max(line_count / 2 + 1)
+    };
+    pairs.len() >= min_pair_count && !is_list
+}

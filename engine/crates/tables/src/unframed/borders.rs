@@ -1,0 +1,89 @@
+//! Decides which of the lines before a run's first row and after its last row belong to the table.
+
+use super::growth::{Growth, MAX_ROW_GAP_EM, Role};
+use super::profile::Fit;
+use crate::page::Line;
+use crate::text;
+
+/// Cell padding puts a rule at most this far from the middle of the nearest line.
+const MAX_RULE_DISTANCE_EM: f32 = 1.8;
+/// The blank height between the lines of one cell.
+const MAX_WRAP_GAP_EM: f32 = 0.6;
+/// The blank height under a spanning header that is alone in its line. A title stands farther off.
+const MAX_LONE_HEADER_GAP_EM: f32 = 1.0;
+
+impl Growth<'_> {
+    /// Returns how many of the lines above the rows `first..=last`, which have `roles`, belong to the header.
+    pub fn count_header_lines(&self, first: usize, last: usize, roles: &[(Role, Fit)]) -> usize {
+        // The rule under a running header has no second rule under the table's header.
+        let is_ruled =
+            self.has_rule_between(self.lines[first.saturating_sub(1)].middle(), self.lines[last].middle());
+        let mut count = 0;
+        // Whether every line so far is set as part of a header, so that it needs no rule above it.
+        let mut is_attached = true;
+        for (offset, (role, fit)) in roles.iter().enumerate() {
+            let (line, below) = (&self.lines[first - offset - 1], &self.lines[first - offset]);
+            let is_ruled_off = self.has_rule_between(line.middle(), below.middle());
+            let is_under_rule = is_ruled
+                && self
+                    .has_rule_between(line.middle() - line.font_size * MAX_RULE_DISTANCE_EM, line.middle());
+            let gap_em = line.measure_gap_em(below);
+            let is_title = !line.has_gutter()
+                && fit.has_stub
+                && (*role == Role::Spanning || (is_ruled_off && !is_under_rule));
+            if is_title || gap_em > MAX_ROW_GAP_EM {
+                break;
+            }
+            is_attached &=
+                line.has_gutter() || (!fit.has_stub && !is_ruled_off && gap_em < MAX_LONE_HEADER_GAP_EM);
+            if is_attached || is_under_rule {
+                count = offset + 1;
+            }
+        }
+        count
+    }
+
+    /// Returns how many of the lines below the rows `first..=last`, which have `roles`, belong to the table.
+    pub fn count_closing_lines(&self, first: usize, last: usize, roles: &[(Role, Fit)]) -> usize {
+        let top = self.lines[first].middle() - self.lines[first].font_size * MAX_RULE_DISTANCE_EM;
+        let is_ruled = self.has_rule_between(top, self.lines[last].middle());
+        let mut count = 0;
+        // Whether every line so far continues the table, so that it needs no rule below it.
+        let mut is_attached = true;
+        for (offset, (role, fit)) in roles.iter().enumerate() {
+            let (above, line) = (&self.lines[last + offset], &self.lines[last + offset + 1]);
+            if self.is_total(line, fit) {
+                is_attached &= line.measure_gap_em(above) < MAX_ROW_GAP_EM;
+            } else if *role == Role::Spanning || self.has_rule_between(above.middle(), line.middle()) {
+                break;
+            } else {
+                is_attached &= self.is_wrapped_text(above, line, fit);
+            }
+            let bottom = line.middle() + line.font_size * MAX_RULE_DISTANCE_EM;
+            if is_attached || (is_ruled && self.has_rule_between(line.middle(), bottom)) {
+                count = offset + 1;
+            }
+        }
+        count
+    }
+
+    /// Whether `line` is a label, possibly across columns, with a value in a column.
+    fn is_total(&self, line: &Line, fit: &Fit) -> bool {
+        line.has_gutter()
+            && fit.aligned_count > 0
+            && line.phrases.last().is_some_and(|phrase| self.page.is_value(phrase))
+    }
+
+    /// Whether `line` continues a cell of the line `above`. A note also starts under the first column, but is
+    /// smaller or wider than the labels.
+    fn is_wrapped_text(&self, above: &Line, line: &Line, fit: &Fit) -> bool {
+        let fits_first_column = line.font_size == above.font_size
+            && above.bounds.left <= line.bounds.left + line.font_size / 2.0
+            && line.bounds.right <= self.profile.bands[0].right;
+        line.measure_gap_em(above) < MAX_WRAP_GAP_EM
+            && fit.outside_count == 0
+            && (!fit.has_stub
+                || fits_first_column
+                || text::starts_lowercase(self.page.get_text(line.phrases[0].start)))
+    }
+}

@@ -1,0 +1,74 @@
+use crate::test_page::{TestPage, assert_no_table, assert_table};
+
+const PROSE: &str = "
+        The survey team reviewed the final
+        estimate before the spring meeting
+        and the harbour office approved the
+        annual budget after an inspection.
+        ";
+const PRICES: &str = "
+        Item      Count    Price
+        Apples        3     1.20
+        Pears        12     4.80
+        ";
+const PRICE_ROWS: [&str; 3] = ["Item|Count|Price", "Apples|3|1.20", "Pears|12|4.80"];
+
+#[test]
+fn two_columns_of_prose_are_not_a_table() {
+    assert_no_table(&TestPage::new(PROSE).draw(200.0, PROSE));
+}
+
+#[test]
+fn two_columns_of_recognized_prose_are_not_a_table() {
+    assert_no_table(&TestPage::new(PROSE).draw(200.0, PROSE).with_ocr_jitter());
+}
+
+#[test]
+fn a_table_beside_a_column_of_prose_takes_none_of_it() {
+    assert_eq!(TestPage::new(PRICES).draw(200.0, PROSE).read_tables(), [PRICE_ROWS]);
+}
+
+#[test]
+fn tables_side_by_side_are_separate() {
+    assert_eq!(TestPage::new(PRICES).draw(200.0, PRICES).read_tables(), [PRICE_ROWS, PRICE_ROWS]);
+}
+
+#[test]
+fn a_repeated_header_after_a_gap_starts_a_new_table() {
+    assert_eq!(TestPage::new(&[PRICES, PRICES].concat()).read_tables(), [PRICE_ROWS, PRICE_ROWS]);
+}
+
+#[test]
+fn a_caption_and_a_note_stay_outside() {
+    let picture = format!("        Table 1.  Prices{}\n        Source: survey", PRICES.trim_end());
+    assert_table(&picture, &PRICE_ROWS);
+}
+
+#[test]
+fn a_running_header_stays_outside() {
+    let mut page = TestPage::new(&format!("        Report                 7\n{PRICES}"));
+    page.content.height = 2000.0;
+    assert_eq!(page.read_tables(), [PRICE_ROWS]);
+}
+
+#[test]
+fn a_sparse_last_column_stays_in_the_table() {
+    let picture = "
+        Item      Count    Price    Remark
+        Apples        3     1.20
+        Pears        12     4.80
+        Plums         7     2.10
+        ";
+    assert_table(picture, &["Item|Count|Price|Remark", "Apples|3|1.20|", "Pears|12|4.80|", "Plums|7|2.10|"]);
+}
+
+#[test]
+fn the_wrapped_end_of_the_last_row_is_included() {
+    let picture = "
+        Item      Details         Price
+        Apples    Red              1.20
+        Pears     Picked by        4.80
+                  hand
+        ";
+    assert_table(picture, &["Item|Details|Price", "Apples|Red|1.20", "Pears|Picked by hand|4.80"]);
+}

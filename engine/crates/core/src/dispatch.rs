@@ -3,11 +3,17 @@
 use std::path::Path;
 use std::{fs, thread};
 
+use plainleaf_capture::{detect_page_corners, rectify_page};
+use plainleaf_imaging::render_page;
 use plainleaf_model::{EngineError, Job, MAX_FILE_BYTES, PageProgress, Result};
+use plainleaf_pdf::PdfFile;
 use serde::Serialize;
 
 use crate::format::detect_format;
 use crate::job_registry::register_job;
+use crate::ocr_session::{
+    add_recognized_page, discard_session, finish_session, start_image_session, start_pdf_session,
+};
 use crate::protocol::{EngineRequest, EngineResponse, PageEvent};
 use crate::{extract_html, extract_office, extract_pdf};
 
@@ -47,12 +53,38 @@ fn dispatch_request(request: EngineRequest, job: &Job) -> Result<String> {
         EngineRequest::DetectFormat { path, extension } => {
             serialize_result(detect_format(check_file_size(&path)?, extension.as_deref())?)
         }
-        EngineRequest::ExtractPdf { path, password } => {
-            serialize_result(extract_pdf(check_file_size(&path)?, password.as_deref(), job)?)
+        EngineRequest::ExtractPdf { path, password, ocr: None } => {
+            serialize_result(extract_pdf(&path, password.as_deref(), job)?)
+        }
+        EngineRequest::ExtractPdf { path, password, ocr: Some(ocr) } => {
+            let file = PdfFile::open(&path, password.as_deref())?;
+            serialize_result(start_pdf_session(ocr.session_id, &file, ocr.forces_ocr, job)?)
         }
         EngineRequest::ExtractOffice { path } => serialize_result(extract_office(&read_file(&path)?, job)?),
         EngineRequest::ExtractHtml { path, content_type, url } => {
             serialize_result(extract_html(&read_file(&path)?, content_type.as_deref(), url.as_deref())?)
+        }
+        EngineRequest::RenderPdfPage { path, password, page_index, size, output_path } => {
+            let file = PdfFile::open(&path, password.as_deref())?;
+            let page = file.get_pdf().pages().get(page_index).ok_or(EngineError::Corrupt)?;
+            serialize_result(render_page(page, size, &output_path)?)
+        }
+        EngineRequest::DetectPageCorners { image_path } => {
+            serialize_result(detect_page_corners(&image_path)?)
+        }
+        EngineRequest::RectifyPage { image_path, corners, output_path } => {
+            rectify_page(&image_path, corners, &output_path).and_then(serialize_result)
+        }
+        EngineRequest::StartImageSession { session_id, page_count } => {
+            start_image_session(session_id, page_count).and_then(serialize_result)
+        }
+        EngineRequest::AddRecognizedPage { session_id, page_index, image_path, lines, dpi } => {
+            serialize_result(add_recognized_page(&session_id, page_index, &image_path, &lines, dpi)?)
+        }
+        EngineRequest::FinishSession { session_id } => serialize_result(finish_session(&session_id)?),
+        EngineRequest::DiscardSession { session_id } => {
+            discard_session(&session_id);
+            serialize_result(())
         }
     }
 }

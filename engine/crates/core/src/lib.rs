@@ -3,6 +3,7 @@
 mod dispatch;
 mod format;
 mod job_registry;
+mod ocr_session;
 mod pdf;
 mod protocol;
 mod result;

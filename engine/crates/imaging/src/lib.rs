@@ -1,1 +1,23 @@
-//! Renders pages, rectifies photos and converts OCR output for layout.
+//! Renders PDF pages, and converts what a text recognizer found in an image to the input of layout analysis.
+//!
+//! A recognizer reports only words and their outlines. Everything else that a text layer states (baselines, font
+//! sizes, bold type, bullets, rules and pictures) is measured in the image, so both phones give the same result.
+
+mod bullets;
+mod glyph_extent;
+mod gray_image;
+mod ink;
+mod orientation;
+mod recognition;
+mod render;
+mod rules;
+mod scan;
+mod shapes;
+mod statistics;
+mod text_runs;
+mod typography;
+
+pub use gray_image::GrayImage;
+pub use recognition::{DoubtfulWord, PageQuality, Point, RecognizedLine, RecognizedWord};
+pub use render::{RenderSize, RenderedPage, render_page};
+pub use scan::{Scan, analyze_scan};

@@ -1,0 +1,3 @@
+mod render;
+mod scan;
+mod support;

@@ -1,57 +1,42 @@
 import { ExtractionError, getErrorCode } from '@/domain/extractionError';
-import type { SourceType } from '@/domain/model';
 import { MAX_FILE_BYTES, type ExtractionSource, type SourceFile } from '@/domain/source';
-import { createDocumentEngine, type DocumentEngine } from '@/services/documentEngine';
-import type { DocumentResult } from '@/services/generated/engineProtocol';
+import { createDocumentEngine } from '@/services/documentEngine';
+import { createResult, type PipelineContext } from './context';
+import { extractImages } from './extractImages';
+import { extractPdf } from './extractPdf';
 import type { PipelineOptions, PipelineResult, PipelineServices } from './types';
 
-interface PipelineContext extends PipelineServices, PipelineOptions {
-  engine: DocumentEngine;
-}
-
-function createResult(
-  sourceType: SourceType,
-  { title, markdown, pages }: DocumentResult,
-  originalUris: string[] = [],
-): PipelineResult {
-  return {
-    sourceType,
-    title,
-    markdown,
-    pages: pages.map(({ method, charCount }, index) => ({
-      index,
-      method,
-      charCount,
-      confidence: null,
-      doubtfulWords: [],
-    })),
-    originalUris,
-  };
+/** Copies `file`, which may belong to another app, to where the engine can open it. */
+async function copySource(file: SourceFile, { fileSystem, workDirectory }: PipelineContext): Promise<string> {
+  // Another app's provider may not report a size. The engine checks the copy again.
+  const measureSource = (): Promise<number | null> => fileSystem.getByteCount(file.uri).catch(() => null);
+  const byteCount = file.byteCount ?? (await measureSource());
+  if (byteCount !== null && byteCount > MAX_FILE_BYTES) throw new ExtractionError('TOO_LARGE');
+  const uri = `${workDirectory}source`;
+  try {
+    await fileSystem.copy(file.uri, uri);
+  } catch {
+    // Where the source is there to be read, the fault is the target's, as on a full disk.
+    throw new ExtractionError((await measureSource()) ? 'WRITE_FAILED' : 'CORRUPT');
+  }
+  return uri;
 }
 
 async function extractFile(file: SourceFile, context: PipelineContext): Promise<PipelineResult> {
-  const { engine, fileSystem, workDirectory, signal, password } = context;
-  const byteCount = file.byteCount ?? (await fileSystem.getByteCount(file.uri).catch(() => null));
-  if (byteCount !== null && byteCount > MAX_FILE_BYTES) throw new ExtractionError('TOO_LARGE');
-  const uri = `${workDirectory}source`;
-  await fileSystem.copy(file.uri, uri);
-  switch (await engine.detectFormat(uri, /\.(\w+)$/.exec(file.name)?.[1] ?? null, { signal })) {
-    case 'pdf': {
-      const pdfUri = `${uri}.pdf`;
-      await fileSystem.move(uri, pdfUri);
-      const document = await engine.extractPdf(pdfUri, {
-        password,
-        signal,
-        onPage: (event) =>
-          context.onProgress({ ...event, state: event.method === 'ocr' ? 'queued' : 'done' }),
-      });
-      return createResult('pdf', document, [pdfUri]);
-    }
+  const { engine, fileSystem, signal } = context;
+  const uri = await copySource(file, context);
+  const extension = /\.([a-z][a-z\d]*)$/i.exec(file.name)?.[1] ?? null;
+  switch (await engine.detectFormat(uri, extension, { signal })) {
+    case 'pdf':
+      await fileSystem.move(uri, `${uri}.pdf`);
+      return extractPdf(`${uri}.pdf`, context);
+    case 'image':
+      return extractImages('image', [uri], context);
     case 'office':
       return createResult('office', await engine.extractOffice(uri, { signal }));
     case 'html':
       return createResult('office', await engine.extractHtml(uri, { signal }));
-    default:
+    case 'unsupported':
       throw new ExtractionError('UNSUPPORTED_TYPE');
   }
 }
@@ -60,8 +45,19 @@ async function extractWebPage(url: string, context: PipelineContext): Promise<Pi
   const { engine, fileSystem, webFetcher, workDirectory, signal } = context;
   const { bytes, contentType, finalUrl } = await webFetcher.fetchPage(url, signal);
   const uri = `${workDirectory}page.html`;
-  await fileSystem.write(uri, bytes);
+  await fileSystem.write(uri, bytes).catch(() => Promise.reject(new ExtractionError('WRITE_FAILED')));
   return createResult('url', await engine.extractHtml(uri, { contentType, url: finalUrl, signal }));
+}
+
+function extractSource(source: ExtractionSource, context: PipelineContext): Promise<PipelineResult> {
+  switch (source.kind) {
+    case 'file':
+      return extractFile(source.file, context);
+    case 'camera':
+      return extractImages('camera', source.imageUris, context);
+    case 'url':
+      return extractWebPage(source.url, context);
+  }
 }
 
 /** Reads `source`, which it never changes or deletes. Rejects with an `ExtractionError`. */
@@ -71,12 +67,8 @@ export async function runPipeline(
   options: PipelineOptions,
 ): Promise<PipelineResult> {
   const engine = createDocumentEngine(services.engineTransport, services.createId);
-  const context = { ...services, ...options, engine };
   try {
-    if (source.kind === 'camera') throw new ExtractionError('UNSUPPORTED_TYPE');
-    return await (source.kind === 'url'
-      ? extractWebPage(source.url, context)
-      : extractFile(source.file, context));
+    return await extractSource(source, { ...services, ...options, engine });
   } catch (error) {
     throw new ExtractionError(options.signal.aborted ? 'CANCELLED' : getErrorCode(error));
   }

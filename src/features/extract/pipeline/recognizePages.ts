@@ -1,0 +1,69 @@
+import { ExtractionError } from '@/domain/extractionError';
+import type { PageQualities, PipelineContext } from './context';
+
+export interface PageImage {
+  uri: string;
+  /** The resolution of a rendered page, and null for a photo. */
+  dpi: number | null;
+  /** The file is deleted once the page has been read. */
+  isTemporary: boolean;
+}
+
+export interface OcrTask {
+  sessionId: string;
+  /** The pages to recognize, in order. */
+  pageIndexes: number[];
+  pageCount: number;
+  createImage(pageIndex: number): Promise<PageImage>;
+}
+
+/** The phones' recognizers cannot be interrupted, so a cancelled run stops waiting for them. */
+function rejectOnAbort<T>(operation: Promise<T>, signal: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const cancel = (): void => reject(new ExtractionError('CANCELLED'));
+    if (signal.aborted) cancel();
+    signal.addEventListener('abort', cancel);
+    operation.then(resolve, reject).finally(() => signal.removeEventListener('abort', cancel));
+  });
+}
+
+/** Runs `operation` with a new session ID, and frees the engine's session if it fails. */
+export async function withOcrSession<T>(
+  { createId, engine }: PipelineContext,
+  operation: (sessionId: string) => Promise<T>,
+): Promise<T> {
+  const sessionId = createId();
+  try {
+    return await operation(sessionId);
+  } catch (error) {
+    await Promise.allSettled([engine.discardSession(sessionId)]);
+    throw error;
+  }
+}
+
+/** Adds the task's pages to its session. Each page's image is created while the previous page is recognized. */
+export async function recognizePages(task: OcrTask, context: PipelineContext): Promise<PageQualities> {
+  const { sessionId, pageIndexes, pageCount } = task;
+  const { engine, fileSystem, textRecognizer, ocrDpi, ocrLanguage, signal } = context;
+  const qualities: PageQualities = new Map();
+
+  async function readPage(pageIndex: number, { uri, dpi, isTemporary }: PageImage): Promise<void> {
+    context.onProgress({ pageIndex, pageCount, method: 'ocr', state: 'running' });
+    const { lines } = await rejectOnAbort(textRecognizer.recognize(uri, ocrDpi, ocrLanguage), signal);
+    const page = { pageIndex, imageUri: uri, dpi, lines };
+    qualities.set(pageIndex, await engine.addRecognizedPage(sessionId, page, { signal }));
+    if (isTemporary) await fileSystem.remove(uri);
+    context.onProgress({ pageIndex, pageCount, method: 'ocr', state: 'done' });
+  }
+
+  let nextImage: Promise<PageImage> | null = null;
+  for (const [index, pageIndex] of pageIndexes.entries()) {
+    const image = await (nextImage ?? task.createImage(pageIndex));
+    const nextPageIndex = pageIndexes[index + 1];
+    nextImage = nextPageIndex === undefined ? null : task.createImage(nextPageIndex);
+    // Both settle before a failure is reported, so nothing writes to the work directory after the run.
+    const [reading] = await Promise.allSettled([readPage(pageIndex, image), nextImage]);
+    if (reading.status === 'rejected') throw reading.reason;
+  }
+  return qualities;
+}

@@ -6,6 +6,11 @@ import type { EngineTransport } from '@/services/engineTransport';
 
 const RELEASE_ENGINE_PATH = join(__dirname, '../../engine/target/release/engine-cli');
 
+export interface EngineProcess extends EngineTransport {
+  getProcessId(): number | undefined;
+  stop(): void;
+}
+
 interface PendingJob {
   onEvent(eventJson: string): void;
   resolve(responseJson: string): void;
@@ -19,6 +24,7 @@ interface OutputMessage {
 }
 
 interface Connection {
+  processId: number | undefined;
   pendingJobs: Map<string, PendingJob>;
   send(message: object): void;
   stop(): void;
@@ -28,8 +34,7 @@ export function getEnginePath(): string {
   return process.env.PLAINLEAF_ENGINE ?? RELEASE_ENGINE_PATH;
 }
 
-function openConnection(onClose: () => void): Connection {
-  const enginePath = getEnginePath();
+function openConnection(enginePath: string, onClose: () => void): Connection {
   const child = spawn(enginePath, ['--serve'], { stdio: ['pipe', 'pipe', 'inherit'] });
   const pendingJobs = new Map<string, PendingJob>();
 
@@ -52,6 +57,7 @@ function openConnection(onClose: () => void): Connection {
   });
 
   return {
+    processId: child.pid,
     pendingJobs,
     send: (message) => child.stdin.write(`${JSON.stringify(message)}\n`),
     stop: () => child.kill(),
@@ -59,9 +65,9 @@ function openConnection(onClose: () => void): Connection {
 }
 
 /** Runs the engine as a child process, on `file:` URIs. After a crash, the next job starts a new process. */
-export function startEngineProcess(): EngineTransport & { stop(): void } {
+export function startEngineProcess(enginePath = getEnginePath()): EngineProcess {
   let connection: Connection | null = null;
-  const connect = (): Connection => (connection ??= openConnection(() => (connection = null)));
+  const connect = (): Connection => (connection ??= openConnection(enginePath, () => (connection = null)));
   connect();
 
   return {
@@ -73,6 +79,7 @@ export function startEngineProcess(): EngineTransport & { stop(): void } {
       }),
     cancelJob: (jobId) => connection?.send({ type: 'cancel', jobId }),
     getPath: (uri) => fileURLToPath(uri),
+    getProcessId: () => connection?.processId,
     stop: () => connection?.stop(),
   };
 }

@@ -34,18 +34,18 @@ interface ExportActionsProps {
 function ExportProgress({ fraction, onCancel }: { fraction: number; onCancel: () => void }): ReactElement {
   const messages = useMessages();
   return (
-    <>
-      <View style={styles.progress}>
-        <View style={styles.progressLabel}>
-          <Text variant="bodyMedium" style={styles.progressText}>
-            {messages.export.preparing}
-          </Text>
-          <Spinner />
-        </View>
+    <View>
+      <View style={styles.progressLabel}>
+        <Spinner />
+        <Text variant="bodyMedium" style={styles.progressText}>
+          {messages.export.preparing}
+        </Text>
+        <Button variant="text" label={messages.common.cancel} onPress={onCancel} />
+      </View>
+      <View style={styles.progressBar}>
         <ProgressBar fraction={fraction} label={messages.export.preparing} />
       </View>
-      <Button variant="secondary" label={messages.common.cancel} onPress={onCancel} />
-    </>
+    </View>
   );
 }
 
@@ -55,8 +55,9 @@ export function ExportActions(props: ExportActionsProps): ReactElement {
   const { common, export: messages } = useMessages();
   const { permissions } = useServices();
   const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  // The buttons stay in place during an export, so that a double tap cannot land on Cancel.
+  const isRunning = state.step === 'running';
 
-  if (state.step === 'running') return <ExportProgress fraction={state.fraction} onCancel={onCancel} />;
   if (state.step === 'confirming') {
     const examples = state.missingCharacters.slice(0, MAX_EXAMPLE_COUNT).join(' ');
     return (
@@ -81,21 +82,28 @@ export function ExportActions(props: ExportActionsProps): ReactElement {
           }
         />
       )}
-      <TextField
-        label={messages.fileName}
-        value={fileName}
-        placeholder={common.untitled}
-        autoCorrect={false}
-        returnKeyType="done"
-        onChangeText={onChangeFileName}
-        trailing={<Text variant="meta" color="onSurfaceMuted" style={styles.extension}>{`.${format}`}</Text>}
-      />
+      {isRunning ? (
+        <ExportProgress fraction={state.fraction} onCancel={onCancel} />
+      ) : (
+        <TextField
+          label={messages.fileName}
+          value={fileName}
+          placeholder={common.untitled}
+          autoCorrect={false}
+          returnKeyType="done"
+          onChangeText={onChangeFileName}
+          trailing={
+            <Text variant="meta" color="onSurfaceMuted" style={styles.extension}>{`.${format}`}</Text>
+          }
+        />
+      )}
       <View style={styles.buttons}>
         {format === 'jpg' && (
           <Button
             variant="secondary"
             icon={ImagesIcon}
             label={messages.saveToPhotos}
+            isDisabled={isRunning}
             onPress={() => onStart('photos')}
           />
         )}
@@ -104,11 +112,13 @@ export function ExportActions(props: ExportActionsProps): ReactElement {
             variant="secondary"
             icon={showsIcons ? FolderSimpleIcon : undefined}
             label={messages.saveToFiles}
+            isDisabled={isRunning}
             onPress={() => onStart('files')}
           />
           <Button
             icon={showsIcons ? ExportIcon : undefined}
             label={messages.share}
+            isDisabled={isRunning}
             onPress={() => onStart('share')}
           />
         </ButtonRow>
@@ -118,8 +128,8 @@ export function ExportActions(props: ExportActionsProps): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // As tall as the file name field that it replaces, so that the sheet does not move.
-  progress: { minHeight: 70, justifyContent: 'center', gap: theme.spacing.md },
+  // Makes the progress as tall as the file name field that it replaces.
+  progressBar: { paddingTop: theme.spacing.sm, paddingBottom: theme.spacing.md },
   progressLabel: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
   progressText: { flex: 1 },
   extension: { paddingRight: 10 },

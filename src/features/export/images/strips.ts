@@ -6,9 +6,9 @@ import { estimateCellWidth, layOutTable, splitHeader } from '../formats/tableLay
 
 /** About a page of text. A phone cannot draw a view of unbounded height, so a longer block is split. */
 const MAX_STRIP_LENGTH = 4000;
-const MAX_STRIP_LINE_COUNT = 60;
+/** Ends at a line break where there is one, else at a space, else at the limit. */
 const STRIP_TEXT = new RegExp(
-  `(?:[^\\n]{0,${MAX_STRIP_LENGTH}}\\n){1,${MAX_STRIP_LINE_COUNT}}|[^]{1,${MAX_STRIP_LENGTH}}(?: |$)|[^]{1,${MAX_STRIP_LENGTH}}`,
+  ['(?:\\n|$)', ' ', ''].map((end) => `[^]{1,${MAX_STRIP_LENGTH}}${end}`).join('|'),
   'gu',
 );
 

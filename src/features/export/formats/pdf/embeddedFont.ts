@@ -7,9 +7,9 @@ import { formatNumber, registerStream } from './streams';
 const MAX_CMAP_BLOCK_LENGTH = 100;
 const SYMBOLIC_FONT_FLAG = 4;
 
-/** A character code of the PDF font, in hexadecimal, and its advance in em. */
+/** A character code of the PDF font, as the two bytes of a literal string, and its advance in em. */
 export interface CharacterCode {
-  hex: string;
+  literal: string;
   width: number;
 }
 
@@ -22,10 +22,18 @@ function formatHex(value: number): string {
   return value.toString(16).padStart(4, '0');
 }
 
+/** A literal string is half as long as a hexadecimal one. Escapes keep it ASCII, which UTF-8 leaves as it is. */
+function formatLiteral(code: number): string {
+  return String.fromCharCode(code >> 8, code & 0xff).replace(
+    /[()\\\r\n\x80-\xFF]/g,
+    (character) => `\\${character.charCodeAt(0).toString(8).padStart(3, '0')}`,
+  );
+}
+
 function formatUnicodeMap(entries: CodeEntry[]): string {
-  const mappings = entries.map(({ hex, text }) => {
+  const mappings = entries.map(({ text }, index) => {
     const codeUnits = text.split('').map((unit) => formatHex(unit.charCodeAt(0)));
-    return `<${hex}> <${codeUnits.join('')}>`;
+    return `<${formatHex(index + 1)}> <${codeUnits.join('')}>`;
   });
   const lines = [
     '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
@@ -172,7 +180,7 @@ export class EmbeddedFont {
 
   private addEntry(key: string, text: string, glyph: Glyph, advance = glyph.advanceWidth): CodeEntry {
     const width = Math.round((advance * 1000) / this.face.unitsPerEm) / 1000;
-    const entry = { hex: formatHex(this.entries.size + 1), width, glyphId: glyph.id, text };
+    const entry = { literal: formatLiteral(this.entries.size + 1), width, glyphId: glyph.id, text };
     this.entries.set(key, entry);
     return entry;
   }

@@ -16,14 +16,14 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** Maps each character to its default glyph, which is correct for scripts without contextual forms. */
 export function mapCharacters(text: string, font: EmbeddedFont, isMissing = false): GlyphRun {
-  let hex = '';
+  let literal = '';
   let width = 0;
   for (const character of text) {
     const code = font.encodeCharacter(character, isMissing ? REPLACEMENT_CHARACTER : character);
-    hex += code.hex;
+    literal += code.literal;
     width += code.width;
   }
-  return { font, operands: `<${hex}>`, width, marks: NO_MARKS };
+  return { font, operands: `(${literal})`, width, marks: NO_MARKS };
 }
 
 /**
@@ -55,12 +55,12 @@ export function shapeCharacters(text: string, font: EmbeddedFont, isRightToLeft:
     } else {
       const code = font.encodeGlyph(character, glyph);
       moveTextPosition(x);
-      operands += `<${code.hex}>`;
+      operands += `(${code.literal})`;
       textPosition += code.width;
     }
     width += xAdvance * scale;
   });
   moveTextPosition(width);
-  for (const character of characters) operands += `<${font.encodeInvisible(character).hex}>`;
+  for (const character of characters) operands += `(${font.encodeInvisible(character).literal})`;
   return { font, operands, width, marks };
 }

@@ -1,0 +1,45 @@
+import { exportMarkdown } from '../../../../../dev/node/exportMarkdown';
+import { readDocxAsHtml, readZipEntry } from '../../../../../test/readers/readExports';
+
+const exportDocx = async (markdown) => (await exportMarkdown('docx', markdown)).content;
+const exportHtml = async (markdown) => readDocxAsHtml(await exportDocx(markdown));
+
+test('headings use the heading styles', async () => {
+  expect(await exportHtml('# Title\n\n## Section')).toBe('<h1>Title</h1><h2>Section</h2>');
+});
+
+test('emphasis, hard breaks and links are kept', async () => {
+  expect(await exportHtml('**a** *b* ~~c~~\\\n[d](https://example.com/?x=1&y=2)')).toBe(
+    '<p><strong>a</strong> <em>b</em> <s>c</s><br /><a href="https://example.com/?x=1&amp;y=2">d</a></p>',
+  );
+});
+
+test('nested lists use Word numbering', async () => {
+  expect(await exportHtml('1. a\n   - b\n2. c')).toBe('<ol><li>a<ul><li>b</li></ul></li><li>c</li></ol>');
+});
+
+test('each numbered list counts on its own', async () => {
+  const xml = readZipEntry(await exportDocx('1. a\n\ntext\n\n1. b'), 'word/document.xml');
+  expect(new Set(xml.match(/<w:numId [^>]*>/g)).size).toBe(2);
+});
+
+test('a numbered list keeps its start number', async () => {
+  expect(readZipEntry(await exportDocx('7. a'), 'word/numbering.xml')).toContain(
+    '<w:startOverride w:val="7"/>',
+  );
+});
+
+test('a table keeps its cells and marks its header row', async () => {
+  expect(await exportHtml('| A |\n|---|\n| 1<br>2 |')).toBe(
+    '<table><thead><tr><th><p><strong>A</strong></p></th></tr></thead>' +
+      '<tbody><tr><td><p>1<br />2</p></td></tr></tbody></table>',
+  );
+});
+
+test('markup stays text, and characters that XML forbids become spaces', async () => {
+  expect(await exportHtml('<w:p> & a\u0007b')).toBe('<p>&lt;w:p&gt; &amp; a b</p>');
+});
+
+test('a Hebrew paragraph is right to left', async () => {
+  expect(readZipEntry(await exportDocx('שלום'), 'word/document.xml')).toMatch(/<w:bidi\/>.*<w:rtl\/>/);
+});

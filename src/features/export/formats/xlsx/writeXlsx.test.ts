@@ -1,0 +1,65 @@
+import { exportMarkdown } from '../../../../../dev/node/exportMarkdown';
+import { readXlsx, readZipEntry } from '../../../../../test/readers/readExports';
+
+const TABLE = '| A |\n|---|\n| x |';
+const exportXlsx = async (markdown) => (await exportMarkdown('xlsx', markdown)).content;
+const exportSheets = async (markdown) => readXlsx(await exportXlsx(markdown));
+
+test('each table is a sheet with its cells', async () => {
+  expect(
+    await exportSheets(`## Costs\n\n| Item | 2026 |\n|---|---|\n| **Roof** | 4,800.00 |\n\n${TABLE}`),
+  ).toEqual([
+    {
+      sheet: 'Costs',
+      data: [
+        ['Item', '2026'],
+        ['Roof', 4800],
+      ],
+    },
+    { sheet: 'Table 2', data: [['A'], ['x']] },
+  ]);
+});
+
+test('a document without tables is one sheet with a paragraph in each row', async () => {
+  const sheets = await exportSheets('# Title\n\nFirst\nline\n\n1. Item');
+  expect(sheets.map(({ data }) => data)).toEqual([[['Title'], ['First line'], ['1. Item']]]);
+});
+
+test('a heading that Excel refuses as a sheet name gives a numbered name', async () => {
+  const headings = ['History', 'a/b', 'x'.repeat(32), 'Same', 'SAME', 'Table 7', "'a"];
+  const sheets = await exportSheets(headings.map((heading) => `## ${heading}\n\n${TABLE}`).join('\n\n'));
+  expect(sheets.map(({ sheet }) => sheet)).toEqual([
+    'Table 1',
+    'Table 2',
+    'Table 3',
+    'Same',
+    'Table 5',
+    'Table 6',
+    'Table 7',
+  ]);
+});
+
+test('a cell that starts with "=" is text, not a formula', async () => {
+  const content = await exportXlsx('| A |\n|---|\n| =1+1 |');
+  expect((await readXlsx(content))[0].data[1]).toEqual(['=1+1']);
+  expect(readZipEntry(content, 'xl/worksheets/sheet1.xml')).not.toContain('<f>');
+});
+
+test("text over Excel's cell limit continues in the next row", async () => {
+  const [{ data }] = await exportSheets(`| A | B |\n|---|---|\n| ${'x'.repeat(32_766)}😀y | b |\n| c | d |`);
+  expect(data.slice(1)).toEqual([
+    ['x'.repeat(32_766), 'b'],
+    ['😀y', null],
+    ['c', 'd'],
+  ]);
+});
+
+test('the header row is frozen', async () => {
+  expect(readZipEntry(await exportXlsx(TABLE), 'xl/worksheets/sheet1.xml')).toMatch(
+    /<pane ySplit="1"[^>]*state="frozen"/,
+  );
+});
+
+test('an empty header row is left out', async () => {
+  expect((await exportSheets('| | |\n|---|---|\n| a | 1 |'))[0].data).toEqual([['a', 1]]);
+});

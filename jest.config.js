@@ -1,3 +1,8 @@
+const { transform } = require('jest-expo/jest-preset');
+
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+const [babelJest, babelOptions] = transform[SCRIPT_PATTERN];
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native(-community)?',
@@ -16,6 +21,10 @@ module.exports = {
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(acceptance|browser)/'],
   modulePathIgnorePatterns: ['<rootDir>/(engine|\\.cache|bench/node_modules)/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  // Jest runs CommonJS, so `import()` must become `require()`.
+  transform: {
+    [SCRIPT_PATTERN]: [babelJest, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   testTimeout: 60_000,
 };

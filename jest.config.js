@@ -11,7 +11,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'phosphor-react-native',
   '@shopify/flash-list',
-  '@exodus/bytes',
+  '@kayahr/text-encoding',
 ];
 
 module.exports = {

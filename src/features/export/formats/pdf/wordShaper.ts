@@ -26,6 +26,12 @@ export interface ShapedWord {
   canEndLine: boolean;
 }
 
+interface FontSegment {
+  /** Null when no font has the glyphs. */
+  font: EmbeddedFont | null;
+  segment: string;
+}
+
 /** Turns words into glyphs. Text repeats its words, so each is shaped once per font and direction. */
 export class WordShaper {
   readonly missingCharacters = new Set<string>();
@@ -50,11 +56,12 @@ export class WordShaper {
         : this.createRuns(text.replace(INVISIBLE_CHARACTERS, ''), primaryFont, isRightToLeft);
     let spaceCount = 0;
     while (text[text.length - 1 - spaceCount] === ' ') spaceCount++;
+    const spaceFont = runs[isRightToLeft ? 0 : runs.length - 1]?.font ?? primaryFont;
     return {
       text,
       runs,
       width: runs.reduce((width, run) => width + run.width, 0),
-      trailingSpaceWidth: spaceCount * primaryFont.encodeCharacter(' ').width,
+      trailingSpaceWidth: spaceCount * spaceFont.encodeCharacter(' ').width,
       isIdeograph: IDEOGRAPH.test(text),
       canStartLine: !CLOSING_PUNCTUATION.test(text),
       canEndLine: !OPENING_PUNCTUATION.test(text),
@@ -62,32 +69,29 @@ export class WordShaper {
   }
 
   private createRuns(text: string, primaryFont: EmbeddedFont, isRightToLeft: boolean): GlyphRun[] {
-    const runs = this.splitByFont(text, primaryFont).map(({ font, segment }) => {
+    const runs = this.splitByFont(text, primaryFont, isRightToLeft).map(({ font, segment }) => {
       if (!font) {
         const visibleSegment = segment.replace(JOINERS, '');
         for (const character of visibleSegment) this.missingCharacters.add(character);
         return mapCharacters(visibleSegment, primaryFont, true);
       }
-      return isRightToLeft || SHAPED_CHARACTER.test(segment)
+      return (isRightToLeft && segment !== ' ') || SHAPED_CHARACTER.test(segment)
         ? shapeCharacters(segment, font, isRightToLeft)
         : mapCharacters(segment.replace(JOINERS, ''), font);
     });
     return isRightToLeft ? runs.reverse() : runs;
   }
 
-  private splitByFont(
-    text: string,
-    primaryFont: EmbeddedFont,
-  ): { font: EmbeddedFont | null; segment: string }[] {
-    const parts: { font: EmbeddedFont | null; segment: string }[] = [];
+  private splitByFont(text: string, primaryFont: EmbeddedFont, isRightToLeft: boolean): FontSegment[] {
+    const parts: FontSegment[] = [];
     for (const character of text) {
       const previous = parts[parts.length - 1];
-      const font = this.fonts.findFont(character, primaryFont);
-      // A mark can be positioned only on a base of the same font.
-      const isAttached = ATTACHED_CHARACTER.test(character) && previous?.font?.hasCharacter(character);
+      // A mark needs the font of its base. PDF readers restore right-to-left order only within one font.
+      const keepsFont =
+        (isRightToLeft || ATTACHED_CHARACTER.test(character)) && previous?.font?.hasCharacter(character);
+      const font = previous && keepsFont ? previous.font : this.fonts.findFont(character, primaryFont);
       // A space is its own segment, so that it is copied as a space whatever shaping does to the word.
-      if (previous && character !== ' ' && (previous.font === font || isAttached))
-        previous.segment += character;
+      if (previous?.font === font && character !== ' ') previous.segment += character;
       else parts.push({ font, segment: character });
     }
     return parts;

@@ -2,7 +2,7 @@
 
 use super::Layout;
 use super::fragments::GridLine;
-use super::spacing::MAX_OVERLAP_PITCH_EM;
+use super::spacing::{MAX_OVERLAP_PITCH_EM, Spacing};
 
 /// A centered cell extends equally far above and below the row's values, within this distance.
 const SYMMETRY_TOLERANCE_EM: f32 = 0.3;
@@ -11,7 +11,7 @@ const SYMMETRY_TOLERANCE_EM: f32 = 0.3;
 const MAX_CELL_LINE_COUNT: usize = 10;
 
 /// Returns whether each of `lines` starts a row, or `None` when the cells are not centered.
-pub fn find_centered_row_starts(layout: &Layout, lines: &[GridLine]) -> Option<Vec<bool>> {
+pub fn find_centered_row_starts(layout: &Layout, spacing: &Spacing, lines: &[GridLine]) -> Option<Vec<bool>> {
     let has_value = |line: &GridLine| {
         line.fragments
             .iter()
@@ -21,15 +21,17 @@ pub fn find_centered_row_starts(layout: &Layout, lines: &[GridLine]) -> Option<V
     let mut has_evidence = false;
     let mut start = 0;
     while start < lines.len() {
-        let center = (start..lines.len()).find(|&index| has_value(&lines[index]))?;
+        let center =
+            (start..lines.len()).take(MAX_CELL_LINE_COUNT).find(|&index| has_value(&lines[index]))?;
         starts[start] = true;
-        let Some(end) = find_mirrored_line(lines, start, center)
-            .filter(|&end| !lines[center + 1..=end].iter().any(has_value))
-        else {
+        let Some(end) = find_mirrored_line(lines, start, center).filter(|&end| {
+            !lines[center + 1..=end].iter().any(has_value)
+                && lines[start..=end]
+                    .windows(2)
+                    .all(|pair| pair[1].measure_pitch_em(&pair[0]) <= spacing.max_leading_em)
+        }) else {
             // A section label is a row without values.
-            let is_section_label = lines[start].has_stub()
-                && lines[start].fragments.len() == 1
-                && center - start <= MAX_CELL_LINE_COUNT;
+            let is_section_label = lines[start].has_stub() && lines[start].fragments.len() == 1;
             start = is_section_label.then_some(start + 1)?;
             continue;
         };

@@ -8,10 +8,13 @@ use crate::text;
 /// The width of a word space, and the smallest visible indentation.
 const SPACE_EM: f32 = 0.3;
 
+/// The lines of a cell are consecutive, so a pitch of two lines leaves the cell.
+const MIN_SKIPPED_LINE_PITCH_EM: f32 = 2.1;
+
 /// The evidence that a fragment continues the cell above it.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
 pub enum Continuation {
-    /// The structure tags or a change to bold start a new cell.
+    /// The structure tags, a skipped line or a change to bold start a new cell.
     Excluded,
     /// The first word would have fit on the line above.
     Unlikely,
@@ -44,7 +47,8 @@ pub fn weigh_continuation(
         return if last_word.tag == next_word.tag { Continuation::Certain } else { Continuation::Excluded };
     }
     let (last_text, next_text) = (page.get_text(above.end - 1), page.get_text(below.phrase.start));
-    if next_word.style.is_bold && !last_word.style.is_bold {
+    let skips_line = below.phrase.baseline - above.baseline > above.font_size * MIN_SKIPPED_LINE_PITCH_EM;
+    if skips_line || (next_word.style.is_bold && !last_word.style.is_bold) {
         return Continuation::Excluded;
     }
     if last_text.ends_with(':') || last_word.style.is_bold != next_word.style.is_bold {

@@ -7,7 +7,7 @@ mod continuation;
 mod fragments;
 mod gutters;
 mod header;
-mod pieces;
+
 mod rows;
 mod separators;
 mod spacing;
@@ -20,7 +20,7 @@ use plainleaf_model::{PageMethod, Rect};
 
 use crate::TableRegion;
 use crate::framed::Frame;
-use crate::page::{Line, PageIndex};
+use crate::page::{Line, PageIndex, split_at_narrow_gutters};
 use columns::Edge;
 use fragments::GridLine;
 pub use fragments::{Column, Fragment};
@@ -54,7 +54,7 @@ impl Grid {
     /// Returns `None` when `lines` have a single column, or more columns than a page can show.
     pub fn build(page: &PageIndex, page_lines: &[Line], bounds: Rect, frame: Option<&Frame>) -> Option<Self> {
         let lines: &[Line] =
-            &page_lines.iter().map(|line| pieces::split_at_narrow_gutters(page, line)).collect::<Vec<_>>();
+            &page_lines.iter().map(|line| split_at_narrow_gutters(page, line)).collect::<Vec<_>>();
         let edges = columns::find_edges(page, lines, frame);
         if !(1..Separator::MAX_COLUMN_COUNT).contains(&edges.len()) {
             return None;

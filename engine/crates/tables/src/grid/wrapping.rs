@@ -35,7 +35,7 @@ pub fn find_row_breaks(
     spacing: &Spacing,
     lines: &[GridLine],
 ) -> Vec<RowBreak> {
-    if let Some(starts) = find_centered_row_starts(layout, lines) {
+    if let Some(starts) = find_centered_row_starts(layout, spacing, lines) {
         let to_break =
             |(index, starts_row)| if starts_row && index > 0 { RowBreak::Record } else { RowBreak::None };
         return starts.into_iter().enumerate().map(to_break).collect();

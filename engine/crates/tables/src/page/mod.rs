@@ -3,6 +3,7 @@
 mod justification;
 mod lines;
 mod phrases;
+mod pieces;
 mod rulings;
 mod shading;
 #[cfg(test)]
@@ -14,7 +15,8 @@ use plainleaf_model::{PageContent, Rect, StructureRole, Word};
 
 use crate::{TableRegion, text};
 pub use lines::{Line, compute_bounds, group_lines};
-pub use phrases::{MAX_MONOSPACED_SPACE_EM, Phrase};
+pub use phrases::Phrase;
+pub use pieces::split_at_narrow_gutters;
 pub use rulings::{RULING_TOLERANCE, Rulings, Segment};
 
 /// A line of running text has at least this many words and this width. Most cells have fewer.

@@ -1,9 +1,10 @@
 //! Grows a run of lines that share gutters, upward and downward from one line.
 
+use std::borrow::Cow;
 use std::ops::Range;
 
 use super::profile::{Fit, Profile};
-use crate::page::{Line, PageIndex};
+use crate::page::{Line, PageIndex, split_at_narrow_gutters};
 
 /// Rows follow each other within about one blank line.
 pub const MAX_ROW_GAP_EM: f32 = 1.7;
@@ -62,8 +63,8 @@ impl Growth<'_> {
         let mut pending: Vec<(Role, Fit)> = Vec::new();
         let mut spanning_count = 0;
         for index in indexes {
-            let line = &self.lines[index];
-            let fit = self.profile.measure_fit(line);
+            let (line, fit) = self.fit_line(&self.lines[index]);
+            let line = line.as_ref();
             let Some(role) = self.classify_line(line, &self.lines[previous], &fit) else { break };
             spanning_count += usize::from(role == Role::Spanning);
             if spanning_count > MAX_SPANNING_LINE_COUNT + usize::from(index < self.seed) {
@@ -83,6 +84,19 @@ impl Growth<'_> {
             previous = index;
         }
         (last_row, pending)
+    }
+
+    /// Divides `line` further when its cells are so full that only narrow gaps are left on the run's gutters.
+    fn fit_line<'b>(&self, line: &'b Line) -> (Cow<'b, Line>, Fit) {
+        let fit = self.profile.measure_fit(line);
+        if fit.closed_gutter_count > 0 {
+            let divided = split_at_narrow_gutters(self.page, line);
+            let divided_fit = self.profile.measure_fit(&divided);
+            if divided_fit.closed_gutter_count == 0 && divided_fit.aligned_count == divided.phrases.len() {
+                return (Cow::Owned(divided), divided_fit);
+            }
+        }
+        (Cow::Borrowed(line), fit)
     }
 
     pub fn has_rule_between(&self, top: f32, bottom: f32) -> bool {

@@ -60,8 +60,8 @@ impl Search<'_> {
             if run_lines.len() < 2 {
                 continue;
             }
-            if let Some(x) = page_columns::find_page_gutter(page, run_lines, &run.profile) {
-                let range = extend_along_gutter(lines, run.range, x, is_available);
+            if let Some(gutter) = page_columns::find_page_gutter(page, run_lines, &run.profile) {
+                let (range, x) = extend_along_gutter(lines, run.range, gutter, is_available);
                 for is_left in [true, false] {
                     let side = regroup_lines(&lines[range.clone()], |phrase| {
                         (phrase.bounds.center_x() < x) == is_left
@@ -100,18 +100,17 @@ fn regroup_lines(lines: &[Line], is_included: impl Fn(&Phrase) -> bool) -> Vec<L
     )
 }
 
-/// Extends `range` over the neighboring lines that leave the gutter at `x` open.
+/// Extends `range` over the neighboring lines that leave part of `gutter` open.
+/// Returns the extended range and an x that all of its lines leave open.
 fn extend_along_gutter(
     lines: &[Line],
     range: Range<usize>,
-    x: f32,
+    mut gutter: Range<f32>,
     is_available: impl Fn(usize) -> bool,
-) -> Range<usize> {
-    let is_open = |index: &usize| {
-        is_available(*index)
-            && !lines[*index].phrases.iter().any(|phrase| phrase.bounds.left < x && x < phrase.bounds.right)
-    };
-    let above_count = (0..range.start).rev().take_while(is_open).count();
-    let below_count = (range.end..lines.len()).take_while(is_open).count();
-    range.start - above_count..range.end + below_count
+) -> (Range<usize>, f32) {
+    let mut is_open =
+        |index: &usize| is_available(*index) && page_columns::narrow_gutter(&mut gutter, &lines[*index]);
+    let above_count = (0..range.start).rev().take_while(&mut is_open).count();
+    let below_count = (range.end..lines.len()).take_while(&mut is_open).count();
+    (range.start - above_count..range.end + below_count, (gutter.start + gutter.end) / 2.0)
 }

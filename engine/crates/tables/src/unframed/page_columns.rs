@@ -1,6 +1,8 @@
 //! Tells a gutter between columns of the page from one between columns of a table.
 
-use plainleaf_model::PageMethod;
+use std::ops::Range;
+
+use plainleaf_model::{PageMethod, Rect};
 
 use super::profile::Profile;
 use crate::page::{Line, PageIndex, Phrase};
@@ -8,6 +10,8 @@ use crate::statistics::{compute_median, compute_share};
 
 /// Fewer lines of prose than this are a wrapped cell and not a column of text.
 const MIN_PROSE_LINE_COUNT: usize = 3;
+/// Columns of a page are farther apart than this, even at their longest lines.
+const MIN_PAGE_GUTTER_EM: f32 = 0.6;
 /// Bounds the work on wide tables. A page has fewer columns than this.
 const MAX_GUTTER_COUNT: usize = 32;
 
@@ -17,8 +21,8 @@ struct Side<'a> {
     is_prose: bool,
 }
 
-/// Returns the x of a gutter of `lines` that has independent content on its two sides.
-pub fn find_page_gutter(page: &PageIndex, lines: &[Line], profile: &Profile) -> Option<f32> {
+/// Returns the x range of a gutter of `lines` that has independent content on its two sides.
+pub fn find_page_gutter(page: &PageIndex, lines: &[Line], profile: &Profile) -> Option<Range<f32>> {
     let (top, bottom) =
         (lines[0].bounds.top - lines[0].font_size, lines[lines.len() - 1].bounds.bottom + lines[0].font_size);
     let is_ruled_across =
@@ -48,7 +52,7 @@ pub fn find_page_gutter(page: &PageIndex, lines: &[Line], profile: &Profile) -> 
         } else {
             left.is_prose && right.is_prose && !do_entries_start_together(page, &left, &right)
         };
-        is_independent.then_some(x)
+        is_independent.then_some(left_band.right..right_band.left)
     })
 }
 
@@ -129,4 +133,16 @@ fn do_entries_start_together(page: &PageIndex, left: &Side, right: &Side) -> boo
         find_at_baseline(dense, sparse.phrases[index]).is_some_and(|other| starts_entry(dense, other))
     };
     starts.len() >= 2 && compute_share(&starts, is_matched) >= 0.7
+}
+
+/// Narrows `gutter` to the widest part that `line` leaves open. Returns `false` when `line` closes it.
+pub fn narrow_gutter(gutter: &mut Range<f32>, line: &Line) -> bool {
+    let phrases = line.find_overlapping(Rect { left: gutter.start, right: gutter.end, ..line.bounds });
+    let starts = std::iter::once(gutter.start).chain(phrases.iter().map(|phrase| phrase.bounds.right));
+    let ends = phrases.iter().map(|phrase| phrase.bounds.left).chain([gutter.end]);
+    let widest =
+        starts.zip(ends).max_by(|first, second| (first.1 - first.0).total_cmp(&(second.1 - second.0)));
+    let open = widest
+        .filter(|(start, end)| phrases.is_empty() || end - start >= line.font_size * MIN_PAGE_GUTTER_EM);
+    open.map(|(start, end)| *gutter = start..end).is_some()
 }

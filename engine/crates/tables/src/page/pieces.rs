@@ -1,6 +1,7 @@
 //! Divides phrases at the spaces that are too narrow for a sure gutter but too wide for a word space.
 
-use crate::page::{Line, MAX_MONOSPACED_SPACE_EM, PageIndex, Phrase};
+use super::phrases::MAX_MONOSPACED_SPACE_EM;
+use super::{Line, PageIndex, Phrase};
 use crate::text;
 
 /// A word space is about 0.3 em.

@@ -8,7 +8,10 @@ import { Text } from './Text';
 import type { ColorName } from './tokens';
 import type { TouchableProps } from './Touchable';
 
-interface DocumentCardProps extends Pick<TouchableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+interface DocumentCardProps extends Pick<
+  TouchableProps,
+  'disabled' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
   icon: IconGlyph;
   title: string;
   subtitle: string;
@@ -27,7 +30,7 @@ export function DocumentCard({
   detail,
   trailing,
   onPress,
-  ...accessibilityProps
+  ...touchableProps
 }: DocumentCardProps): ReactElement {
   const content = (
     <>
@@ -50,7 +53,7 @@ export function DocumentCard({
   );
   if (!onPress) return <Card style={styles.card}>{content}</Card>;
   return (
-    <TouchableCard onPress={onPress} style={styles.card} {...accessibilityProps}>
+    <TouchableCard onPress={onPress} style={styles.card} {...touchableProps}>
       {content}
     </TouchableCard>
   );

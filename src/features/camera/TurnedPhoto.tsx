@@ -1,0 +1,20 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Size } from '@/domain/size';
+import type { CapturedPage } from './captureSession';
+import { turnSize } from './cropGeometry';
+
+/** The photo of `page` as the user has turned it, filling `size`. */
+export function TurnedPhoto({ page, size }: { page: CapturedPage; size: Size }): ReactElement {
+  const transform = [{ rotate: `${page.quarterTurns * 90}deg` }];
+  return (
+    <View style={{ ...size, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' }}>
+      <Image
+        source={page.photo.uri}
+        cachePolicy="memory"
+        style={{ position: 'absolute', ...turnSize(size, page.quarterTurns), transform }}
+      />
+    </View>
+  );
+}

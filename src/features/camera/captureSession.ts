@@ -1,0 +1,110 @@
+import { createStore } from 'zustand';
+import { MAX_CAMERA_PAGE_COUNT, type SourceFile } from '@/domain/source';
+import { createDocumentEngine, type DocumentEngine, type PageCorners } from '@/services/documentEngine';
+import type { ImageFile } from '@/services/imageConverter';
+import type { Services } from '@/services/services';
+import { getCacheDirectory } from '@/storage/cacheDirectories';
+import { orderFromTopLeft, WHOLE_PHOTO } from './cropGeometry';
+
+/** 12 megapixels at 4:3, which leaves about 300 DPI for a page that fills most of the photo. */
+const MAX_PHOTO_SIDE_PIXELS = 4000;
+
+export interface CapturedPage {
+  photo: ImageFile;
+  corners: PageCorners;
+  /** Clockwise, from 0 to 3. */
+  quarterTurns: number;
+}
+
+interface CaptureState {
+  pages: CapturedPage[];
+  selectedIndex: number;
+}
+
+type CaptureServices = Pick<Services, 'createId' | 'engineTransport' | 'fileSystem' | 'imageConverter'>;
+
+/** The pages of one document while they are photographed, and their temporary files. */
+export class CaptureSession {
+  readonly state = createStore<CaptureState>(() => ({ pages: [], selectedIndex: 0 }));
+
+  private readonly directory: string;
+  private readonly engine: DocumentEngine;
+
+  constructor(private readonly services: CaptureServices) {
+    this.directory = `${getCacheDirectory(services.fileSystem, 'camera')}${services.createId()}/`;
+    this.engine = createDocumentEngine(services.engineTransport, services.createId);
+  }
+
+  async addPage(file: SourceFile): Promise<void> {
+    const page = await this.preparePage(file);
+    const { pages } = this.state.getState();
+    if (pages.length >= MAX_CAMERA_PAGE_COUNT) return;
+    this.state.setState({ pages: [...pages, page], selectedIndex: pages.length });
+  }
+
+  async replaceSelectedPage(file: SourceFile): Promise<void> {
+    const page = await this.preparePage(file);
+    this.updateSelectedPage(() => page);
+  }
+
+  selectPage(selectedIndex: number): void {
+    this.state.setState({ selectedIndex });
+  }
+
+  setCorners(corners: PageCorners): void {
+    this.updateSelectedPage((page) => ({ ...page, corners }));
+  }
+
+  rotateSelectedPage(): void {
+    this.updateSelectedPage((page) => ({ ...page, quarterTurns: (page.quarterTurns + 1) % 4 }));
+  }
+
+  moveSelectedPage(offset: -1 | 1): void {
+    const { pages, selectedIndex } = this.state.getState();
+    const targetIndex = selectedIndex + offset;
+    if (targetIndex < 0 || targetIndex >= pages.length) return;
+    const reorderedPages = [...pages];
+    reorderedPages.splice(targetIndex, 0, ...reorderedPages.splice(selectedIndex, 1));
+    this.state.setState({ pages: reorderedPages, selectedIndex: targetIndex });
+  }
+
+  removeSelectedPage(): void {
+    const { pages, selectedIndex } = this.state.getState();
+    this.state.setState({
+      pages: pages.filter((_, index) => index !== selectedIndex),
+      selectedIndex: Math.max(0, Math.min(selectedIndex, pages.length - 2)),
+    });
+  }
+
+  /** Writes each page cropped, upright and perspective-corrected, and returns the files in page order. */
+  async rectifyPages(): Promise<string[]> {
+    const uris: string[] = [];
+    for (const { photo, corners, quarterTurns } of this.state.getState().pages) {
+      const targetUri = `${this.directory}page-${uris.length}.jpg`;
+      await this.engine.rectifyPage(photo.uri, orderFromTopLeft(corners, quarterTurns), targetUri);
+      uris.push(targetUri);
+    }
+    return uris;
+  }
+
+  /** Removes the session's files. It never rejects, because the next launch removes whatever stays. */
+  removeFiles(): Promise<void> {
+    return this.services.fileSystem.remove(this.directory).catch(() => {});
+  }
+
+  private async preparePage(file: SourceFile): Promise<CapturedPage> {
+    const { createId, fileSystem, imageConverter } = this.services;
+    await fileSystem.makeDirectory(this.directory);
+    const photoUri = `${this.directory}${createId()}.jpg`;
+    const photo = await imageConverter.convertToJpeg(file.uri, photoUri, MAX_PHOTO_SIDE_PIXELS);
+    await fileSystem.remove(file.uri);
+    const corners = await this.engine.detectPageCorners(photo.uri);
+    return { photo, corners: corners ?? WHOLE_PHOTO, quarterTurns: 0 };
+  }
+
+  private updateSelectedPage(change: (page: CapturedPage) => CapturedPage): void {
+    this.state.setState(({ pages, selectedIndex }) => ({
+      pages: pages.map((page, index) => (index === selectedIndex ? change(page) : page)),
+    }));
+  }
+}

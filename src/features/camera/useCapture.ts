@@ -1,0 +1,65 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { goBack } from '@/design/navigation';
+import { showToast } from '@/design/toast';
+import { useSingleFlight } from '@/design/useSingleFlight';
+import { useExtractionLauncher } from '@/features/extract/useExtractionLauncher';
+import { useLocaleTag, useMessages } from '@/i18n';
+import { useServices } from '@/services/services';
+import { CaptureSession } from './captureSession';
+import { recoveredPhotos } from './recoveredPhotos';
+
+interface Capture {
+  session: CaptureSession;
+  isBusy: boolean;
+  isPermissionDenied: boolean;
+  addPage(): void;
+  retakePage(): void;
+  extractPages(): void;
+}
+
+/** Opens the camera on mount, and removes the photos on unmount. */
+export function useCapture(): Capture {
+  const services = useServices();
+  const messages = useMessages().camera;
+  const localeTag = useLocaleTag();
+  const { launch } = useExtractionLauncher();
+  const [session] = useState(() => new CaptureSession(services));
+  const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const { isRunning, run } = useSingleFlight(() => showToast('error', messages.captureFailed));
+
+  async function capturePage(
+    action: 'addPage' | 'replaceSelectedPage',
+    onCancel?: () => void,
+  ): Promise<void> {
+    const isGranted = await services.permissions.request('camera');
+    setIsPermissionDenied(!isGranted);
+    if (!isGranted) return;
+    const photo = recoveredPhotos.pop() ?? (await services.pickers.capturePhoto());
+    if (photo) await session[action](photo);
+    else onCancel?.();
+  }
+
+  async function extractPages(): Promise<void> {
+    const imageUris = await session.rectifyPages();
+    const time = services.clock
+      .getNow()
+      .toLocaleString(localeTag, { dateStyle: 'medium', timeStyle: 'short' });
+    launch({ source: { kind: 'camera', name: messages.documentName(time), imageUris } });
+  }
+
+  const captureFirstPage = useEffectEvent(() => run(() => capturePage('addPage', goBack)));
+
+  useEffect(() => {
+    captureFirstPage();
+    return () => void session.removeFiles();
+  }, [session]);
+
+  return {
+    session,
+    isBusy: isRunning,
+    isPermissionDenied,
+    addPage: () => run(() => capturePage('addPage')),
+    retakePage: () => run(() => capturePage('replaceSelectedPage')),
+    extractPages: () => run(extractPages),
+  };
+}

@@ -6,6 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUnistyles } from 'react-native-unistyles';
 import { ToastHost } from '@/design/toast';
 import { BatchQueueProvider } from '@/features/batch/BatchQueueProvider';
+import { useCaptureRecovery } from '@/features/camera/recoveredPhotos';
+import { useIncomingShares } from '@/features/share/useIncomingShares';
 import { useEntitlementRefresh } from '@/features/upgrade/useEntitlementRefresh';
 import { StorageProvider } from './StorageProvider';
 
@@ -26,6 +28,8 @@ const SHEET_OPTIONS = {
 
 function Routes(): ReactElement {
   useEntitlementRefresh();
+  useIncomingShares();
+  useCaptureRecovery();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
@@ -47,7 +51,7 @@ export function RootLayout(): ReactElement {
         <ThemeProvider
           value={{ ...baseTheme, colors: { ...baseTheme.colors, background: theme.colors.background } }}
         >
-          <StatusBar style="auto" />
+          <StatusBar style={theme.isDark ? 'light' : 'dark'} />
           <StorageProvider>
             <BatchQueueProvider>
               <Routes />

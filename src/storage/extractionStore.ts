@@ -30,8 +30,8 @@ export class ExtractionStore {
   private readonly enqueue = createSerialQueue();
   private readonly changeListeners = new Set<(id: string) => void>();
   private isIndexCurrent = true;
-  /** The file that was last updated, so that an autosave does not read it again. */
-  private lastUpdatedFile: ExtractionFile | null = null;
+  /** The file that was last read or written, so that the screens of an open document do not read it again. */
+  private cachedFile: ExtractionFile | null = null;
 
   constructor(
     fileSystem: FileSystem,
@@ -88,7 +88,7 @@ export class ExtractionStore {
   /** Removes the extraction with its pages, tables, export records and original. */
   async remove(id: string): Promise<void> {
     await this.enqueue(async () => {
-      this.lastUpdatedFile = null;
+      this.cachedFile = null;
       await this.directory.removeFile(id);
       const { summaries, damagedIds } = this.list.getState();
       this.list.setState({ damagedIds: damagedIds.filter((damagedId) => damagedId !== id) });
@@ -101,7 +101,7 @@ export class ExtractionStore {
 
   removeAll(): Promise<void> {
     return this.enqueue(async () => {
-      this.lastUpdatedFile = null;
+      this.cachedFile = null;
       await this.originals.removeAll();
       await this.directory.removeAll();
       for (const { id } of this.list.getState().summaries) this.notifyChange(id);
@@ -125,15 +125,14 @@ export class ExtractionStore {
   }
 
   private async readCurrent(id: string): Promise<ExtractionFile | null> {
-    return this.lastUpdatedFile?.extraction.id === id ? this.lastUpdatedFile : this.directory.readFile(id);
+    if (this.cachedFile?.extraction.id !== id) this.cachedFile = await this.directory.readFile(id);
+    return this.cachedFile;
   }
 
   private update(id: string, change: (file: ExtractionFile) => ExtractionFile): Promise<void> {
     return this.enqueue(async () => {
       const oldFile = await this.readCurrent(id);
       if (!oldFile) throw new Error('The extraction file to update is missing or damaged');
-      // A failed write may still reach the disk. The retry must be compared with what the list shows.
-      this.lastUpdatedFile = oldFile;
       const newFile = change(oldFile);
       const summary = summarySchema.parse(newFile.extraction);
       const isSummaryChanged =
@@ -141,7 +140,7 @@ export class ExtractionStore {
 
       if (isSummaryChanged) await this.directory.markStale(id);
       await this.directory.writeFile(newFile);
-      this.lastUpdatedFile = newFile;
+      this.cachedFile = newFile;
       if (isSummaryChanged) {
         this.setSummaries(this.list.getState().summaries.map((other) => (other.id === id ? summary : other)));
       }

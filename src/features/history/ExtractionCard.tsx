@@ -12,6 +12,7 @@ interface ExtractionCardProps {
   summary: ExtractionSummary;
   now: Date;
   excerpt?: ReactElement;
+  isDisabled?: boolean;
   /** Offered to screen readers, which cannot swipe the row. */
   onDelete?: () => void;
 }
@@ -24,7 +25,13 @@ function FormatChip({ formatName }: { formatName: string }): ReactElement {
   );
 }
 
-export function ExtractionCard({ summary, now, excerpt, onDelete }: ExtractionCardProps): ReactElement {
+export function ExtractionCard({
+  summary,
+  now,
+  excerpt,
+  isDisabled,
+  onDelete,
+}: ExtractionCardProps): ReactElement {
   const { common } = useMessages();
   const date = formatDate(new Date(summary.createdAt), now, useLocaleTag(), common);
   const formatName = summary.lastExportFormat?.toUpperCase();
@@ -34,6 +41,7 @@ export function ExtractionCard({ summary, now, excerpt, onDelete }: ExtractionCa
       title={summary.title.trim() || common.untitled}
       subtitle={`${date} · ${common.pageCount(summary.pageCount)}`}
       detail={excerpt}
+      disabled={isDisabled}
       trailing={formatName ? <FormatChip formatName={formatName} /> : undefined}
       onPress={() => router.navigate({ pathname: '/editor/[id]', params: { id: summary.id } })}
       accessibilityActions={onDelete && [{ name: 'delete', label: common.delete }]}

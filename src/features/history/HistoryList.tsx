@@ -36,8 +36,14 @@ export function HistoryList({ results }: { results: SearchResults }): ReactEleme
             title={summary.title || messages.common.untitled}
             onDelete={() => deleteExtractions([id])}
           >
-            {(askToDelete) => (
-              <ExtractionCard summary={summary} now={now} excerpt={excerpt} onDelete={askToDelete} />
+            {({ askToDelete, isSwiped }) => (
+              <ExtractionCard
+                summary={summary}
+                now={now}
+                excerpt={excerpt}
+                isDisabled={isSwiped}
+                onDelete={askToDelete}
+              />
             )}
           </SwipeToDelete>
         </View>

@@ -13,8 +13,8 @@ const SHADOW_ROOM = { overflow: 'visible' } as const;
 interface SwipeToDeleteProps {
   title: string;
   onDelete: () => void;
-  /** `askToDelete` opens the confirmation without a swipe. */
-  children: (askToDelete: () => void) => ReactNode;
+  /** `askToDelete` opens the confirmation without a swipe. The row must ignore taps while `isSwiped`. */
+  children: (row: { askToDelete: () => void; isSwiped: boolean }) => ReactNode;
 }
 
 /** A row that asks whether to delete it once it is swiped to the left. */
@@ -48,7 +48,7 @@ export function SwipeToDelete({ title, onDelete, children }: SwipeToDeleteProps)
           </View>
         )}
       >
-        <View style={isSwiped && styles.inert}>{children(() => setIsConfirming(true))}</View>
+        {children({ askToDelete: () => setIsConfirming(true), isSwiped })}
       </Swipeable>
       {isConfirming && (
         <ConfirmDialog
@@ -67,8 +67,6 @@ export function SwipeToDelete({ title, onDelete, children }: SwipeToDeleteProps)
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // The end of a swipe must not count as a tap on the row.
-  inert: { pointerEvents: 'none' },
   action: {
     minWidth: 80,
     marginLeft: theme.spacing.sm,

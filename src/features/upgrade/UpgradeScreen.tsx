@@ -3,16 +3,14 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
 import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/design/Button';
 import { goBack } from '@/design/navigation';
 import { Notice } from '@/design/Notice';
-import { ScrollColumn } from '@/design/Screen';
+import { ScreenFooter, ScrollColumn } from '@/design/Screen';
 import { Spinner } from '@/design/Spinner';
 import { Text } from '@/design/Text';
 import { TextLink } from '@/design/TextLink';
-import { spacing } from '@/design/tokens';
 import { useLoadedValue } from '@/design/useLoadedValue';
 import { openLegalDocument } from '@/features/legal/LegalScreen';
 import { useMessages } from '@/i18n';
@@ -25,7 +23,7 @@ import { UpgradeHeader } from './UpgradeHeader';
 import { usePlan } from './usePlan';
 import { usePurchases } from './usePurchases';
 
-/** Returns the plans with the longest period first. */
+/** Returns the plans with the yearly one first. */
 async function loadProducts(billing: Billing): Promise<Product[]> {
   const products = await billing.getProducts();
   if (products.length === 0) throw new Error('The store returned no products');
@@ -51,7 +49,7 @@ export function UpgradeScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <UpgradeHeader subtitle={messages.reasons[reason] ?? messages.reasons.general} />
-      <ScrollColumn bottomPadding={Math.max(useSafeAreaInsets().bottom, spacing.sm)}>
+      <ScrollColumn>
         <View style={styles.offer}>
           <BenefitList />
           {products.status === 'loading' && <Spinner label={messages.loadingPlans} />}
@@ -66,21 +64,21 @@ export function UpgradeScreen(): ReactElement {
             <PlanCards products={products.value} selectedProduct={product} onSelect={setChosenProduct} />
           )}
         </View>
-        <View style={styles.actions}>
-          {isPending && <Notice icon={HourglassIcon} tone="accent" message={messages.pending} />}
-          {product && !isPending && (
-            <Button
-              label={messages.buy[product.period](product.displayPrice)}
-              isBusy={isBusy}
-              onPress={() => buy(product.id)}
-            />
-          )}
-          <Button variant="text" label={messages.restore} isDisabled={isBusy} onPress={restore} />
-        </View>
+      </ScrollColumn>
+      <ScreenFooter>
+        {isPending && <Notice icon={HourglassIcon} tone="accent" message={messages.pending} />}
+        {product && !isPending && (
+          <Button
+            label={messages.buy[product.period](product.displayPrice)}
+            isBusy={isBusy}
+            onPress={() => buy(product.id)}
+          />
+        )}
         <Text variant="meta" color="onSurfaceMuted" isCentered>
           {messages.renewal}
         </Text>
         <View style={styles.links}>
+          <TextLink label={messages.restore} onPress={restore} />
           <TextLink
             label={legal.terms.title}
             color="onSurfaceMuted"
@@ -92,14 +90,19 @@ export function UpgradeScreen(): ReactElement {
             onPress={() => openLegalDocument('privacy')}
           />
         </View>
-      </ScrollColumn>
+      </ScreenFooter>
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.background },
-  offer: { flexGrow: 1, gap: theme.spacing.xxl, paddingVertical: theme.spacing.lg },
-  actions: { gap: theme.spacing.xs },
-  links: { flexDirection: 'row', justifyContent: 'center', gap: theme.spacing.xl },
+  offer: { gap: theme.spacing.xxl, paddingTop: theme.spacing.lg },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: theme.spacing.lg,
+    marginVertical: -theme.spacing.sm,
+  },
 }));

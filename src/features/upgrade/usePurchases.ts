@@ -19,8 +19,7 @@ export function usePurchases(): Purchases {
   const storage = useStorage();
   const messages = useMessages().upgrade;
   const [isPending, setIsPending] = useState(false);
-  const buying = useSingleFlight(() => showToast('error', messages.purchaseFailed));
-  const restoring = useSingleFlight(() => showToast('error', messages.storeUnavailable));
+  const { isRunning, run } = useSingleFlight(() => showToast('error', messages.storeFailed));
 
   async function storeEntitlement(entitlement: Entitlement): Promise<void> {
     // Pro holds in memory after a failed write, and the next launch asks the store again.
@@ -36,9 +35,9 @@ export function usePurchases(): Purchases {
   }
 
   return {
-    isBusy: buying.isRunning || restoring.isRunning,
+    isBusy: isRunning,
     isPending,
-    buy: (productId) => buying.run(() => buy(productId)),
-    restore: () => restoring.run(async () => storeEntitlement(await billing.restore())),
+    buy: (productId) => run(() => buy(productId)),
+    restore: () => run(async () => storeEntitlement(await billing.restore())),
   };
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { pathToFileURL } from 'node:url';
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 import type { Extraction, PageResult } from '@/domain/model';
 import type { FileSystem } from '@/services/fileSystem';
 import { createNodeFileSystem } from '../../../dev/node/nodeFileSystem';
@@ -37,6 +38,11 @@ export class PreviewApp {
     const file = { version: 1, extraction, pages: pageResults, tables: [], exportRecords: [] };
     await this.fileSystem.write(this.getExtractionUri(extraction.id), JSON.stringify(file));
     return extraction.id;
+  }
+
+  async seedOriginal(id: string, pdfFixtureName: string) {
+    const targetUri = `${this.fileSystem.documentDirectory}originals/${id}/document.pdf`;
+    await this.fileSystem.copy(pathToFileURL(getFixturePath(pdfFixtureName)).href, targetUri);
   }
 
   /** Sets an AsyncStorage record, unless the app has stored one. Call it before `open`. */
@@ -87,6 +93,45 @@ export class PreviewApp {
     await (await chooser).setFiles(names.map(getFixturePath));
   }
 
+  async shareFiles(...names: string[]) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.waitUntilStarted();
+    await this.page.evaluate('void previewShares.simulateFileShare()');
+    await (await chooser).setFiles(names.map(getFixturePath));
+  }
+
+  async shareText(text: string) {
+    await this.waitUntilStarted();
+    await this.page.evaluate(`previewShares.simulateTextShare(${JSON.stringify(text)})`);
+  }
+
+  async enterWebAddress(address: string) {
+    await this.getButton('Web URL').click();
+    await this.page.getByRole('textbox', { name: 'Address' }).fill(address);
+    await this.getButton('Extract article').click();
+  }
+
+  async enterPassword(password: string) {
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await this.getButton('Unlock').click();
+  }
+
+  async drag(locator: Locator, offset: { x: number; y: number }) {
+    await locator.hover();
+    const { x, y, width, height } = (await locator.boundingBox())!;
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 10 });
+    await this.page.mouse.up();
+  }
+
+  /** Keeps OCR from starting until the returned function is called. */
+  async holdRecognition() {
+    let release = () => {};
+    const released = new Promise<void>((resolve) => (release = resolve));
+    await this.page.route('**/call/recognize', (route) => released.then(() => route.continue()));
+    return release;
+  }
+
   /** Waits for the Editor and returns the ID of its extraction. */
   async waitForEditor() {
     await this.page.waitForURL(/\/editor\//);
@@ -99,6 +144,10 @@ export class PreviewApp {
 
   async listExtractionFiles() {
     return this.fileSystem.list(`${this.fileSystem.documentDirectory}extractions/`);
+  }
+
+  private async waitUntilStarted() {
+    await this.page.getByRole('button').first().waitFor();
   }
 
   private getExtractionUri(id: string) {

@@ -18,6 +18,10 @@ pub use frames::Frame;
 
 /// A row outside the frame is no farther from it than one blank line.
 const MAX_OUTSIDE_ROW_GAP_EM: f32 = 1.2;
+/// Cells of one row share their baseline more exactly than unrelated text does.
+const BASELINE_TOLERANCE_EM: f32 = 0.15;
+/// Unrelated text beside a frame is level with no more than this share of its rows.
+const MAX_CHANCE_ALIGNED_SHARE: f32 = 0.7;
 
 /// Returns the framed tables and removes their phrases from `lines`.
 pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegion> {
@@ -98,7 +102,7 @@ impl PhrasePool<'_> {
     /// Whether most rows go on outside `frame`, which then only highlights part of a wider table.
     fn has_columns_beside(&self, page: &PageIndex, frame: &Frame, rows: &[Line]) -> bool {
         let continues_outside = |row: &Line| {
-            let tolerance = row.font_size * 0.15;
+            let tolerance = row.font_size * BASELINE_TOLERANCE_EM;
             let mut phrases = self.lines
                 [self.find_line_range(row.baseline - tolerance, row.baseline + tolerance)]
             .iter()
@@ -111,7 +115,7 @@ impl PhrasePool<'_> {
                 !self.is_claimed[phrase.start] && !page.is_prose(phrase) && !self.is_in_frame(phrase)
             })
         };
-        compute_share(rows, continues_outside) > 0.7
+        compute_share(rows, continues_outside) > MAX_CHANCE_ALIGNED_SHARE
     }
 
     fn is_in_frame(&self, phrase: &Phrase) -> bool {

@@ -52,6 +52,11 @@ impl GridLine {
         self.fragments[0].first_column == 0
     }
 
+    /// Whether the line has a row label and further cells.
+    pub fn is_labeled(&self) -> bool {
+        self.has_stub() && self.fragments.len() > 1
+    }
+
     /// The distance between the baselines of this line and `other`, in em.
     pub fn measure_pitch_em(&self, other: &Self) -> f32 {
         (self.baseline - other.baseline).abs() / self.font_size.max(other.font_size)

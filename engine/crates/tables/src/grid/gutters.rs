@@ -22,9 +22,9 @@ fn iter_neighbors<'a>(
 ) -> impl Iterator<Item = Neighbors<'a>> + Clone {
     let x = gutter.center();
     lines.iter().map(move |line| {
-        let index = line.phrases.partition_point(|phrase| phrase.bounds.center_x() < x);
+        let (before, after) = line.find_neighbors(x);
         let is_inside = |phrase: &&Phrase| extent.contains(&phrase.bounds.center_x());
-        (line.phrases[..index].last().filter(is_inside), line.phrases.get(index).filter(is_inside))
+        (before.filter(is_inside), after.filter(is_inside))
     })
 }
 
@@ -48,10 +48,12 @@ pub fn remove_false_gutters(page: &PageIndex, lines: &[Line], gutters: &mut Vec<
 /// right-aligned amounts. No line has text on both of its sides. That also holds for debit and credit columns,
 /// which have quantities on both sides.
 fn is_indentation<'a>(page: &PageIndex, mut neighbors: impl Iterator<Item = Neighbors<'a>> + Clone) -> bool {
+    if neighbors.clone().any(|(before, after)| before.is_some() && after.is_some()) {
+        return false;
+    }
     let is_quantity = |phrase: Option<&Phrase>| phrase.is_some_and(|phrase| page.is_quantity(phrase));
-    !neighbors.clone().any(|(before, after)| before.is_some() && after.is_some())
-        && !(neighbors.clone().any(|(before, _)| is_quantity(before))
-            && neighbors.any(|(_, after)| is_quantity(after)))
+    !(neighbors.clone().any(|(before, _)| is_quantity(before))
+        && neighbors.any(|(_, after)| is_quantity(after)))
 }
 
 /// Whether the gutter is a wide space in a few lines of prose, which as many other lines run across.
@@ -62,6 +64,7 @@ fn is_river<'a>(page: &PageIndex, gutter: &Edge, neighbors: impl Iterator<Item =
             |phrase: &Phrase| phrase.bounds.left < gutter.left && gutter.right < phrase.bounds.right;
         match before.into_iter().chain(after).find(|phrase| crosses(phrase)) {
             Some(phrase) => crossing_count += usize::from(page.is_prose(phrase)),
+            // A value is stronger evidence of a column than a word.
             None => entry_count += after.map_or(0, |phrase| if page.is_value(phrase) { 2 } else { 1 }),
         }
     }

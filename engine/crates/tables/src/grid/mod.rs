@@ -7,6 +7,7 @@ mod continuation;
 mod fragments;
 mod gutters;
 mod header;
+mod header_rows;
 
 mod rows;
 mod separators;
@@ -84,7 +85,7 @@ impl Grid {
         }
         let (header_lines, body_lines) = lines.split_at(header_line_count);
         let (header_separators, body_separators) = separators.split_at(header_line_count);
-        let mut rows = header::stack_header(&layout, header_lines, header_separators);
+        let mut rows = header_rows::build_header_rows(&layout, header_lines, header_separators);
         let header_row_count = rows.len();
         rows.extend(rows::build_rows(page, &layout, body_lines, body_separators));
         if let Some(frame) = frame {

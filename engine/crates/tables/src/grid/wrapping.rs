@@ -13,6 +13,9 @@ const MIN_BLANK_GAP_EM: f32 = 0.5;
 /// Labels of one level start within this distance of each other.
 const INDENT_TOLERANCE_EM: f32 = 0.2;
 
+/// A line that wraps fills at least this share of its column.
+const MIN_WRAPPED_WIDTH_SHARE: f32 = 0.7;
+
 /// How a line relates to the line above it.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum RowBreak {
@@ -96,7 +99,7 @@ impl OpenRow<'_> {
 
     fn classify_break(&self, line: &GridLine, pitch_em: f32, next_line: Option<&GridLine>) -> RowBreak {
         let is_spaced = pitch_em > self.spacing.max_leading_em;
-        let is_labeled = line.has_stub() && line.fragments.len() > 1;
+        let is_labeled = line.is_labeled();
         let label = &line.fragments[0];
         let has_new_label =
             (is_labeled || !label.is_value) && self.weigh(label) != Some(Continuation::Certain);
@@ -159,19 +162,20 @@ impl OpenRow<'_> {
             }
             Some(Continuation::Unlikely) if is_label_only => false,
             _ => {
-                other_evidence().any(|evidence| evidence == Continuation::Certain)
-                    && other_evidence().all(|evidence| evidence >= Continuation::Possible)
-                    || (stub_evidence >= Some(Continuation::Possible)
-                        && line.fragments.len() < cell_count
-                        && other_evidence().all(|evidence| evidence >= Continuation::Possible))
+                // Wrapped text fills fewer cells than the first line of its row.
+                let is_wrapped_stub =
+                    stub_evidence >= Some(Continuation::Possible) && line.fragments.len() < cell_count;
+                other_evidence().all(|evidence| evidence >= Continuation::Possible)
+                    && (is_wrapped_stub || other_evidence().any(|evidence| evidence == Continuation::Certain))
             }
         }
     }
 
-    /// Whether the row's label fills its column, so that a section label under it would be indistinguishable.
+    /// Whether the row's label is long enough to have wrapped.
     fn is_stub_wrapped(&self) -> bool {
-        self.cells[0]
-            .is_some_and(|cell| cell.last.phrase.bounds.width() > self.layout.columns[0].max_width * 0.7)
+        self.cells[0].is_some_and(|cell| {
+            cell.last.phrase.bounds.width() > self.layout.columns[0].max_width * MIN_WRAPPED_WIDTH_SHARE
+        })
     }
 }
 

@@ -10,6 +10,8 @@ const MAX_STRETCHED_SPACE_EM: f32 = 4.0;
 /// Justification stretches all spaces of a line equally, up to rounding or to the error of OCR boxes.
 const SPACE_TOLERANCE_EM: f32 = 0.08;
 const OCR_SPACE_TOLERANCE_EM: f32 = 0.25;
+/// Words of one line differ in baseline only by the error of OCR boxes.
+const BASELINE_TOLERANCE_EM: f32 = 0.3;
 
 /// Joins each series of three or more consecutive chains that are evenly spaced words of a sentence.
 pub fn join_stretched_lines(
@@ -59,7 +61,7 @@ fn measure_space_em(
         |chain: &Phrase| content.words[chain.start + 1..chain.end].iter().all(|word| word.is_attached);
     let is_space = left.end == right.start
         && (0.0..MAX_STRETCHED_SPACE_EM).contains(&space_em)
-        && (left.baseline - right.baseline).abs() < left.font_size * 0.3
+        && (left.baseline - right.baseline).abs() < left.font_size * BASELINE_TOLERANCE_EM
         && is_single_word(left)
         && is_single_word(right)
         && !content.words[left.start].style.is_code

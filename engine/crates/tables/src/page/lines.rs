@@ -7,6 +7,10 @@ use super::Phrase;
 /// Baselines of one line differ by OCR jitter or mixed fonts. Vertically centered cells are offset by half a
 /// line, about 0.6 em, and stay apart.
 const MAX_BASELINE_OFFSET_EM: f32 = 0.4;
+/// Lowercase letters are about 0.6 em tall at most.
+const HALF_X_HEIGHT_EM: f32 = 0.3;
+/// Text that is larger by more than this ratio, such as a drop cap, does not widen the tolerance further.
+const MAX_SIZE_RATIO: f32 = 1.5;
 
 /// Phrases that share a baseline.
 #[derive(Debug, Clone)]
@@ -29,7 +33,7 @@ impl Line {
 
     /// The y halfway up a lowercase letter. No rule that separates lines passes through it.
     pub fn middle(&self) -> f32 {
-        self.baseline - self.font_size * 0.3
+        self.baseline - self.font_size * HALF_X_HEIGHT_EM
     }
 
     pub fn has_gutter(&self) -> bool {
@@ -40,6 +44,12 @@ impl Line {
     pub fn find_overlapping(&self, bounds: Rect) -> &[Phrase] {
         let rest = &self.phrases[self.phrases.partition_point(|phrase| phrase.bounds.right <= bounds.left)..];
         &rest[..rest.partition_point(|phrase| phrase.bounds.left < bounds.right)]
+    }
+
+    /// Returns the phrases nearest to `x` on its left and on its right.
+    pub fn find_neighbors(&self, x: f32) -> (Option<&Phrase>, Option<&Phrase>) {
+        let index = self.phrases.partition_point(|phrase| phrase.bounds.center_x() < x);
+        (self.phrases[..index].last(), self.phrases.get(index))
     }
 
     /// The blank height between this line and `other`, in em.
@@ -56,7 +66,8 @@ pub fn group_lines(mut phrases: Vec<Phrase>) -> Vec<Line> {
     while let Some(first) = remaining.first() {
         let shares_baseline = |phrase: &&Phrase| {
             phrase.baseline - first.baseline
-                <= first.font_size.max(phrase.font_size).min(first.font_size * 1.5) * MAX_BASELINE_OFFSET_EM
+                <= first.font_size.max(phrase.font_size).min(first.font_size * MAX_SIZE_RATIO)
+                    * MAX_BASELINE_OFFSET_EM
         };
         let (line, rest) = remaining.split_at(1 + remaining[1..].iter().take_while(shares_baseline).count());
         lines.extend(Line::new(line.to_vec()));

@@ -25,6 +25,10 @@ const MIN_PROSE_WIDTH_EM: f32 = 10.0;
 
 /// A ruling that covers this share of a table's width belongs to the whole table.
 const MIN_RULE_COVERAGE: f32 = 0.8;
+/// Ten ideographs in UTF-8.
+const MIN_UNSPACED_PROSE_BYTE_COUNT: usize = 30;
+/// A typed rule above or below a table takes one line of its own.
+const TYPED_RULE_MARGIN_EM: f32 = 1.5;
 
 pub struct PageIndex<'a> {
     pub content: &'a PageContent,
@@ -91,7 +95,10 @@ impl<'a> PageIndex<'a> {
     pub fn is_prose(&self, phrase: &Phrase) -> bool {
         let width_em = phrase.bounds.width() / phrase.font_size;
         // Chinese, Japanese and Thai have no spaces, so one word fills a line.
-        let is_unspaced = || self.iter_texts(phrase).any(|word| word.len() >= 30 && !word.is_ascii());
+        let is_unspaced = || {
+            self.iter_texts(phrase)
+                .any(|word| word.len() >= MIN_UNSPACED_PROSE_BYTE_COUNT && !word.is_ascii())
+        };
         width_em >= MIN_PROSE_WIDTH_EM
             && (phrase.word_count() >= MIN_PROSE_WORD_COUNT || is_unspaced())
             && self.iter_texts(phrase).filter(|word| text::is_number(word)).count() * 2 < phrase.word_count()
@@ -132,14 +139,10 @@ impl<'a> PageIndex<'a> {
 
     pub fn attach_filler_words(&self, tables: &mut [TableRegion]) {
         for table in tables {
-            // A typed rule above or below the table takes one line of its own.
-            let margin = table
-                .rows
-                .iter()
-                .flatten()
-                .flatten()
-                .next()
-                .map_or(0.0, |&index| self.content.words[index as usize].font_size * 1.5);
+            let margin =
+                table.rows.iter().flatten().flatten().next().map_or(0.0, |&index| {
+                    self.content.words[index as usize].font_size * TYPED_RULE_MARGIN_EM
+                });
             let bounds =
                 Rect { top: table.bounds.top - margin, bottom: table.bounds.bottom + margin, ..table.bounds };
             table.filler_words = self.iter_filler_words(bounds).collect();

@@ -21,6 +21,8 @@ const MAX_CURRENCY_INDENT_EM: f32 = 8.0;
 const MIN_LEADER_DOT_COUNT: usize = 4;
 /// Guards the ratios to the font size against degenerate input.
 const MIN_FONT_SIZE: f32 = 1.0;
+/// A superscript or subscript is at most this far from the baseline.
+const MAX_SCRIPT_OFFSET_EM: f32 = 0.6;
 
 /// Words on one baseline with no gutter between them.
 #[derive(Debug, Clone, Copy)]
@@ -133,7 +135,7 @@ fn continues_chain(content: &PageContent, chain: &Phrase, next: &Phrase, vertica
             && -chain.bounds.vertical_overlap(&next.bounds) < next.font_size * MAX_SPACE_EM;
     }
     let font_size = chain.font_size.max(next.font_size);
-    (next.baseline - chain.baseline).abs() < font_size * 0.6
+    (next.baseline - chain.baseline).abs() < font_size * MAX_SCRIPT_OFFSET_EM
         && next.bounds.left > chain.bounds.right - font_size
         && is_word_space(content, chain, next, vertical_rulings)
 }

@@ -1,6 +1,7 @@
 //! Finds tables without a frame, from the gutters that consecutive lines share.
 
 mod borders;
+mod drawing_order;
 mod furniture;
 mod growth;
 mod page_columns;

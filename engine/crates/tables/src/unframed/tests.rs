@@ -34,6 +34,12 @@ fn tables_side_by_side_are_separate() {
 }
 
 #[test]
+fn values_drawn_after_all_their_labels_form_a_table() {
+    let page = TestPage::new("Apples\nPears\nPlums").draw(60.0, "1.20\n4.80\n2.10");
+    assert_eq!(page.read_tables(), [["Apples|1.20", "Pears|4.80", "Plums|2.10"]]);
+}
+
+#[test]
 fn a_repeated_header_after_a_gap_starts_a_new_table() {
     assert_eq!(TestPage::new(&[PRICES, PRICES].concat()).read_tables(), [PRICE_ROWS, PRICE_ROWS]);
 }

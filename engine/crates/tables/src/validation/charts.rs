@@ -15,6 +15,8 @@ const MIN_TICK_COUNT: usize = 4;
 
 /// In a drawing, the curves take this multiple of the area of the text, or more.
 const MIN_DRAWING_AREA_RATIO: f32 = 2.0;
+/// A rounded card behind a row is as wide as the table.
+const MIN_CARD_WIDTH_SHARE: f32 = 0.95;
 const WHITE: u32 = 0xFF_FF_FF;
 
 /// `is_dense` tells that nearly every cell of `grid` has text.
@@ -77,8 +79,7 @@ fn read_ticks<'a>(page: &PageIndex, fragments: impl Iterator<Item = &'a Fragment
 /// Whether lines, slices or arrows take up the space between the labels.
 fn is_drawing(grid: &Grid, curves: &[Rect], font_size: f32, is_sparse: bool) -> bool {
     let is_large = |curve: &&Rect| curve.height() > font_size * MAX_ICON_SIZE_EM;
-    // A rounded card behind a row is as wide as the table.
-    let is_card = |curve: &&Rect| curve.width() > grid.bounds.width() * 0.95;
+    let is_card = |curve: &&Rect| curve.width() > grid.bounds.width() * MIN_CARD_WIDTH_SHARE;
     let curve_area: f32 = curves.iter().filter(|curve| !is_card(curve)).map(Rect::area).sum();
     let text_area: f32 = grid.iter_fragments().map(|fragment| fragment.phrase.bounds.area()).sum();
     let has_large_curve = curves.iter().any(|curve| is_large(&curve) && !is_card(&curve));

@@ -7,6 +7,12 @@ use crate::text;
 
 /// Words that head a column of page numbers.
 const PAGE_LABELS: [&str; 6] = ["page", "pages", "seite", "página", "pagina", "p."];
+/// This share of the entries has a leader. Chapter titles often have none.
+const MIN_LEADER_SHARE: f32 = 0.4;
+/// This share of the last column is page numbers. The rest is the ends of long titles.
+const MIN_PAGE_NUMBER_SHARE: f32 = 0.7;
+/// Page numbers ascend, except where the numbering restarts.
+const MIN_ASCENDING_SHARE: f32 = 0.8;
 
 /// Whether dot leaders run from most entries of `lines` to a page number.
 pub fn has_page_references(page: &PageIndex, lines: &[Line]) -> bool {
@@ -23,7 +29,8 @@ pub fn has_page_references(page: &PageIndex, lines: &[Line]) -> bool {
         rest.next().is_some_and(|phrase| page.iter_texts(phrase).all(text::is_page_number))
             && !rest.next().is_some_and(|phrase| page.is_value(phrase))
     };
-    !leaders.is_empty() && compute_share(lines.iter().filter(|line| line.has_gutter()), has_reference) >= 0.4
+    !leaders.is_empty()
+        && compute_share(lines.iter().filter(|line| line.has_gutter()), has_reference) >= MIN_LEADER_SHARE
 }
 
 /// Whether the last column holds ascending page numbers and no other column holds data.
@@ -37,14 +44,18 @@ pub fn is_contents(page: &PageIndex, grid: &Grid) -> bool {
     };
     let is_page_label =
         |phrase: &Phrase| PAGE_LABELS.contains(&page.get_text(phrase.start).to_lowercase().as_str());
-    let has_other_header =
-        entries.first().is_some_and(|first| !is_page_number(first) && !is_page_label(first));
+    let has_other_header = entries.first().is_some_and(|first| {
+        !is_page_number(&page.slice_phrase(first.end - 1..first.end)) && !is_page_label(first)
+    });
     let has_data_column =
         last_column > 3 || (last_column > 1 && grid.layout.columns[last_column - 1].has_values);
-    if has_other_header || has_data_column || compute_share(&entries, |phrase| is_page_number(phrase)) < 0.7 {
+    if has_other_header
+        || has_data_column
+        || compute_share(&entries, |phrase| is_page_number(phrase)) < MIN_PAGE_NUMBER_SHARE
+    {
         return false;
     }
     let numbers: Vec<u32> =
         entries.iter().filter_map(|phrase| page.get_text(phrase.start).parse().ok()).collect();
-    numbers.len() < 2 || compute_share(numbers.windows(2), |pair| pair[0] <= pair[1]) >= 0.8
+    numbers.len() < 2 || compute_share(numbers.windows(2), |pair| pair[0] <= pair[1]) >= MIN_ASCENDING_SHARE
 }

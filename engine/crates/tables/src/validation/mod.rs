@@ -3,9 +3,20 @@
 mod charts;
 mod contents;
 mod regularity;
+
+/// Whether the grid is what OCR makes of a picture. A scan has no shapes to tell that by.
+fn is_recognition_noise(page: &PageIndex, grid: &Grid) -> bool {
+    let is_small_and_sparse = || {
+        count_full_rows(grid) <= 3 && compute_fill_share(grid) < MIN_DENSE_FILL_SHARE && !is_blank_form(grid)
+    };
+    page.content.method == PageMethod::Ocr && (!regularity::has_uniform_size(grid) || is_small_and_sparse())
+}
+
 #[cfg(test)]
 mod tests;
 mod text_blocks;
+
+use plainleaf_model::PageMethod;
 
 use crate::grid::Grid;
 use crate::page::PageIndex;
@@ -21,12 +32,15 @@ const MIN_DENSE_FILL_SHARE: f32 = 0.8;
 const MAX_BORDER_DISTANCE_EM: f32 = 1.5;
 /// The label of a form's column takes no more lines than this.
 const MAX_FORM_LABEL_LINE_COUNT: usize = 4;
+/// In a column of prose, this share of the lines is long. The rest end paragraphs.
+const MIN_PROSE_SHARE: f32 = 0.4;
 
 pub fn is_framed_table(page: &PageIndex, grid: &Grid) -> bool {
     let fill_share = compute_fill_share(grid);
     let is_dense = fill_share >= MIN_DENSE_FILL_SHARE;
     let has_rows = count_full_rows(grid) >= 2 && fill_share >= MIN_RULED_FILL_SHARE;
     (has_rows || is_blank_form(grid))
+        && !is_recognition_noise(page, grid)
         && (is_dense || !text_blocks::is_symbolic(page, grid))
         && !text_blocks::has_bullet_column(page, grid)
         && !charts::is_chart(page, grid, is_dense)
@@ -57,6 +71,7 @@ pub fn is_unframed_table(page: &PageIndex, grid: &Grid) -> bool {
     };
     has_rows
         && is_regular()
+        && !is_recognition_noise(page, grid)
         && ((is_ruled && has_header)
             || !(text_blocks::is_list(page, grid) || text_blocks::is_formula(page, grid)))
         && !text_blocks::has_bullet_column(page, grid)
@@ -76,7 +91,8 @@ fn find_min_row_count(page: &PageIndex, grid: &Grid, is_ruled: bool, has_header:
         return Some(2);
     }
     let iter_phrases = |column: usize| grid.iter_column(column).flatten().map(|fragment| &fragment.phrase);
-    let is_prose = |column: usize| compute_share(iter_phrases(column), |phrase| page.is_prose(phrase)) > 0.4;
+    let is_prose =
+        |column: usize| compute_share(iter_phrases(column), |phrase| page.is_prose(phrase)) > MIN_PROSE_SHARE;
     let has_values = grid.layout.columns[1..].iter().any(|column| column.has_values);
     let has_quantities = || compute_share(iter_phrases(1), |phrase| page.is_quantity(phrase)) > 0.5;
     let last_column = grid.column_count() - 1;

@@ -1,7 +1,7 @@
 //! Measures how regular a grid is. The labels of a drawing and stray text line up only here and there.
 
 use crate::grid::{Cell, Grid};
-use crate::statistics::compute_share;
+use crate::statistics::{compute_median, compute_share};
 
 /// Entries of one column share their left edge, right edge or center within this distance.
 const ALIGNMENT_TOLERANCE_EM: f32 = 0.6;
@@ -14,6 +14,10 @@ const MIN_FILL_SHARE: f32 = 0.4;
 const MIN_SPARSE_ROW_COUNT: usize = 6;
 /// A row with this many cells is dense however many columns the table has.
 const DENSE_CELL_COUNT: usize = 4;
+
+/// OCR estimates the size of text within this ratio. Headers and notes in cells are the exceptions.
+const MAX_SIZE_RATIO: f32 = 1.3;
+const MIN_UNIFORM_SIZE_SHARE: f32 = 0.7;
 
 pub fn count_cells(row: &[Cell]) -> usize {
     row.iter().filter(|cell| !cell.is_empty()).count()
@@ -78,4 +82,12 @@ fn compute_aligned_share(grid: &Grid) -> f32 {
     });
     // A single row has nothing to disagree with.
     1.0 - compute_share(pairs, |(above, below)| !are_aligned(above, below))
+}
+
+/// Whether most of the text has one size. What OCR reads into photos and charts has all sizes.
+pub fn has_uniform_size(grid: &Grid) -> bool {
+    let sizes = || grid.iter_fragments().map(|fragment| fragment.phrase.font_size);
+    let median = compute_median(sizes()).unwrap_or(0.0);
+    compute_share(sizes(), |size| size.max(median) <= size.min(median) * MAX_SIZE_RATIO)
+        >= MIN_UNIFORM_SIZE_SHARE
 }

@@ -8,6 +8,12 @@ use crate::text;
 /// The share of a column's cells that must have a property for the column to have it. The rest are headings
 /// and stray lines.
 const MIN_COLUMN_SHARE: f32 = 0.7;
+/// A typed page has another font only in its page number or stamp.
+const MIN_TYPED_PAGE_SHARE: f32 = 0.98;
+/// This share of a formula's rows has an operator. The others hold numerators, limits and indices.
+const MIN_FORMULA_ROW_SHARE: f32 = 0.3;
+/// This share of a formula's words are variables and signs. The others name functions or conditions.
+const MIN_VARIABLE_SHARE: f32 = 0.6;
 
 /// Whether `column` holds the labels of list items, clauses or notes.
 fn is_label_column(page: &PageIndex, grid: &Grid, column: usize) -> bool {
@@ -52,7 +58,7 @@ pub fn is_code(page: &PageIndex, grid: &Grid) -> bool {
     let header = || grid.rows[0].iter().flatten();
     let has_proportional_header = !header().any(is_comment)
         && header().filter(|fragment| !is_monospaced(fragment)).count() * 2 >= grid.column_count().max(3);
-    let is_typed_page = compute_share(&page.content.words, |word| word.style.is_code) > 0.98;
+    let is_typed_page = compute_share(&page.content.words, |word| word.style.is_code) > MIN_TYPED_PAGE_SHARE;
     let has_values = grid.layout.columns[1..].iter().any(|column| column.has_values);
     !(has_proportional_header || is_typed_page && has_values)
 }
@@ -79,8 +85,8 @@ pub fn is_formula(page: &PageIndex, grid: &Grid) -> bool {
     let is_variable = |word: &str| word.chars().filter(|character| character.is_alphabetic()).count() <= 2;
     let words = || grid.iter_fragments().flat_map(|fragment| page.iter_texts(&fragment.phrase));
     let symbol_row_share = compute_share(&grid.rows, |row| row.iter().any(has_symbol));
-    symbol_row_share >= 0.3
-        && compute_share(words(), is_variable) > 0.6
+    symbol_row_share >= MIN_FORMULA_ROW_SHARE
+        && compute_share(words(), is_variable) > MIN_VARIABLE_SHARE
         && compute_share(words(), text::is_number) < 0.5
 }
 

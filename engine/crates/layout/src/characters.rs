@@ -18,7 +18,10 @@ pub fn is_right_to_left(character: char) -> bool {
 }
 
 pub fn contains_right_to_left(text: &str) -> bool {
-    !text.is_ascii() && text.chars().any(is_right_to_left)
+    // The UTF-8 forms of these scripts start with a byte that Latin text and its punctuation lack.
+    let has_lead_byte =
+        text.bytes().fold(false, |has_lead_byte, byte| has_lead_byte | matches!(byte, 0xd6..=0xe0 | 0xef));
+    has_lead_byte && text.chars().any(is_right_to_left)
 }
 
 pub fn is_hyphen(character: char) -> bool {

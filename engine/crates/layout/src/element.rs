@@ -84,7 +84,7 @@ pub struct Paragraph {
     pub last_line_room: f32,
     /// An entry of a table of contents or an index, which ends in a page number.
     pub is_contents_entry: bool,
-    /// A line has a gap as wide as a tab stop.
+    /// Every line has a gap as wide as a tab stop.
     pub has_tab_gap: bool,
     pub is_rotated: bool,
     /// A single line with a rule of its own length under it.

@@ -184,6 +184,9 @@ pub fn is_division_label(text: &str) -> bool {
 pub fn starts_with_caption_label(text: &str) -> bool {
     let label_end = text.find(|character: char| !character.is_alphabetic()).unwrap_or(text.len());
     let (label, rest) = text.split_at(label_end);
+    if !rest.trim_start_matches(['.', ' ']).starts_with(|first: char| !first.is_lowercase()) {
+        return false;
+    }
     let number = rest.trim_start_matches(['.', ' ']).split([' ', '\n', ':']).next().unwrap_or_default();
     let is_number = number.chars().take(5).any(|character| character.is_ascii_digit())
         || parse_roman_numeral(number.trim_end_matches('.')).is_some();

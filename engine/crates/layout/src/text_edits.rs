@@ -1,11 +1,13 @@
 //! Edits of rich text that keep its spans valid, above all the joining of wrapped lines.
 
-use plainleaf_model::{RichText, Span};
+use plainleaf_model::{RichText, Span, TextStyle};
 
 use crate::characters::{LINE_END_HYPHEN, is_cjk, is_hyphen};
 
 /// Words after a suspended hyphen, as in "pre- and post-war".
 const CONJUNCTIONS: [&str; 7] = ["and", "or", "und", "oder", "bzw.", "en", "og"];
+/// Bounds the search for the start of a URL, in bytes.
+const MAX_URL_LENGTH: usize = 300;
 
 /// Prepares `text` to be continued by `next_word` from the following line, and returns whether a space
 /// separates them. A hyphen that may only divide a word becomes [`LINE_END_HYPHEN`].
@@ -19,7 +21,8 @@ pub fn prepare_wrap(text: &mut RichText, next_word: &str) -> bool {
     if last.is_alphanumeric() || before_last.is_whitespace() {
         return true;
     }
-    let last_word = text.text.rsplit([' ', '\n']).next().unwrap_or_default();
+    let ending = &text.text[text.text.ceil_char_boundary(text.text.len().saturating_sub(MAX_URL_LENGTH))..];
+    let last_word = ending.rsplit([' ', '\n']).next().unwrap_or_default();
     if last_word.contains("://") || last_word.starts_with("www.") {
         return !continues_url(last, next_word);
     }
@@ -76,6 +79,14 @@ pub fn map_span_offsets(text: &mut RichText, map_offset: impl Fn(usize) -> usize
     text.spans.retain_mut(|span| {
         span.range = map_offset(span.range.start)..map_offset(span.range.end);
         !span.range.is_empty()
+    });
+}
+
+/// Changes the style of every span, and drops the spans that become plain.
+pub fn update_styles(text: &mut RichText, update: impl Fn(&mut TextStyle)) {
+    text.spans.retain_mut(|span| {
+        update(&mut span.style);
+        span.link.is_some() || span.style != TextStyle::default()
     });
 }
 

@@ -1,10 +1,10 @@
 //! Turns elements into the document's blocks, nesting list items by their indents and labels.
 
-use plainleaf_model::{Block, List, ListItem, ListMarker, Page, RichText};
+use plainleaf_model::{Block, List, ListItem, ListMarker, Page, RichText, Table};
 
 use crate::element::{Content, Element, PageLayout, Paragraph, Zone};
 use crate::marker::{Delimiter, Marker, MarkerKind, is_bullet_glyph, parse_marker};
-use crate::text_edits::map_span_offsets;
+use crate::text_edits::{map_span_offsets, update_styles};
 
 /// Labels of one level can differ by the width of a digit when they are right-aligned.
 const INDENT_TOLERANCE_EM: f32 = 0.8;
@@ -63,7 +63,7 @@ impl BlockBuilder<'_> {
             Content::Code(listing) => {
                 (Block::Code { language: None, text: listing.text }, Some(listing.font_size))
             }
-            Content::Table { table, .. } => (Block::Table(table), None),
+            Content::Table { table, .. } => (Block::Table(format_table(table)), None),
         };
         if !is_in_flow && em.is_some() && !self.open_lists.is_empty() {
             return self.deferred_blocks.push(block);
@@ -196,15 +196,21 @@ fn remove_prefix(text: &mut RichText, length: usize) {
 }
 
 /// A heading is one line, and its level replaces the weight and slant that set it apart.
-fn format_heading(text: RichText) -> RichText {
-    let RichText { text, mut spans } = text;
-    let is_italic =
-        spans.iter().filter(|span| span.style.is_italic).map(|span| span.range.len()).sum::<usize>() * 2
-            > text.len();
-    spans.retain_mut(|span| {
-        span.style.is_bold = false;
-        span.style.is_italic &= !is_italic;
-        span.link.is_some() || span.style != plainleaf_model::TextStyle::default()
+fn format_heading(mut text: RichText) -> RichText {
+    let italic_length: usize =
+        text.spans.iter().filter(|span| span.style.is_italic).map(|span| span.range.len()).sum();
+    let is_italic = 2 * italic_length > text.text.len();
+    update_styles(&mut text, |style| {
+        style.is_bold = false;
+        style.is_italic &= !is_italic;
     });
-    RichText { text: text.replace('\n', " "), spans }
+    RichText { text: text.text.replace('\n', " "), ..text }
+}
+
+/// A header row is displayed in bold anyway.
+fn format_table(mut table: Table) -> Table {
+    for cell in table.rows.iter_mut().take(1).flatten() {
+        update_styles(cell, |style| style.is_bold = false);
+    }
+    table
 }

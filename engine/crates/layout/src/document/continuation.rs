@@ -21,6 +21,8 @@ const MIN_PICTURE_HEIGHT_EM: f32 = 6.0;
 const MIN_PAGE_END_FRACTION: f32 = 0.7;
 /// A gap of one blank line is part of a listing. A larger one separates two listings.
 const MAX_CODE_GAP_EM: f32 = 2.0;
+/// Indenting a listing again copies it. A limit of a few pages, in bytes, keeps the total time linear.
+const MAX_REINDENTED_LENGTH: usize = 10_000;
 /// Leading leaves up to half an em between lines.
 const MIN_BLANK_LINE_GAP_EM: f32 = 0.7;
 
@@ -47,7 +49,7 @@ pub fn join_continued_elements(pages: &mut [PageLayout]) {
                 pages[page_index].elements.push(element);
                 continue;
             }
-            let is_joined = [&mut last_element, &mut open_paragraph].into_iter().flatten().any(|open| {
+            let is_joined = [&mut open_paragraph, &mut last_element].into_iter().flatten().any(|open| {
                 let target = &mut pages[open.page_index].elements[open.element_index];
                 let is_joined = page_index - open.last_page_index <= 1
                     && try_append(target, &mut element, open, page_index, page_height);
@@ -147,6 +149,8 @@ fn try_append(
         (Content::Code(first), Content::Code(second)) => {
             let is_continued =
                 is_next_column || (gap <= MAX_CODE_GAP_EM * second.font_size && target.column == next.column);
+            let is_continued = is_continued
+                && (first.count_spaces(-indent_change) == 0 || first.text.len() <= MAX_REINDENTED_LENGTH);
             if is_continued {
                 let has_blank_line = !is_next_column && gap > MIN_BLANK_LINE_GAP_EM * second.font_size;
                 append_listing(first, second, has_blank_line, indent_change);

@@ -1,9 +1,9 @@
 //! Removes running headers, footers and page numbers: text near an edge that repeats on nearby pages.
 
-use std::collections::HashMap;
-use std::hash::{DefaultHasher, Hash, Hasher};
+use std::hash::BuildHasher;
 
 use plainleaf_model::StructureRole;
+use rustc_hash::{FxBuildHasher, FxHashMap};
 
 use crate::characters::{ends_sentence, parse_page_number, starts_lowercase};
 use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
@@ -150,12 +150,6 @@ fn find_candidates(page: &PageLayout, page_index: usize, body_font: &Font) -> Ve
     candidates
 }
 
-fn compute_hash(value: impl Hash) -> u64 {
-    let mut hasher = DefaultHasher::new();
-    value.hash(&mut hasher);
-    hasher.finish()
-}
-
 /// Returns a key for the exact text, and one for each reading of a number in it as the page number.
 fn create_keys(paragraph: &Paragraph, edge: Edge, page_index: usize) -> Vec<Key> {
     let tokens: Vec<&str> = paragraph
@@ -164,12 +158,12 @@ fn create_keys(paragraph: &Paragraph, edge: Edge, page_index: usize) -> Vec<Key>
         .split(|character: char| !character.is_alphanumeric())
         .filter(|token| !token.is_empty())
         .collect();
-    let mut keys = vec![Key::Text(edge, compute_hash(&tokens))];
+    let mut keys = vec![Key::Text(edge, FxBuildHasher.hash_one(&tokens))];
     let numbers =
         tokens.iter().enumerate().filter_map(|(index, token)| Some((index, parse_page_number(token)?)));
     for (index, number) in numbers.take(MAX_NUMBER_COUNT) {
         let offset = i64::from(number) - page_index as i64;
-        keys.push(Key::Text(edge, compute_hash((offset, &tokens[..index], &tokens[index + 1..]))));
+        keys.push(Key::Text(edge, FxBuildHasher.hash_one((offset, &tokens[..index], &tokens[index + 1..]))));
         // A page number tabbed away from a section title marks a running head, although the title changes.
         let is_at_line_end = index == 0 || index == tokens.len() - 1;
         let is_running_head = paragraph.has_tab_gap
@@ -185,7 +179,7 @@ fn create_keys(paragraph: &Paragraph, edge: Edge, page_index: usize) -> Vec<Key>
 }
 
 fn find_repeats(candidates: &[Candidate], page_count: usize) -> Vec<bool> {
-    let mut groups: HashMap<Key, Vec<usize>> = HashMap::new();
+    let mut groups: FxHashMap<Key, Vec<usize>> = FxHashMap::default();
     for (index, candidate) in candidates.iter().enumerate() {
         for &key in &candidate.keys {
             groups.entry(key).or_default().push(index);

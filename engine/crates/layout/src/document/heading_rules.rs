@@ -12,7 +12,7 @@ const MAX_CHARACTER_COUNT: usize = 200;
 /// A heading in the size of the text is recognizable only while it is short.
 const MAX_TEXT_SIZE_CHARACTER_COUNT: usize = 120;
 /// A heading in the very font of the text is a few capitalized words.
-const PLAIN_WORD_COUNTS: std::ops::RangeInclusive<usize> = 1..=6;
+const MAX_PLAIN_WORD_COUNT: usize = 6;
 /// Title case leaves words up to this length, such as "of" and "with", in lowercase.
 const MAX_MINOR_WORD_LENGTH: usize = 4;
 /// Text this much larger than the body is display type, which needs no other evidence.
@@ -52,7 +52,7 @@ pub fn has_heading_form(paragraph: &Paragraph) -> bool {
     paragraph.line_count <= MAX_LINE_COUNT
         && !paragraph.is_contents_entry
         && !paragraph.is_rotated
-        && text.chars().count() <= MAX_CHARACTER_COUNT
+        && (text.len() <= MAX_CHARACTER_COUNT || text.chars().count() <= MAX_CHARACTER_COUNT)
         && text.chars().filter(|character| character.is_alphabetic()).nth(1).is_some()
 }
 
@@ -73,8 +73,12 @@ fn is_phrase(text: &str) -> bool {
         .filter(|(label, _)| parse_section_depth(label).is_some())
         .map_or(text, |(_, title)| title);
     let is_aside = text.starts_with(['(', '[']) && text.find([')', ']']) == Some(text.len() - 1);
+    let is_quotation = text.starts_with(['“', '"', '«'])
+        && text.ends_with(['”', '"', '»'])
+        && text.split(' ').count() > MAX_PLAIN_WORD_COUNT;
     let visible_count = text.chars().filter(|character| !character.is_whitespace()).count();
     !is_aside
+        && !is_quotation
         && 2 * count_letters(text) > visible_count
         && !text.contains(['=', '@', '≤', '≥', '∑', '∫'])
         && !text.contains("://")
@@ -85,8 +89,8 @@ fn is_title_case(text: &str) -> bool {
         word.starts_with(char::is_uppercase)
             || (word.len() <= MAX_MINOR_WORD_LENGTH && starts_lowercase(word))
     };
-    PLAIN_WORD_COUNTS.contains(&text.split(' ').count())
-        && text.split(' ').all(is_title_word)
+    text.split(' ').all(is_title_word)
+        && text.split(' ').count() <= MAX_PLAIN_WORD_COUNT
         && text.ends_with(char::is_alphabetic)
         && !text.contains([',', ':', '\n'])
 }
@@ -129,7 +133,11 @@ impl<'a> Candidate<'a> {
         {
             return false;
         }
-        if is_caption(paragraph)
+        let is_plain_heading =
+            || is_title_case(text) && self.is_aligned_with_next() && !body_font.is_larger_than(font);
+        let evidence_count = self.count_distinctions() + usize::from(is_numbered || is_plain_heading());
+        if evidence_count == 0
+            || is_caption(paragraph)
             || self.continues_caption()
             || !is_phrase(text)
             || self.is_among_contents_entries()
@@ -142,7 +150,9 @@ impl<'a> Candidate<'a> {
         }
         let is_too_long =
             paragraph.line_count == MAX_LINE_COUNT || text.chars().count() > MAX_TEXT_SIZE_CHARACTER_COUNT;
+        let is_flush_right = self.element.get_indent() > self.element.column.width() / 2.0;
         if is_too_long
+            || is_flush_right
             || starts_lowercase(text)
             || (paragraph.has_tab_gap && !is_numbered)
             || text.matches('\n').count() > 1
@@ -155,10 +165,7 @@ impl<'a> Candidate<'a> {
         if is_strong {
             return self.is_more_prominent_than_next() && (is_numbered || self.has_content_below());
         }
-        // A line in the text's own font needs another sign, and so does a lead-in that ends in a colon.
-        let is_plain_heading =
-            is_title_case(text) && self.is_aligned_with_next() && !body_font.is_larger_than(font);
-        let evidence_count = self.count_distinctions() + usize::from(is_numbered || is_plain_heading);
+        // An italic line or a lead-in that ends in a colon needs a second sign.
         let may_be_emphasis = font.is_italic
             && (paragraph.line_count > 1
                 || !self.is_aligned_with_next()

@@ -18,6 +18,8 @@ const SUFFIXES: [&str; 9] = ["er", "est", "ing", "ly", "ness", "ish", "es", "en"
 const COMPOUND_TAILS: [&str; 10] =
     ["based", "related", "specific", "oriented", "driven", "level", "scale", "free", "known", "owned"];
 
+const FILTER_BIT_COUNT: u32 = 14;
+
 /// Whether each word of interest occurs unbroken in the document, by its hash.
 type Vocabulary = FxHashMap<u64, bool>;
 
@@ -31,18 +33,30 @@ pub fn resolve_hyphens(pages: &mut [PageLayout]) {
     if vocabulary.is_empty() {
         return;
     }
+    mark_seen_words(pages, &mut vocabulary);
+    visit_texts(pages, |text| replace_hyphens(text, &vocabulary));
+}
+
+/// This is the one pass over every word that cannot run in parallel, so it hashes as it scans, and a table of
+/// the hashes' top bits spares most lookups.
+fn mark_seen_words(pages: &mut [PageLayout], vocabulary: &mut Vocabulary) {
+    let get_slot = |hash: u64| (hash >> (u64::BITS - FILTER_BIT_COUNT)) as usize;
+    let mut filter = vec![false; 1 << FILTER_BIT_COUNT];
+    for &hash in vocabulary.keys() {
+        filter[get_slot(hash)] = true;
+    }
     visit_texts(pages, |text| {
-        let words = text
-            .text
-            .as_bytes()
-            .split(|&byte| byte.is_ascii() && !byte.is_ascii_alphabetic() && byte != b'-');
-        for word in words.filter(|word| word.len() >= MIN_COMPOUND_PART_LENGTH) {
-            if let Some(is_seen) = vocabulary.get_mut(&hash_word(word)) {
+        let mut hash = 0;
+        for &byte in text.text.as_bytes().iter().chain(b" ") {
+            let is_word_byte = byte.is_ascii_alphabetic() | !byte.is_ascii() | (byte == b'-');
+            if !is_word_byte & (hash != 0) & filter[get_slot(hash)]
+                && let Some(is_seen) = vocabulary.get_mut(&hash)
+            {
                 *is_seen = true;
             }
+            hash = if is_word_byte { extend_hash(hash, byte) } else { 0 };
         }
     });
-    visit_texts(pages, |text| replace_hyphens(text, &vocabulary));
 }
 
 fn visit_texts(pages: &mut [PageLayout], mut visit: impl FnMut(&mut RichText)) {
@@ -56,7 +70,7 @@ fn visit_texts(pages: &mut [PageLayout], mut visit: impl FnMut(&mut RichText)) {
 }
 
 fn replace_hyphens(text: &mut RichText, vocabulary: &Vocabulary) {
-    if !text.text.contains(LINE_END_HYPHEN) {
+    if text.text.is_ascii() || !text.text.contains(LINE_END_HYPHEN) {
         return;
     }
     let mut result = String::with_capacity(text.text.len());
@@ -126,13 +140,15 @@ impl<'a> BrokenWord<'a> {
             || has_other_hyphen
             || has_compound_head
             || has_compound_tail
-            || (is_head_seen && is_tail_seen)
+            || (is_head_seen && is_tail_seen && head.len().min(tail.len()) >= MIN_COMPOUND_PART_LENGTH)
     }
 }
 
-/// FNV-1a, ignoring ASCII case.
 fn hash_word<'a>(bytes: impl IntoIterator<Item = &'a u8>) -> u64 {
-    bytes.into_iter().fold(0xcbf2_9ce4_8422_2325, |hash, byte| {
-        (hash ^ u64::from(byte | 0x20)).wrapping_mul(0x0100_0000_01b3)
-    })
+    bytes.into_iter().copied().fold(0, extend_hash)
+}
+
+/// A multiplicative hash that ignores ASCII case.
+fn extend_hash(hash: u64, byte: u8) -> u64 {
+    (hash ^ u64::from(byte | 0x20)).wrapping_mul(0x9e37_79b9_7f4a_7c15)
 }

@@ -17,6 +17,8 @@ const MAX_SHORT_STACK_WIDTH_EM: f32 = 22.0;
 const MAX_HARD_BREAK_PITCH_EM: f32 = 1.7;
 /// A line under this fraction of the next one was ended on purpose, even in mid-sentence.
 const MAX_SHORT_LINE_FRACTION: f32 = 0.55;
+/// The longest of this many lines shows the measure where they stand.
+const LOCAL_MEASURE_LINE_COUNT: usize = 4;
 /// No measure is narrower than this, so a line that reads on in lowercase is short only below it.
 const MAX_SHORT_LINE_WIDTH_EM: f32 = 14.0;
 /// A line in mid-sentence that falls short of the measure by less than this fraction was wrapped.
@@ -35,9 +37,24 @@ pub struct StackLines<'a> {
     pub lines: Vec<&'a Line>,
     pub bounds: Rect,
     pub column: Rect,
+    /// The stack is narrow and has no sentence, like an address or the entries of a sidebar.
+    is_line_list: bool,
 }
 
-impl StackLines<'_> {
+impl<'a> StackLines<'a> {
+    pub fn new(page_lines: &'a PageLines<'a>, lines: Vec<&'a Line>, bounds: Rect, column: Rect) -> Self {
+        let is_prose_line = |line: &&Line| {
+            ends_sentence(page_lines.get_last_text(line))
+                || page_lines.get_first_text(line).starts_with(is_cjk)
+                || line.marker.is_some()
+        };
+        let starts_mid_sentence = |line: &&&Line| continues_sentence(page_lines.get_first_text(line));
+        let is_line_list = bounds.width() < MAX_SHORT_LINE_WIDTH_EM * lines[0].font.size
+            && !lines.iter().any(is_prose_line)
+            && lines.iter().filter(starts_mid_sentence).count() < 2;
+        Self { page_lines, lines, bounds, column, is_line_list }
+    }
+
     /// Returns the break before each line.
     pub fn classify_breaks(&self) -> Vec<Break> {
         let mut pitches: Vec<f32> =
@@ -82,11 +99,13 @@ impl StackLines<'_> {
         let is_spaced = pitch > PITCH_TOLERANCE * stack_pitch;
         let is_sentence_end = ends_sentence(previous_text);
         let reads_on = !is_sentence_end
-            && starts_lowercase(text)
+            && continues_sentence(text)
             && line.marker.is_none()
             && !(previous.has_tab_gap && is_spaced);
         let width = previous.bounds.width();
-        let may_be_forced = if reads_on {
+        let is_verse =
+            !is_in_prose && previous_text.ends_with([',', ';']) && self.is_short_stack(line.font.size);
+        let may_be_forced = if reads_on && !is_verse {
             width
                 < (MAX_SHORT_LINE_FRACTION * line.bounds.width())
                     .min(MAX_SHORT_LINE_WIDTH_EM * line.font.size)
@@ -131,7 +150,10 @@ impl StackLines<'_> {
             return Break::Hard;
         }
         if !is_forced {
-            return if previous.has_tab_gap && line.has_tab_gap && line.marker == first.marker {
+            return if previous.has_tab_gap
+                && !is_in_prose
+                && (line.bounds.left - previous.bounds.left).abs() < line.font.size
+            {
                 Break::Hard
             } else {
                 Break::Wrap
@@ -152,7 +174,9 @@ impl StackLines<'_> {
     }
 
     pub fn is_short_stack(&self, em: f32) -> bool {
-        self.bounds.width() < MAX_SHORT_STACK_WIDTH_EM * em && 2.0 * self.bounds.width() < self.column.width()
+        self.is_line_list
+            || (self.bounds.width() < MAX_SHORT_STACK_WIDTH_EM * em
+                && 2.0 * self.bounds.width() < self.column.width())
     }
 
     /// Whether the first word of the line at `index` would have fitted on the line before it.
@@ -160,6 +184,9 @@ impl StackLines<'_> {
     fn is_break_forced(&self, index: usize, is_in_prose: bool) -> bool {
         let (previous, line) = (self.lines[index - 1], self.lines[index]);
         let em = line.font.size;
+        if self.is_line_list {
+            return true;
+        }
         let room = if !is_in_prose && (is_centered(previous, line) || self.is_short_stack(em)) {
             self.column.width() - previous.bounds.width()
         } else if self.lines.len() == 2 && line.bounds.width() < previous.bounds.width() {
@@ -167,7 +194,7 @@ impl StackLines<'_> {
             (self.column.right - previous.bounds.right) - MAX_RAGGED_FRACTION * self.column.width()
         } else if is_in_prose {
             // Beside a picture the measure is narrower than the stack.
-            let nearby_lines = self.lines[index.saturating_sub(2)..].iter().take(4);
+            let nearby_lines = self.lines[..index].iter().rev().take(LOCAL_MEASURE_LINE_COUNT);
             nearby_lines.map(|nearby| nearby.bounds.right - previous.bounds.right).fold(0.0, f32::max)
         } else {
             self.bounds.right - previous.bounds.right
@@ -274,6 +301,11 @@ impl StackLines<'_> {
         number.ends_with([':', '.'])
             && starts_with_caption_label(&format!("{} {number}", page.get_word_text(first_word)))
     }
+}
+
+/// An email or web address is in lowercase even where it starts a line of its own.
+fn continues_sentence(word: &str) -> bool {
+    starts_lowercase(word) && !word.contains('@') && !word.starts_with("www.")
 }
 
 fn is_centered(first: &Line, second: &Line) -> bool {

@@ -86,6 +86,8 @@ fn find_label(page: &PageContent, square: &Rect) -> Option<usize> {
         .filter(on_row)
         .min_by(|first, second| first.1.bounds.left.total_cmp(&second.1.bounds.left))?;
     let gap = word.bounds.left - square.right;
-    (word.quarter_turns == 0 && (-SIDE_TOLERANCE..=MAX_LABEL_GAP_EM * word.font_size).contains(&gap))
-        .then_some(index)
+    (word.quarter_turns == 0
+        && page.get_word_text(word).chars().any(char::is_alphabetic)
+        && (-SIDE_TOLERANCE..=MAX_LABEL_GAP_EM * word.font_size).contains(&gap))
+    .then_some(index)
 }

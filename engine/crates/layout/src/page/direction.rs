@@ -12,13 +12,47 @@ enum Direction {
     Neutral,
 }
 
-/// Whether most letters of `text` belong to a right-to-left script.
-pub fn is_mostly_right_to_left(text: &str) -> bool {
+#[derive(Clone, Copy, PartialEq, Eq)]
+pub enum PageDirection {
+    LeftToRight,
+    /// Left to right, with some right-to-left words.
+    Mixed,
+    RightToLeft,
+}
+
+/// Returns the direction of most letters of `text`.
+pub fn detect_page_direction(text: &str) -> PageDirection {
     if !contains_right_to_left(text) {
-        return false;
+        return PageDirection::LeftToRight;
     }
     let letters = text.chars().filter(|character| character.is_alphabetic());
-    letters.map(|letter| if is_right_to_left(letter) { 1 } else { -1 }).sum::<i64>() > 0
+    let majority: i64 = letters.map(|letter| if is_right_to_left(letter) { 1 } else { -1 }).sum();
+    if majority > 0 { PageDirection::RightToLeft } else { PageDirection::Mixed }
+}
+
+/// Returns a copy of a right-to-left page in which the punctuation around numbers and Latin words is in logical
+/// order too. Such a word arrives as displayed, so the label "1." reads ".1".
+pub fn reorder_punctuation(page: &PageContent) -> PageContent {
+    let mut result = PageContent {
+        text: String::with_capacity(page.text.len()),
+        words: Vec::with_capacity(page.words.len()),
+        ..page.clone()
+    };
+    for word in &page.words {
+        let text = page.get_word_text(word);
+        let without_closing = text.trim_start_matches(['.', ',', ':', ';', '!', '?', ')', ']']);
+        let core = without_closing.trim_end_matches(['(', '[']);
+        if core.is_empty() || core.len() == text.len() || contains_right_to_left(text) {
+            result.push_word(text, word.clone());
+        } else {
+            let (closing, opening) =
+                (&text[..text.len() - without_closing.len()], &without_closing[core.len()..]);
+            let reordered: String =
+                opening.chars().rev().chain(core.chars()).chain(closing.chars().rev()).collect();
+            result.push_word(&reordered, word.clone());
+        }
+    }
+    result
 }
 
 fn get_direction(text: &str) -> Direction {
@@ -32,9 +66,11 @@ fn get_direction(text: &str) -> Direction {
 }
 
 /// Reorders `word_indexes`, one line from left to right, into reading order.
-pub fn sort_logically(page: &PageContent, word_indexes: &mut [u32], is_page_right_to_left: bool) {
+pub fn sort_logically(page: &PageContent, word_indexes: &mut [u32], page_direction: PageDirection) {
     let get_text = |index: u32| page.get_word_text(&page.words[index as usize]);
-    if !word_indexes.iter().any(|&index| contains_right_to_left(get_text(index))) {
+    if page_direction == PageDirection::LeftToRight
+        || !word_indexes.iter().any(|&index| contains_right_to_left(get_text(index)))
+    {
         return;
     }
     let get_center = |index: u32| page.words[index as usize].bounds.center_x();
@@ -42,7 +78,9 @@ pub fn sort_logically(page: &PageContent, word_indexes: &mut [u32], is_page_righ
     let mut directions: Vec<Direction> =
         word_indexes.iter().map(|&index| get_direction(get_text(index))).collect();
     let count_words = |expected| directions.iter().filter(|&&direction| direction == expected).count();
-    if is_page_right_to_left || count_words(Direction::RightToLeft) > count_words(Direction::LeftToRight) {
+    if page_direction == PageDirection::RightToLeft
+        || count_words(Direction::RightToLeft) > count_words(Direction::LeftToRight)
+    {
         word_indexes.reverse();
         directions.reverse();
         reverse_runs(word_indexes, &directions, Direction::LeftToRight);

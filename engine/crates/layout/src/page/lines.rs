@@ -4,10 +4,10 @@ use std::ops::Range;
 
 use plainleaf_model::{PageContent, Rect, Word};
 
-use super::direction::sort_logically;
+use super::direction::{PageDirection, sort_logically};
 use super::font::measure_font;
 use super::fragments::{Fragment, build_fragments};
-use super::neighbors::link_fragments;
+use super::neighbors::{MAX_LABEL_GAP_EM, is_label, link_fragments};
 use crate::element::Font;
 use crate::marker::Marker;
 
@@ -36,13 +36,13 @@ pub struct Line {
 /// The upright lines of a page outside its tables, sorted by baseline.
 pub struct PageLines<'a> {
     pub page: &'a PageContent,
-    pub is_right_to_left: bool,
+    pub direction: PageDirection,
     pub word_indexes: Vec<u32>,
     pub lines: Vec<Line>,
 }
 
 impl<'a> PageLines<'a> {
-    pub fn build(page: &'a PageContent, is_excluded: &[bool], is_right_to_left: bool) -> Self {
+    pub fn build(page: &'a PageContent, is_excluded: &[bool], direction: PageDirection) -> Self {
         let mut fragments = build_fragments(page, is_excluded);
         fragments.sort_by(|first, second| first.baseline.total_cmp(&second.baseline));
         let next_indexes = link_fragments(page, &fragments);
@@ -51,8 +51,7 @@ impl<'a> PageLines<'a> {
             is_line_start[next_index] = false;
         }
         let word_indexes = Vec::with_capacity(page.words.len());
-        let mut result =
-            Self { page, is_right_to_left, word_indexes, lines: Vec::with_capacity(fragments.len()) };
+        let mut result = Self { page, direction, word_indexes, lines: Vec::with_capacity(fragments.len()) };
         for start_index in (0..fragments.len()).filter(|&index| is_line_start[index]) {
             let chain = std::iter::successors(Some(start_index), |&index| next_indexes[index]);
             result.push_line(&fragments[start_index], chain.map(|index| &fragments[index]));
@@ -65,14 +64,20 @@ impl<'a> PageLines<'a> {
         let start = self.word_indexes.len();
         let (mut bounds, mut widest, mut has_tab_gap) = (first.bounds, first, false);
         for fragment in fragments {
-            has_tab_gap |= fragment.bounds.left - bounds.right > MIN_TAB_GAP_EM * fragment.font_size;
+            // The tab after a label is an indent.
+            let min_gap_em = if self.word_indexes.len() == start + 1 && is_label(self.page, first) {
+                MAX_LABEL_GAP_EM
+            } else {
+                MIN_TAB_GAP_EM
+            };
+            has_tab_gap |= fragment.bounds.left - bounds.right > min_gap_em * fragment.font_size;
             bounds = bounds.union(&fragment.bounds);
             if fragment.bounds.width() > widest.bounds.width() {
                 widest = fragment;
             }
             self.word_indexes.extend(fragment.words.clone());
         }
-        sort_logically(self.page, &mut self.word_indexes[start..], self.is_right_to_left);
+        sort_logically(self.page, &mut self.word_indexes[start..], self.direction);
         let font = measure_font(self.page, &self.word_indexes[start..]);
         // Tall symbols and scripts would make successive lines overlap.
         bounds.top = widest.baseline - 0.8 * font.size;
@@ -93,7 +98,7 @@ impl<'a> PageLines<'a> {
 
     /// Converts page coordinates to the coordinates of [`Line::bounds`], and back.
     pub fn mirror(&self, bounds: Rect) -> Rect {
-        if self.is_right_to_left {
+        if self.direction == PageDirection::RightToLeft {
             Rect { left: self.page.width - bounds.right, right: self.page.width - bounds.left, ..bounds }
         } else {
             bounds

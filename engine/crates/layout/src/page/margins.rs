@@ -13,6 +13,8 @@ const MARGIN_FRACTION: f32 = 0.14;
 const MAX_MARGIN_BAND_HEIGHT_EM: f32 = 3.6;
 /// A header or footer stands further from the text than its lines do from each other.
 const MIN_MARGIN_GAP_EM: f32 = 0.6;
+/// The space around a paragraph or heading is about one blank line.
+const MAX_PARAGRAPH_GAP_EM: f32 = 1.6;
 /// Footnotes end in the bottom third of the page.
 const MIN_FOOTNOTE_BOTTOM_FRACTION: f32 = 0.66;
 
@@ -49,7 +51,22 @@ fn partition_margin(
     }
     let is_margin =
         band_end <= MARGIN_FRACTION * page_height && band_end - band_start <= MAX_MARGIN_BAND_HEIGHT_EM * em;
-    if is_margin { count } else { 0 }
+    let (band, rest) = regions.split_at(count);
+    let is_close =
+        rest.first().is_some_and(|next| get_distances(&next.bounds).0 - band_end < MAX_PARAGRAPH_GAP_EM * em);
+    if is_margin && !(is_close && is_drawn_within_body(band, rest, page_height)) { count } else { 0 }
+}
+
+/// A header or footer is drawn before or after the body. The first or last lines of a column are drawn within it.
+fn is_drawn_within_body(band: &[Region], rest: &[Region], page_height: f32) -> bool {
+    let body = rest.iter().filter(|region| {
+        region.bounds.bottom > MARGIN_FRACTION * page_height
+            && region.bounds.top < (1.0 - MARGIN_FRACTION) * page_height
+    });
+    let (first, last) = body.fold((u32::MAX, 0), |(first, last), region| {
+        (first.min(region.first_draw_index), last.max(region.last_draw_index))
+    });
+    band.iter().any(|region| (first..last).contains(&region.first_draw_index))
 }
 
 /// Moves the footnotes of every column behind the other `elements`, so that they do not interrupt the text.

@@ -22,6 +22,7 @@ use plainleaf_model::{PageContent, PageMethod, Rect};
 use plainleaf_tables::{TableRegion, find_tables};
 
 use self::breaks::StackLines;
+use self::direction::PageDirection;
 use self::lines::PageLines;
 use self::reading_order::{ReadingOrder, Region, get_extent};
 use self::rotated_text::RotatedText;
@@ -43,6 +44,10 @@ enum Source {
 
 /// Runs the stages that need one page only. Pages can be analyzed in parallel.
 pub fn analyze_page(content: &PageContent) -> PageLayout {
+    let direction = direction::detect_page_direction(&content.text);
+    let is_visual_order = direction == PageDirection::RightToLeft && content.method == PageMethod::Text;
+    let reordered = is_visual_order.then(|| direction::reorder_punctuation(content));
+    let content = reordered.as_ref().unwrap_or(content);
     let with_checkboxes = checkboxes::insert_checkboxes(content);
     let content = with_checkboxes.as_ref().unwrap_or(content);
     let tables = find_tables(content);
@@ -52,8 +57,7 @@ pub fn analyze_page(content: &PageContent) -> PageLayout {
     {
         is_in_table[word_index as usize] = true;
     }
-    let mut page_lines =
-        PageLines::build(content, &is_in_table, direction::is_mostly_right_to_left(&content.text));
+    let mut page_lines = PageLines::build(content, &is_in_table, direction);
     line_starts::attach_drop_caps(&mut page_lines);
     line_starts::detect_markers(&mut page_lines);
 
@@ -154,14 +158,14 @@ impl ElementBuilder<'_> {
                 let is_label = bounds.width() <= MAX_LABEL_WIDTH_EM * self.body_font.size
                     && self.figures.iter().any(|figure| figure.contains_center_of(&bounds));
                 let zone = if is_label && zone == Zone::Body { Zone::Figure } else { zone };
-                let stack = StackLines { page_lines, lines, bounds, column };
+                let stack = StackLines::new(page_lines, lines, bounds, column);
                 paragraphs::push_stack_elements(&stack, zone, self.is_code_marked, elements);
             }
             Source::Table(region) => {
                 let table = table_cells::build_table(
                     page_lines.page,
                     region,
-                    page_lines.is_right_to_left,
+                    page_lines.direction,
                     self.is_code_marked,
                 );
                 let content =

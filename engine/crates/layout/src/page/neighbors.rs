@@ -13,7 +13,7 @@ const MIN_ROW_OVERLAP_EM: f32 = 0.5;
 /// Kerning and italic overhang let neighbors overlap slightly.
 const MAX_KERNING_EM: f32 = 0.4;
 /// The tab after a list label or section number is half an inch or so, about 4 em.
-const MAX_LABEL_GAP_EM: f32 = 5.0;
+pub const MAX_LABEL_GAP_EM: f32 = 5.0;
 /// A label drawn apart from its text could be an equation number across a gutter, unless it is this close.
 const MAX_DETACHED_LABEL_GAP_EM: f32 = 1.9;
 /// The fields of a form line up after its longest label.
@@ -190,7 +190,8 @@ fn get_last_text<'a>(page: &'a PageContent, fragment: &Fragment) -> &'a str {
     page.get_word_text(&page.words[fragment.words.end as usize - 1])
 }
 
-fn is_label(page: &PageContent, fragment: &Fragment) -> bool {
+/// Whether `fragment` is only a list label, a section number or a checkbox.
+pub fn is_label(page: &PageContent, fragment: &Fragment) -> bool {
     get_only_word(page, fragment).is_some_and(|word| {
         parse_marker(word).is_some() || parse_section_depth(word).is_some() || word.starts_with(is_checkbox)
     })

@@ -11,6 +11,8 @@ use crate::element::{Content, Element, Font, Paragraph, Zone};
 
 /// An underline runs through the descenders.
 const MAX_UNDERLINE_OFFSET_EM: f32 = 0.35;
+/// An underline can skip the descenders.
+const MIN_UNDERLINED_FRACTION: f32 = 0.8;
 /// Bounds the search for an underline, which keeps a page of any density linear in time.
 const MAX_UNDERLINE_CANDIDATE_COUNT: usize = 128;
 /// A shorter line is a label, however much of its column it fills.
@@ -91,7 +93,7 @@ fn build_paragraph(
         first_word_width: stack.measure_first_word(first),
         last_line_room: if is_label { f32::INFINITY } else { right_edge - last.bounds.right },
         is_contents_entry: is_contents_entry(page_lines, last),
-        has_tab_gap: lines.iter().any(|line| line.has_tab_gap),
+        has_tab_gap: lines.iter().all(|line| line.has_tab_gap),
         is_rotated: false,
         is_underlined: lines.len() == 1 && is_underlined(page_lines, first),
         role: page_lines.get_last_word(first).tag.map(|tag| tag.role),
@@ -101,12 +103,19 @@ fn build_paragraph(
 
 fn is_underlined(page_lines: &PageLines, line: &Line) -> bool {
     let em = line.font.size;
-    page_lines.page.rules.iter().take(MAX_UNDERLINE_CANDIDATE_COUNT).any(|rule| {
-        let bounds = page_lines.mirror(rule.bounds);
-        (0.0..=MAX_UNDERLINE_OFFSET_EM * em).contains(&(bounds.bottom - line.baseline))
-            && (bounds.right - line.bounds.right).abs() <= em
-            && (line.bounds.left - em..=line.text_left + em).contains(&bounds.left)
-    })
+    let rules = page_lines
+        .page
+        .rules
+        .iter()
+        .take(MAX_UNDERLINE_CANDIDATE_COUNT)
+        .map(|rule| page_lines.mirror(rule.bounds));
+    let underlines = rules.filter(|rule| {
+        (0.0..=MAX_UNDERLINE_OFFSET_EM * em).contains(&(rule.bottom - line.baseline))
+            && rule.left >= line.bounds.left - em
+            && rule.right <= line.bounds.right + em
+    });
+    underlines.map(|rule| rule.width()).sum::<f32>()
+        > MIN_UNDERLINED_FRACTION * (line.bounds.right - line.text_left)
 }
 
 /// Returns the font of the middle line, with the flags that all `lines` share.

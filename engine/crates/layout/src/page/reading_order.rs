@@ -145,7 +145,11 @@ impl ReadingOrder {
         let is_interleaved = section.is_interleaved || band.is_interleaved;
         let has_text = band.first_draw_index <= band.last_draw_index
             && section.first_draw_index <= section.last_draw_index;
-        let is_drawn_after = has_text && band.first_draw_index > section.last_draw_index;
+        // The last column is drawn last in any case.
+        let is_in_last_column =
+            matches!(section.x_ranges[..], [.., (_, gutter_left), _] if band.x_ranges[0].0 > gutter_left);
+        let is_drawn_after =
+            has_text && !is_in_last_column && band.first_draw_index > section.last_draw_index;
         let is_drawn_before = has_text && band.last_draw_index < section.first_draw_index;
         if is_drawn_after && self.is_draw_order_original && !is_interleaved {
             return false;

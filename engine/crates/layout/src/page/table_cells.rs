@@ -3,7 +3,7 @@
 use plainleaf_model::{PageContent, RichText, Table, Word};
 use plainleaf_tables::TableRegion;
 
-use super::direction::sort_logically;
+use super::direction::{PageDirection, sort_logically};
 use super::inline_text::TextBuilder;
 use crate::marker::is_bullet_glyph;
 use crate::text_edits::map_span_offsets;
@@ -19,14 +19,14 @@ const MIN_LEADER_DOT_COUNT: usize = 4;
 pub fn build_table(
     page: &PageContent,
     region: &mut TableRegion,
-    is_right_to_left: bool,
+    direction: PageDirection,
     is_code_marked: bool,
 ) -> Table {
     let build_row = |row: &mut Vec<Vec<u32>>| {
-        if is_right_to_left {
+        if direction == PageDirection::RightToLeft {
             row.reverse();
         }
-        row.iter_mut().map(|cell| build_cell(page, cell, is_right_to_left, is_code_marked)).collect()
+        row.iter_mut().map(|cell| build_cell(page, cell, direction, is_code_marked)).collect()
     };
     Table { rows: region.rows.iter_mut().map(build_row).collect() }
 }
@@ -34,7 +34,7 @@ pub fn build_table(
 fn build_cell(
     page: &PageContent,
     word_indexes: &mut [u32],
-    is_right_to_left: bool,
+    direction: PageDirection,
     is_code_marked: bool,
 ) -> RichText {
     let get_word = |index: u32| &page.words[index as usize];
@@ -44,7 +44,7 @@ fn build_cell(
     let is_same_line =
         |&first: &u32, &second: &u32| get_pitch_em(get_word(first), get_word(second)) < MIN_LINE_PITCH_EM;
     for line in word_indexes.chunk_by_mut(is_same_line) {
-        sort_logically(page, line, is_right_to_left);
+        sort_logically(page, line, direction);
         let first = get_word(line[0]);
         if previous.is_some_and(|previous| {
             get_pitch_em(previous, first) >= MIN_PARAGRAPH_PITCH_EM

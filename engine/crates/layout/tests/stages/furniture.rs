@@ -52,3 +52,11 @@ fn a_heading_that_counts_with_the_pages_is_kept() {
     });
     assert_eq!(markdown.matches("## Question").count(), 3);
 }
+
+#[test]
+fn a_page_number_that_moves_to_the_other_edge_is_removed() {
+    let markdown = convert_pages(|page, number| {
+        page.draw_text(300.0, if number == 1 { 750.0 } else { 40.0 }, &number.to_string())
+    });
+    assert_eq!(markdown, get_three_paragraphs());
+}

@@ -97,3 +97,24 @@ fn a_wrapped_heading_is_one_line() {
         TestPage::new().with_bold_font(18.0).draw_lines(LEFT, 200.0, &["Notes on the", "Second Edition"]);
     assert_eq!(list_headings(&page.draw_prose(260.0).into_markdown()), ["# Notes on the Second Edition"]);
 }
+
+#[test]
+fn a_chapter_number_joins_the_title_under_it() {
+    let page = TestPage::new()
+        .with_bold_font(24.0)
+        .draw_text(LEFT, 200.0, "4")
+        .with_bold_font(16.0)
+        .draw_text(LEFT, 230.0, "Basis Fields");
+    assert_eq!(list_headings(&page.draw_prose(260.0).into_markdown()), ["## 4 Basis Fields"]);
+}
+
+#[test]
+fn a_cover_has_only_its_title_as_a_heading() {
+    let cover = TestPage::new()
+        .with_bold_font(24.0)
+        .draw_text(LEFT, 200.0, "Annual Report")
+        .with_bold_font(16.0)
+        .draw_text(LEFT, 500.0, "Jane Miller");
+    let markdown = convert_to_markdown([cover, create_page(&[(14.0, "Scope")])]);
+    assert_eq!(list_headings(&markdown), ["# Annual Report", "## Scope"]);
+}

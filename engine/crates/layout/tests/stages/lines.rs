@@ -1,4 +1,4 @@
-use plainleaf_model::{PageMethod, Rect, TextStyle};
+use plainleaf_model::{PageMethod, Rect, ShapeKind, TextStyle};
 
 use crate::test_page::{LEFT, TestPage};
 
@@ -88,4 +88,29 @@ fn recognized_words_with_jitter_form_one_paragraph() {
         word.font_size += jitter;
     }
     assert_eq!(page.into_markdown(), crate::test_page::get_prose());
+}
+
+#[test]
+fn punctuation_follows_its_number_in_a_right_to_left_line() {
+    assert_eq!(TestPage::new().draw_text(300.0, 300.0, ".2026 בשנת נחתם").into_markdown(), "נחתם בשנת 2026.");
+}
+
+#[test]
+fn a_form_value_drawn_last_follows_its_label() {
+    let page = TestPage::new().draw_text(LEFT, 300.0, "Full name:").draw_text(LEFT, 340.0, "Thank you.");
+    assert_eq!(
+        page.draw_text(150.0, 300.0, "Ada Lovelace").into_markdown(),
+        "Full name: Ada Lovelace\n\nThank you."
+    );
+}
+
+#[test]
+fn drawn_checkboxes_show_their_state() {
+    let page = TestPage::new().draw_text(LEFT + 12.0, 300.0, "Yes").draw_text(LEFT + 52.0, 300.0, "No");
+    let (first, second) =
+        (Rect::new(LEFT, 292.0, LEFT + 9.0, 301.0), Rect::new(LEFT + 40.0, 292.0, LEFT + 49.0, 301.0));
+    assert_eq!(
+        page.draw_frame(first).draw_frame(second).draw_shape(ShapeKind::Path, second).into_markdown(),
+        "☐ Yes ☒ No"
+    );
 }

@@ -61,3 +61,11 @@ fn a_list_continues_on_the_next_page() {
     let second = draw_item(TestPage::new(), 0.0, 200.0, "2.", "Replace the gutters");
     assert_eq!(convert_to_markdown([first, second]), "1. Inspect the roof\n2. Replace the gutters");
 }
+
+#[test]
+fn a_single_asterisk_marks_a_note() {
+    assert_eq!(
+        TestPage::new().draw_text(LEFT, 300.0, "* Prices include tax.").into_markdown(),
+        "\\* Prices include tax."
+    );
+}

@@ -1,3 +1,5 @@
+use plainleaf_model::{Rect, ShapeKind};
+
 use crate::test_page::{LEFT, PROSE_LINES, RIGHT_COLUMN_LEFT, TestPage, get_prose};
 
 const LEFT_LINES: [&str; 4] = [
@@ -88,4 +90,40 @@ fn the_right_column_is_read_first_on_a_right_to_left_page() {
     let page = TestPage::new().draw_text(LEFT, 300.0, "שמאל").draw_text(LEFT, 330.0, "סוף");
     let page = page.draw_text(400.0, 305.0, "ימין").draw_text(400.0, 335.0, "אמצע");
     assert_eq!(page.into_markdown(), "ימין\n\nאמצע\n\nשמאל\n\nסוף");
+}
+
+#[test]
+fn a_sidebar_is_read_whole_although_its_gaps_alternate_with_the_main_column() {
+    let page = TestPage::new().draw_text(LEFT, 300.0, "Phone.").draw_text(LEFT, 360.0, "Skills.");
+    let page = page
+        .draw_text(200.0, 300.0, "Name.")
+        .draw_text(200.0, 330.0, "Role.")
+        .draw_text(200.0, 360.0, "Career.");
+    assert_eq!(page.into_markdown(), "Phone.\n\nSkills.\n\nName.\n\nRole.\n\nCareer.");
+}
+
+#[test]
+fn a_grid_drawn_row_by_row_is_read_row_by_row() {
+    let page =
+        draw_columns(TestPage::new()).draw_prose(360.0).draw_lines(RIGHT_COLUMN_LEFT, 360.0, &PROSE_LINES);
+    assert_eq!(page.into_markdown(), format!("{}\n\n{1}\n\n{1}", get_both_columns(), get_prose()));
+}
+
+#[test]
+fn the_end_of_a_column_in_the_bottom_margin_is_not_a_footer() {
+    let page = TestPage::new().draw_lines(LEFT, 660.0, &LEFT_LINES).draw_text(LEFT, 716.0, "One more line.");
+    let page = page.draw_lines(RIGHT_COLUMN_LEFT, 660.0, &RIGHT_LINES);
+    assert_eq!(
+        page.into_markdown(),
+        format!("{}\n\nOne more line.\n\n{}", LEFT_LINES.join(" "), RIGHT_LINES.join(" "))
+    );
+}
+
+#[test]
+fn a_caption_beside_a_spanning_picture_precedes_the_columns() {
+    let page = TestPage::new().draw_lines(LEFT, 300.0, &LEFT_LINES).draw_text(420.0, 275.0, "The old quay.");
+    let page = page
+        .draw_lines(RIGHT_COLUMN_LEFT, 300.0, &RIGHT_LINES)
+        .draw_shape(ShapeKind::Image, Rect::new(LEFT, 120.0, 400.0, 280.0));
+    assert_eq!(page.into_markdown(), format!("The old quay.\n\n{}", get_both_columns()));
 }

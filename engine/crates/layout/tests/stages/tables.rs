@@ -37,3 +37,16 @@ fn tables_with_text_between_them_stay_apart() {
     let markdown = convert_to_markdown([TestPage::new().draw_table(600.0, &FIRST_ROWS), second]);
     assert_eq!(markdown.matches("| Item | Price |").count(), 2);
 }
+
+#[test]
+fn a_table_that_ends_in_mid_page_does_not_continue_without_its_header() {
+    let second = TestPage::new().draw_table(100.0, &[&["Paint", "45"], &["Glue", "6"]]);
+    let markdown = convert_to_markdown([TestPage::new().draw_table(100.0, &FIRST_ROWS), second]);
+    assert!(markdown.starts_with(&format!("{FIRST_MARKDOWN}\n\n")));
+}
+
+#[test]
+fn the_header_row_has_no_bold_markup() {
+    let markdown = TestPage::new().with_bold_font(10.0).draw_table(260.0, &FIRST_ROWS).into_markdown();
+    assert!(markdown.starts_with("| Item | Price |"));
+}

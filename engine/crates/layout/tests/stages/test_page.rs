@@ -103,6 +103,17 @@ impl TestPage {
         self
     }
 
+    pub fn draw_frame(mut self, frame: Rect) -> Self {
+        let sides = [
+            Rect { bottom: frame.top, ..frame },
+            Rect { left: frame.right, ..frame },
+            Rect { top: frame.bottom, ..frame },
+            Rect { right: frame.left, ..frame },
+        ];
+        self.content.rules.extend(sides.map(|bounds| Rule { bounds }));
+        self
+    }
+
     /// Draws a fully ruled table with cells of 150 by 30 points. A `\n` wraps a cell.
     pub fn draw_table(mut self, top: f32, rows: &[&[&str]]) -> Self {
         let get_x = |index: usize| LEFT + 150.0 * index as f32;

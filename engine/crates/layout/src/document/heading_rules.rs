@@ -1,20 +1,18 @@
-//! Decides from its type, wording and surroundings whether a paragraph is a heading.
+//! Decides from its type and surroundings whether a paragraph is a heading.
 
 use plainleaf_model::StructureRole;
 
-use crate::characters::{count_letters, get_final_character, is_all_uppercase, starts_lowercase};
+use super::heading_wording::{
+    MAX_LINE_COUNT, get_section_depth, has_heading_form, has_real_words, is_caption, is_phrase, is_title_case,
+};
+use crate::characters::{get_final_character, is_all_uppercase, starts_lowercase};
 use crate::element::{Content, Element, Font, Paragraph, Zone};
-use crate::marker::{is_division_label, parse_section_depth, starts_with_caption_label};
+use crate::marker::{is_division_label, starts_with_caption_label};
 
-/// A heading is a phrase. Only display sizes wrap it over more than three lines.
-const MAX_LINE_COUNT: u32 = 4;
-const MAX_CHARACTER_COUNT: usize = 200;
 /// A heading in the size of the text is recognizable only while it is short.
 const MAX_TEXT_SIZE_CHARACTER_COUNT: usize = 120;
-/// A heading in the very font of the text is a few capitalized words.
-const MAX_PLAIN_WORD_COUNT: usize = 6;
-/// Title case leaves words up to this length, such as "of" and "with", in lowercase.
-const MAX_MINOR_WORD_LENGTH: usize = 4;
+/// A subtitle, an author and a date can stand between a heading and its text.
+const MAX_LEAD_IN_COUNT: usize = 4;
 /// Text this much larger than the body is display type, which needs no other evidence.
 const DISPLAY_SIZE_RATIO: f32 = 1.3;
 /// Bold, capital or sans-serif headings can be a point smaller than the body. Smaller text is a label.
@@ -30,8 +28,6 @@ const MAX_SPACE_BELOW_EM: f32 = 3.5;
 const MAX_FIRST_LINE_SPACE_BELOW_EM: f32 = 1.9;
 /// A running head this large, in points, still exceeds the text of a page that has only captions.
 const MAX_RUNNING_HEAD_SIZE: f32 = 10.0;
-/// Words that start a note under a table or figure.
-const NOTE_LABELS: [&str; 4] = ["source:", "sources:", "note:", "notes:"];
 
 /// A paragraph that has the form of a heading, with the elements that it is compared with.
 pub struct Candidate<'a> {
@@ -45,54 +41,6 @@ pub struct Candidate<'a> {
 
 pub fn is_display_size(font: &Font, body_font: &Font) -> bool {
     font.size >= DISPLAY_SIZE_RATIO * body_font.size
-}
-
-pub fn has_heading_form(paragraph: &Paragraph) -> bool {
-    let text = &paragraph.text.text;
-    paragraph.line_count <= MAX_LINE_COUNT
-        && !paragraph.is_contents_entry
-        && !paragraph.is_rotated
-        && (text.len() <= MAX_CHARACTER_COUNT || text.chars().count() <= MAX_CHARACTER_COUNT)
-        && text.chars().filter(|character| character.is_alphabetic()).nth(1).is_some()
-}
-
-pub fn get_section_depth(paragraph: &Paragraph) -> Option<u8> {
-    parse_section_depth(paragraph.get_first_word())
-}
-
-pub fn is_caption(paragraph: &Paragraph) -> bool {
-    starts_with_caption_label(&paragraph.text.text)
-        || paragraph.role == Some(StructureRole::Caption)
-        || NOTE_LABELS.iter().any(|label| paragraph.get_first_word().eq_ignore_ascii_case(label))
-}
-
-/// Whether `text` is mostly words, unlike a formula, a row of figures or an address on the web.
-fn is_phrase(text: &str) -> bool {
-    let text = text
-        .split_once(' ')
-        .filter(|(label, _)| parse_section_depth(label).is_some())
-        .map_or(text, |(_, title)| title);
-    let is_aside = text.starts_with(['(', '[']) && text.find([')', ']']) == Some(text.len() - 1);
-    let is_quotation = text.starts_with(['“', '"', '«'])
-        && text.ends_with(['”', '"', '»'])
-        && text.split(' ').count() > MAX_PLAIN_WORD_COUNT;
-    let visible_count = text.chars().filter(|character| !character.is_whitespace()).count();
-    !is_aside
-        && !is_quotation
-        && 2 * count_letters(text) > visible_count
-        && !text.contains(['=', '@', '≤', '≥', '∑', '∫'])
-        && !text.contains("://")
-}
-
-fn is_title_case(text: &str) -> bool {
-    let is_title_word = |word: &str| {
-        word.starts_with(char::is_uppercase)
-            || (word.len() <= MAX_MINOR_WORD_LENGTH && starts_lowercase(word))
-    };
-    text.split(' ').all(is_title_word)
-        && text.split(' ').count() <= MAX_PLAIN_WORD_COUNT
-        && text.ends_with(char::is_alphabetic)
-        && !text.contains([',', ':', '\n'])
 }
 
 impl<'a> Candidate<'a> {
@@ -141,6 +89,7 @@ impl<'a> Candidate<'a> {
             || self.continues_caption()
             || !is_phrase(text)
             || self.is_among_contents_entries()
+            || self.is_figure_label()
         {
             return false;
         }
@@ -232,10 +181,12 @@ impl<'a> Candidate<'a> {
                     !self.previous.is_some_and(is_beside) && !self.following.first().is_some_and(is_beside);
                 let font = &self.paragraph.font;
                 let is_numbered = get_section_depth(self.paragraph).is_some();
+                let is_emphasized = font.is_larger_than(self.body_font)
+                    || (font.is_bold && !self.body_font.is_larger_than(font));
                 is_alone
                     && (!self.paragraph.has_tab_gap || (is_numbered && font.is_bold))
                     && self.paragraph.role != Some(StructureRole::Artifact)
-                    && ((font.is_larger_than(self.body_font) && font.size > MAX_RUNNING_HEAD_SIZE)
+                    && ((is_emphasized && font.size > MAX_RUNNING_HEAD_SIZE)
                         || self.get_space_below_em() <= MAX_FIRST_LINE_SPACE_BELOW_EM)
             }
             // Ornaments around a heading look like a drawing.
@@ -256,6 +207,25 @@ impl<'a> Candidate<'a> {
             previous.bounds.expand(self.paragraph.font.size).intersects(&self.element.bounds)
                 && previous.as_paragraph().is_some_and(is_bare_label)
         })
+    }
+
+    /// A figure's caption stands under it, so the line directly above one is an axis title or a legend.
+    /// OCR also reads marks in pictures as large text, which has no real word or no text under it.
+    fn is_figure_label(&self) -> bool {
+        let is_above_caption = self.get_space_below_em() < MAX_SPACE_BELOW_EM
+            && !self.is_aligned_with_next()
+            && self
+                .get_next_paragraph()
+                .is_some_and(|next| is_caption(next) && next.text.text.starts_with(['F', 'f']));
+        let is_followed_by_text = || {
+            self.following.iter().take(MAX_LEAD_IN_COUNT).any(|next| {
+                next.as_paragraph()
+                    .is_none_or(|next| next.is_prose() || next.marker.is_some() || next.is_contents_entry)
+            })
+        };
+        let is_recognition_noise = self.paragraph.font.is_estimated
+            && !(has_real_words(&self.paragraph.text.text) && (self.index == 0 || is_followed_by_text()));
+        is_above_caption || is_recognition_noise
     }
 
     /// A table of contents lists its parts without page numbers.

@@ -2,7 +2,8 @@
 
 use plainleaf_model::{OutlineEntry, StructureRole};
 
-use super::heading_rules::{Candidate, get_section_depth, has_heading_form, is_caption, is_display_size};
+use super::heading_rules::{Candidate, is_display_size};
+use super::heading_wording::{get_section_depth, has_heading_form, is_caption};
 use super::outline::OutlineIndex;
 use crate::characters::is_all_uppercase;
 use crate::element::{Element, Font, PageLayout, Paragraph};

@@ -6,6 +6,7 @@ mod furniture;
 mod heading_levels;
 mod heading_parts;
 mod heading_rules;
+mod heading_wording;
 mod headings;
 mod hyphens;
 mod outline;

@@ -2,9 +2,10 @@
 
 use plainleaf_model::{Rect, StructureRole};
 
-use super::lines::{Line, MIN_TAB_GAP_EM, PageLines};
+use super::contents::is_contents_entry;
+use super::lines::{Line, PageLines};
 use super::stacks::{PITCH_TOLERANCE, find_median};
-use crate::characters::{ends_sentence, is_checkbox, is_cjk, is_hyphen, parse_page_number, starts_lowercase};
+use crate::characters::{ends_sentence, is_checkbox, is_cjk, is_hyphen, starts_lowercase};
 use crate::marker::{MarkerKind, SHAPE_BULLET, is_bullet_glyph, starts_with_caption_label};
 
 /// A paragraph indent is 1 em or more. Smaller offsets are side bearings, hung quotes or OCR jitter.
@@ -312,22 +313,4 @@ fn is_centered(first: &Line, second: &Line) -> bool {
     let tolerance = MIN_INDENT_EM * second.font.size;
     (first.bounds.center_x() - second.bounds.center_x()).abs() < tolerance / 2.0
         && (first.bounds.left - second.bounds.left).abs() >= tolerance
-}
-
-/// Whether `line` ends in a page number after a dot leader or a tab.
-pub fn is_contents_entry(page_lines: &PageLines, line: &Line) -> bool {
-    let last_text = page_lines.get_last_text(line);
-    let (leader, number) = last_text.rsplit_once(['.', '…']).unwrap_or(("", last_text));
-    if parse_page_number(number).is_none() {
-        return false;
-    }
-    let mut preceding_words = page_lines.iter_words(line).rev().skip(1);
-    let Some(preceding) = preceding_words.next() else { return leader.ends_with("..") };
-    let preceding_text = page_lines.page.get_word_text(preceding);
-    let gap = -preceding.bounds.horizontal_overlap(&page_lines.get_last_word(line).bounds);
-    leader.ends_with("..")
-        || preceding_text.ends_with("..")
-        || preceding_text.ends_with("……")
-        || (preceding_text == "." && !preceding.is_attached)
-        || (leader.is_empty() && gap > MIN_TAB_GAP_EM * line.font.size)
 }

@@ -46,6 +46,10 @@ impl Fragment {
         (bottom - top) / self.font_size.min(font_size)
     }
 
+    pub fn is_drawn_next_to(&self, other: &Self) -> bool {
+        self.words.end == other.words.start || other.words.end == self.words.start
+    }
+
     fn can_append(&self, previous: &Word, word: &Word, text: &str) -> bool {
         let em = self.font_size.max(word.font_size);
         let gap = word.bounds.left - self.bounds.right;

@@ -3,10 +3,12 @@
 mod breaks;
 mod checkboxes;
 mod code;
+mod contents;
 mod direction;
 mod figures;
 mod font;
 mod fragments;
+mod gutters;
 mod inline_text;
 mod line_starts;
 mod lines;

@@ -5,6 +5,7 @@ use std::cmp::Ordering;
 use plainleaf_model::{PageContent, Rect};
 
 use super::fragments::{Fragment, MAX_SCRIPT_SIZE_RATIO, MAX_SIZE_RATIO, MAX_WORD_GAP_EM};
+use super::gutters::{ALIGNMENT_TOLERANCE_EM, Gap, MIN_ALIGNED_LINE_COUNT, find_gutters};
 use crate::characters::{is_checkbox, parse_page_number};
 use crate::marker::{parse_marker, parse_section_depth};
 
@@ -18,41 +19,23 @@ pub const MAX_LABEL_GAP_EM: f32 = 5.0;
 const MAX_DETACHED_LABEL_GAP_EM: f32 = 1.9;
 /// The fields of a form line up after its longest label.
 const MAX_FIELD_GAP_EM: f32 = 10.0;
-const MAX_FIELD_LABEL_WORD_COUNT: usize = 4;
-/// A text column holds at least about 18 characters a line. Labels and amounts are narrower.
-const MIN_COLUMN_WIDTH_EM: f32 = 9.0;
-/// Wide spaces in justified text line up on two lines by chance, but rarely on three.
-const MIN_ALIGNED_LINE_COUNT: usize = 3;
-/// The aligned lines follow each other, at double spacing at most.
-const MAX_ALIGNED_SPAN_EM: f32 = 5.5;
-/// The lines of a column start at the same x, allowing for side bearings and OCR jitter.
-const ALIGNMENT_TOLERANCE_EM: f32 = 0.3;
-/// A gutter extends past its aligned lines by a short paragraph or a heading.
-const GUTTER_EXTENSION_EM: f32 = 4.0;
+/// A label or value is a few words, and a line of the next column more.
+const MAX_FIELD_WORD_COUNT: usize = 5;
 /// Bounds the neighbor search, which keeps a page of any density linear in time.
 const MAX_CANDIDATE_COUNT: usize = 400;
-
-/// The white space between two fragments that are each other's nearest neighbor.
-struct Gap {
-    left_index: usize,
-    right_index: usize,
-    /// Has no height: `top` and `bottom` are the baseline.
-    bounds: Rect,
-    em: f32,
-}
 
 /// Returns, for each fragment, the index of the fragment that continues its line to the right.
 /// `fragments` is sorted by baseline.
 pub fn link_fragments(page: &PageContent, fragments: &[Fragment]) -> Vec<Option<usize>> {
     let mut gaps = find_gaps(fragments);
     gaps.sort_unstable_by(|first, second| first.bounds.right.total_cmp(&second.bounds.right));
-    let gutters = find_gutters(fragments, &gaps);
+    let gutters = find_gutters(page, fragments, &gaps);
     let mut next_indexes = vec![None; fragments.len()];
     let mut has_previous = vec![false; fragments.len()];
     for gap in &gaps {
         let (left, right) = (&fragments[gap.left_index], &fragments[gap.right_index]);
         let width_em = gap.bounds.width() / gap.em;
-        let is_drawn_in_sequence = left.words.end == right.words.start || right.words.end == left.words.start;
+        let is_drawn_in_sequence = left.is_drawn_next_to(right);
         let max_label_gap_em =
             if is_drawn_in_sequence { MAX_LABEL_GAP_EM } else { MAX_DETACHED_LABEL_GAP_EM };
         let is_label =
@@ -61,8 +44,10 @@ pub fn link_fragments(page: &PageContent, fragments: &[Fragment]) -> Vec<Option<
         // Form values are drawn after the page's own text.
         let is_field_value = || {
             width_em <= MAX_FIELD_GAP_EM
+                && right.words.start > left.words.end
+                && right.words.len() <= MAX_FIELD_WORD_COUNT
                 && get_last_text(page, left).ends_with([':', '：'])
-                && left.words.len() <= MAX_FIELD_LABEL_WORD_COUNT
+                && left.words.len() <= MAX_FIELD_WORD_COUNT
         };
         if width_em <= MAX_WORD_GAP_EM
             || is_label()
@@ -118,41 +103,6 @@ fn find_gaps(fragments: &[Fragment]) -> Vec<Gap> {
         })
     };
     nearest_right.iter().enumerate().filter_map(create_gap).collect()
-}
-
-/// Splits `gaps`, sorted by their right edge, into runs that end at the same x.
-fn group_aligned_gaps(gaps: &[Gap]) -> impl Iterator<Item = &[Gap]> {
-    gaps.chunk_by(|first, second| {
-        second.bounds.right - first.bounds.right <= ALIGNMENT_TOLERANCE_EM * first.em
-    })
-}
-
-/// Finds the vertical lines where text columns meet, which matter when a page is drawn row by row.
-fn find_gutters(fragments: &[Fragment], gaps: &[Gap]) -> Vec<Rect> {
-    let is_wide = |gap: &&Gap| gap.bounds.width() > MAX_WORD_GAP_EM * gap.em;
-    let separates_columns = |gap: &&Gap| {
-        let narrower_width =
-            fragments[gap.left_index].bounds.width().min(fragments[gap.right_index].bounds.width());
-        narrower_width >= MIN_COLUMN_WIDTH_EM * gap.em
-    };
-    let create_gutter = |aligned_gaps: &[Gap]| {
-        let wide_gaps = || aligned_gaps.iter().filter(is_wide);
-        let column_gap_count = wide_gaps().filter(separates_columns).count();
-        if column_gap_count < MIN_ALIGNED_LINE_COUNT || 2 * column_gap_count < wide_gaps().count() {
-            return None;
-        }
-        let first = wide_gaps().find(separates_columns)?;
-        let mut baselines: Vec<f32> = wide_gaps().map(|gap| gap.bounds.top).collect();
-        baselines.sort_unstable_by(f32::total_cmp);
-        baselines
-            .windows(MIN_ALIGNED_LINE_COUNT)
-            .find(|run| run[run.len() - 1] - run[0] <= MAX_ALIGNED_SPAN_EM * first.em)?;
-        let extent = wide_gaps().fold(first.bounds, |extent, gap| extent.union(&gap.bounds));
-        let x = first.bounds.right - ALIGNMENT_TOLERANCE_EM * first.em;
-        let extension = GUTTER_EXTENSION_EM * first.em;
-        Some(Rect::new(x, extent.top - extension, x, extent.bottom + extension))
-    };
-    group_aligned_gaps(gaps).filter_map(create_gutter).take(MAX_CANDIDATE_COUNT).collect()
 }
 
 /// A table of contents may draw its page numbers apart from its entries. They end their line, one above another.

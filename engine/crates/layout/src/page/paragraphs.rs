@@ -2,8 +2,9 @@
 
 use plainleaf_model::Rect;
 
-use super::breaks::{Break, MIN_INDENT_EM, StackLines, is_contents_entry};
+use super::breaks::{Break, MIN_INDENT_EM, StackLines};
 use super::code::{format_code, is_code_line};
+use super::contents::is_contents_entry;
 use super::inline_text::TextBuilder;
 
 use super::lines::{Line, PageLines};

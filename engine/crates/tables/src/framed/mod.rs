@@ -18,6 +18,8 @@ pub use frames::Frame;
 
 /// A row outside the frame is no farther from it than one blank line.
 const MAX_OUTSIDE_ROW_GAP_EM: f32 = 1.2;
+/// The blank height between the lines of one cell.
+const MAX_WRAP_GAP_EM: f32 = 0.6;
 /// Cells of one row share their baseline more exactly than unrelated text does.
 const BASELINE_TOLERANCE_EM: f32 = 0.15;
 /// Unrelated text beside a frame is level with no more than this share of its rows.
@@ -159,7 +161,13 @@ impl PhrasePool<'_> {
                     && !frame.bounds.contains_center_of(&phrase.bounds)
                     && !self.is_in_frame(phrase)
             };
-            if !row.has_gutter() || page.is_caption_or_note(&row) || !row.phrases.iter().all(fits_column) {
+            let is_wrapped_cell = !rows.is_empty()
+                && -previous.vertical_overlap(&row.bounds) < row.font_size * MAX_WRAP_GAP_EM
+                && frame.dividers.first().is_some_and(|divider| divider.position < row.bounds.left);
+            if !(row.has_gutter() || is_wrapped_cell)
+                || page.is_caption_or_note(&row)
+                || !row.phrases.iter().all(fits_column)
+            {
                 break;
             }
             previous = row.bounds;

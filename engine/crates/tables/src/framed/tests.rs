@@ -159,3 +159,16 @@ fn a_framed_text_with_a_title_is_not_a_table() {
         ";
     assert_no_table(&TestPage::new(picture));
 }
+
+#[test]
+fn wrapped_text_under_a_boxed_header_does_not_end_the_table() {
+    let picture = "
+        +------+-----------+-------+
+        | Date | Details   | Total |
+        +------+-----------+-------+
+          1/3    Fare to     90.00
+                 Oslo
+          2/3    Hotel       45.00
+        ";
+    assert_table(picture, &["Date|Details|Total", "1/3|Fare to Oslo|90.00", "2/3|Hotel|45.00"]);
+}

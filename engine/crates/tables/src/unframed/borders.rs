@@ -2,7 +2,7 @@
 
 use super::growth::{Growth, MAX_ROW_GAP_EM, Role};
 use super::profile::Fit;
-use crate::page::Line;
+use crate::page::{Line, Phrase};
 use crate::text;
 
 /// Cell padding puts a rule at most this far from the middle of the nearest line.
@@ -28,9 +28,16 @@ impl Growth<'_> {
                 && self
                     .has_rule_between(line.middle() - line.font_size * MAX_RULE_DISTANCE_EM, line.middle());
             let gap_em = line.measure_gap_em(below);
+            // A title between the table's own rules is its first row.
+            let is_boxed = is_ruled_off && is_under_rule;
+            let Phrase { start, end, .. } = line.phrases[0];
+            // An abbreviated label such as "No." also ends with a period, but is capitalized and fits its column.
+            let ends_caption = !is_under_rule
+                && text::ends_sentence(self.page.get_text(end - 1))
+                && (*role == Role::Spanning || text::starts_lowercase(self.page.get_text(start)));
             let is_title = !line.has_gutter()
-                && fit.has_stub
-                && (*role == Role::Spanning || (is_ruled_off && !is_under_rule));
+                && !is_boxed
+                && (ends_caption || (fit.has_stub && (*role == Role::Spanning || is_ruled_off)));
             if is_title || gap_em > MAX_ROW_GAP_EM {
                 break;
             }

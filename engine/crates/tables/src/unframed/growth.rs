@@ -120,7 +120,9 @@ impl Growth<'_> {
         };
         if gap_em > max_gap_em
             || is_heading
-            || (fit.has_stub && fit.aligned_count < 3 && self.page.is_caption_or_note(line))
+            || ((fit.has_stub || !keeps_gutters)
+                && fit.aligned_count < 3
+                && self.page.is_caption_or_note(line))
         {
             return None;
         }

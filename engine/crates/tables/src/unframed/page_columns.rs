@@ -30,17 +30,22 @@ struct Side<'a> {
 }
 
 /// Returns the x range of a gutter of `lines` that has independent content on its two sides.
+/// There must be at least two `lines`.
 pub fn find_page_gutter(page: &PageIndex, lines: &[Line], profile: &Profile) -> Option<Range<f32>> {
     let (first, last) = (&lines[0], &lines[lines.len() - 1]);
     let (top, bottom) = (first.bounds.top - first.font_size, last.bounds.bottom + last.font_size);
-    let is_ruled = page.has_rule(first.middle()..last.middle(), profile.left()..profile.right());
+    let has_rule_between = |above: &Line, below: &Line| {
+        page.has_rule(above.middle()..below.middle(), profile.left()..profile.right())
+    };
+    let is_ruled = has_rule_between(first, last);
+    // A rule next to the first or last line may belong to a running header or footer.
+    let is_ruled_inside = has_rule_between(&lines[1], &lines[lines.len() - 2]);
     let gutters = profile
         .bands
         .windows(2)
         .take(MAX_GUTTER_COUNT)
         .map(|pair| (pair, (pair[0].right + pair[1].left) / 2.0));
-    let gutters: Vec<_> =
-        gutters.filter(|&(_, x)| !is_ruled || !page.horizontal_rulings.crosses(top, bottom, x)).collect();
+    let gutters: Vec<_> = gutters.collect();
     let interleavings: Vec<f32> =
         gutters.iter().map(|&(_, x)| measure_interleaving(page, lines, x)).collect();
     let has_row_order = interleavings.iter().any(|&interleaving| interleaving > MIN_ROW_ORDER_INTERLEAVING);
@@ -54,7 +59,14 @@ pub fn find_page_gutter(page: &PageIndex, lines: &[Line], profile: &Profile) -> 
             page,
             neighbors().filter_map(|(_, after)| after).filter(|phrase| phrase.bounds.left < bands[1].right),
         );
-        let is_independent = if page.content.method == PageMethod::Ocr {
+        let is_tied_by_rule = match (left.is_prose, right.is_prose) {
+            (false, false) => is_ruled,
+            (true, true) => is_ruled_inside && interleaving >= MAX_COLUMN_ORDER_INTERLEAVING,
+            _ => is_ruled_inside,
+        };
+        let is_independent = if is_tied_by_rule && page.horizontal_rulings.crosses(top, bottom, x) {
+            false
+        } else if page.content.method == PageMethod::Ocr {
             (left.is_prose || right.is_prose) && !do_entries_start_together(page, &left, &right)
         } else if interleaving < MAX_COLUMN_ORDER_INTERLEAVING {
             // A gutter in column order between gutters in row order lies between two tables.

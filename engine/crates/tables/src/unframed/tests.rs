@@ -78,3 +78,30 @@ fn the_wrapped_end_of_the_last_row_is_included() {
         ";
     assert_table(picture, &["Item|Details|Price", "Apples|Red|1.20", "Pears|Picked by hand|4.80"]);
 }
+
+#[test]
+fn a_ruled_running_header_does_not_tie_columns_of_prose() {
+    let rule = "-".repeat(74);
+    let left = format!("        {rule}\n        Annual report\n        {rule}{PROSE}");
+    let right = format!("        ~\n        Appendix\n        ~{PROSE}");
+    assert_no_table(&TestPage::new(&left).draw(200.0, &right));
+}
+
+#[test]
+fn the_last_line_of_a_centered_caption_stays_outside() {
+    let picture = format!("                  of all the fruit.{PRICES}");
+    assert_table(&picture, &PRICE_ROWS);
+}
+
+#[test]
+fn a_title_between_the_rules_is_the_first_row() {
+    let picture = "
+        ------------------
+        Fish at risk
+        ------------------
+        Pupfish    Mexico
+        Skiffia    Jalisco
+        ------------------
+        ";
+    assert_table(picture, &["Fish at risk|", "Pupfish|Mexico", "Skiffia|Jalisco"]);
+}

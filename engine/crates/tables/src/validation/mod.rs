@@ -43,6 +43,7 @@ pub fn is_framed_table(page: &PageIndex, grid: &Grid) -> bool {
         && !is_recognition_noise(page, grid)
         && (is_dense || !text_blocks::is_symbolic(page, grid))
         && !text_blocks::has_bullet_column(page, grid)
+        && !text_blocks::is_prose_in_columns(page, grid)
         && !charts::is_chart(page, grid, is_dense)
 }
 
@@ -75,6 +76,7 @@ pub fn is_unframed_table(page: &PageIndex, grid: &Grid) -> bool {
         && ((is_ruled && has_header)
             || !(text_blocks::is_list(page, grid) || text_blocks::is_formula(page, grid)))
         && !text_blocks::has_bullet_column(page, grid)
+        && !text_blocks::is_prose_in_columns(page, grid)
         && !text_blocks::has_repeated_tag(page, grid)
         && !text_blocks::is_code(page, grid)
         && !text_blocks::is_symbolic(page, grid)

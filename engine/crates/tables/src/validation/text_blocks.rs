@@ -8,6 +8,8 @@ use crate::text;
 /// The share of a column's cells that must have a property for the column to have it. The rest are headings
 /// and stray lines.
 const MIN_COLUMN_SHARE: f32 = 0.7;
+/// A table with more lines of prose than this in every column would rule its rows.
+const MAX_CELL_PROSE_LINE_COUNT: usize = 12;
 /// A typed page has another font only in its page number or stamp.
 const MIN_TYPED_PAGE_SHARE: f32 = 0.98;
 /// This share of a formula's rows has an operator. The others hold numerators, limits and indices.
@@ -113,4 +115,16 @@ pub fn has_repeated_tag(page: &PageIndex, grid: &Grid) -> bool {
     let mut tags = grid.iter_column(1).flatten().map(|fragment| page.get_text(fragment.phrase.start));
     grid.column_count() == 2
         && tags.next().is_some_and(|first| first.starts_with('[') && tags.all(|tag| tag == first))
+}
+
+/// Whether the grid is a page of prose in columns, with rules under its header and above its footer.
+pub fn is_prose_in_columns(page: &PageIndex, grid: &Grid) -> bool {
+    let is_text_column = |column: usize| {
+        grid.iter_column(column)
+            .flatten()
+            .filter(|fragment| page.is_prose(&fragment.phrase))
+            .nth(MAX_CELL_PROSE_LINE_COUNT)
+            .is_some()
+    };
+    grid.separator_count <= 2 && (0..grid.column_count()).all(is_text_column)
 }

@@ -172,3 +172,32 @@ fn wrapped_text_under_a_boxed_header_does_not_end_the_table() {
         ";
     assert_table(picture, &["Date|Details|Total", "1/3|Fare to Oslo|90.00", "2/3|Hotel|45.00"]);
 }
+
+#[test]
+fn centered_labels_divide_ruled_columns_of_text_into_rows() {
+    let picture = "
+        +------+----------+
+        | Name | Role     |
+        +------+----------+
+        |      | Head of  |
+        | Ann  | regional |
+        |      | sales    |
+        ~
+        |      | Clerk in |
+        | Bo   | the main |
+        |      | office   |
+        ~
+        |      | Chair of |
+        | Cy   | the new  |
+        |      | board    |
+        +------+----------+
+        ";
+    let border = format!("+------+----------+{}", "\n|      |          |".repeat(10));
+    let expected = [
+        "Name|Role",
+        "Ann|Head of regional sales",
+        "Bo|Clerk in the main office",
+        "Cy|Chair of the new board",
+    ];
+    assert_eq!(TestPage::new(picture).draw(0.0, &border).read_tables(), [expected]);
+}

@@ -59,7 +59,20 @@ pub fn find_row_breaks(
         }
         breaks.push(row_break);
     }
+    mark_centered_labels(lines, &mut breaks);
     breaks
+}
+
+/// Marks as labeled each row whose label is centered beside taller cells, and so is not on its first line.
+fn mark_centered_labels(lines: &[GridLine], breaks: &mut [RowBreak]) {
+    let mut start = 0;
+    for (index, line) in lines.iter().enumerate() {
+        if breaks[index] != RowBreak::None {
+            start = index;
+        } else if line.has_stub() && !lines[start].has_stub() && breaks[start] == RowBreak::Weak {
+            breaks[start] = RowBreak::Labeled;
+        }
+    }
 }
 
 /// The row that the lines so far end with.

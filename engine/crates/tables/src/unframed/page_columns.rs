@@ -61,7 +61,7 @@ pub fn find_page_gutter(page: &PageIndex, lines: &[Line], profile: &Profile) -> 
         );
         let is_tied_by_rule = match (left.is_prose, right.is_prose) {
             (false, false) => is_ruled,
-            (true, true) => is_ruled_inside && interleaving >= MAX_COLUMN_ORDER_INTERLEAVING,
+            (true, true) => is_ruled && interleaving > MIN_ROW_ORDER_INTERLEAVING,
             _ => is_ruled_inside,
         };
         let is_independent = if is_tied_by_rule && page.horizontal_rulings.crosses(top, bottom, x) {

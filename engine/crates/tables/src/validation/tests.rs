@@ -106,3 +106,11 @@ fn labels_of_bars_are_not_a_table() {
     });
     assert_no_table(&page);
 }
+
+#[test]
+fn prose_with_a_column_rule_and_a_ruled_header_is_not_a_table() {
+    let header =
+        "Annual report              | Page 1\n---------------------------+---------------------------\n";
+    let body = "the survey team has looked | at the estimate once again\n".repeat(14);
+    assert_no_table(&TestPage::new(&format!("{header}{body}")));
+}

@@ -10,6 +10,8 @@ use crate::text;
 const MIN_COLUMN_SHARE: f32 = 0.7;
 /// A table with more lines of prose than this in every column would rule its rows.
 const MAX_CELL_PROSE_LINE_COUNT: usize = 12;
+/// The first column of a table holds labels, which take fewer lines than this between two rules.
+const MIN_PROSE_LINES_PER_RULE: usize = 3;
 /// A typed page has another font only in its page number or stamp.
 const MIN_TYPED_PAGE_SHARE: f32 = 0.98;
 /// This share of a formula's rows has an operator. The others hold numerators, limits and indices.
@@ -117,14 +119,20 @@ pub fn has_repeated_tag(page: &PageIndex, grid: &Grid) -> bool {
         && tags.next().is_some_and(|first| first.starts_with('[') && tags.all(|tag| tag == first))
 }
 
-/// Whether the grid is a page of prose in columns, with rules under its header and above its footer.
+/// Whether the grid is a page of prose in columns, with rules around its header, footer or section titles.
 pub fn is_prose_in_columns(page: &PageIndex, grid: &Grid) -> bool {
-    let is_text_column = |column: usize| {
+    let left = grid.bounds.left;
+    let has_border =
+        page.vertical_rulings.crosses(left - grid.font_size, left + grid.font_size, grid.bounds.center_y());
+    if has_border && grid.separator_count > 2 {
+        return false;
+    }
+    let min_line_count = MAX_CELL_PROSE_LINE_COUNT.max(grid.separator_count * MIN_PROSE_LINES_PER_RULE);
+    (0..grid.column_count()).all(|column| {
         grid.iter_column(column)
             .flatten()
             .filter(|fragment| page.is_prose(&fragment.phrase))
-            .nth(MAX_CELL_PROSE_LINE_COUNT)
+            .nth(min_line_count)
             .is_some()
-    };
-    grid.separator_count <= 2 && (0..grid.column_count()).all(is_text_column)
+    })
 }

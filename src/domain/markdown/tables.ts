@@ -4,7 +4,7 @@ import { convertTokens } from './parseBlocks';
 import { normalizeSource, tokenizeMatchingSections } from './sections';
 
 /** Matches the end of every delimiter row, such as "|---|--:|". */
-const DELIMITER_ROW_END = /-:?[ \t]*\|?[ \t]*$/;
+const DELIMITER_ROW_END = /-:?[ \t|]*$/;
 
 /** Returns the cell texts of each table, header row first. It parses only the sections that may hold one. */
 export function findTables(markdown: string): string[][][] {

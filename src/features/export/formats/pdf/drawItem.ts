@@ -60,7 +60,22 @@ function countLinesOnPage(remainingCount: number, availableHeight: number, lineH
   return fittingCount > 2 ? Math.min(fittingCount, remainingCount - 2) : fittingCount;
 }
 
-async function drawText(item: FlowItem, spans: Span[], context: DrawingContext): Promise<void> {
+/** Returns the height that must fit below a heading: the headings that follow it, and the start of their text. */
+function getHeightKeptAfterHeading(nextItems: FlowItem[]): number {
+  let height = HEIGHT_KEPT_AFTER_HEADING;
+  for (const item of nextItems) {
+    if (item.block.kind !== 'heading') break;
+    height += item.gapBefore + getTextStyle(item).lineHeight;
+  }
+  return height;
+}
+
+async function drawText(
+  item: FlowItem,
+  spans: Span[],
+  nextItems: FlowItem[],
+  context: DrawingContext,
+): Promise<void> {
   const { page, shaper, progress } = context;
   const { block } = item;
   const markerSpans = item.marker ? [createPlainSpan(item.marker.text)] : [];
@@ -75,7 +90,7 @@ async function drawText(item: FlowItem, spans: Span[], context: DrawingContext):
 
   // Three lines cannot be split without leaving one alone.
   const keptHeight = (lines.length <= 3 ? lines.length : 2) * lineHeight + 2 * padding;
-  page.reserveHeight(keptHeight + (isHeading ? HEIGHT_KEPT_AFTER_HEADING : 0), item.gapBefore);
+  page.reserveHeight(keptHeight + (isHeading ? getHeightKeptAfterHeading(nextItems) : 0), item.gapBefore);
   for (const span of markerSpans) drawMarker(item, span, lineHeight, context);
   for (let startIndex = 0; startIndex < lines.length;) {
     if (startIndex > 0) page.finishPage();
@@ -92,7 +107,12 @@ async function drawText(item: FlowItem, spans: Span[], context: DrawingContext):
   }
 }
 
-export async function drawItem(item: FlowItem, context: DrawingContext): Promise<void> {
+/** `nextItems` are the few items after `item`, which decide whether a heading can stay on the page. */
+export async function drawItem(
+  item: FlowItem,
+  nextItems: FlowItem[],
+  context: DrawingContext,
+): Promise<void> {
   const { page, shaper, progress } = context;
   const { block, indent, gapBefore } = item;
   if (block.kind === 'rule') {
@@ -113,6 +133,6 @@ export async function drawItem(item: FlowItem, context: DrawingContext): Promise
     }
     await drawTable({ ...block, rows }, indent, gapBefore, context);
   } else {
-    await drawText(item, prepareSpans(getTextSpans(block), block.kind === 'heading'), context);
+    await drawText(item, prepareSpans(getTextSpans(block), block.kind === 'heading'), nextItems, context);
   }
 }

@@ -31,7 +31,9 @@ describe('text', () => {
   });
 
   test('a heading never ends a page', async () => {
-    const sections = listWords(40).map((word, index) => `## Heading\n\n${`${word} `.repeat(index * 3 + 1)}`);
+    const sections = listWords(40).map(
+      (word, index) => `## Heading\n\n### Heading\n\n${`${word} `.repeat(index * 3 + 1)}`,
+    );
     const lastTexts = (await exportPages(sections.join('\n\n'))).map((page) => page.items.at(-1).text);
     expect(lastTexts).not.toContain('Heading');
   });

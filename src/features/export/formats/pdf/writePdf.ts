@@ -12,6 +12,7 @@ import type { Dictionary } from './streams';
 import { WordShaper } from './wordShaper';
 
 const WATERMARK_FONT_SIZE = 8.5;
+const LOOKAHEAD_ITEM_COUNT = 3;
 
 function drawWatermark(page: PageWriter, lines: Line[]): void {
   const box = { left: 0, top: page.height - PAGE_MARGIN, width: page.width, height: PAGE_MARGIN };
@@ -38,7 +39,13 @@ export async function writePdf(blocks: Block[], options: ExportOptions): Promise
 
   const items = flattenBlocks(blocks);
   progress.startPhase(0.95, countSteps(items));
-  for (const item of items) await drawItem(item, { page, shaper, progress });
+  for (const [index, item] of items.entries()) {
+    await drawItem(item, items.slice(index + 1, index + 1 + LOOKAHEAD_ITEM_COUNT), {
+      page,
+      shaper,
+      progress,
+    });
+  }
   page.finishPage();
 
   const { context } = document;

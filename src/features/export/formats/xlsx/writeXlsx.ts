@@ -41,7 +41,7 @@ const AMOUNT_HEADER_STYLE: Partial<Style> = {
   ...HEADER_STYLE,
   alignment: { ...TEXT_STYLE.alignment, horizontal: 'right' },
 };
-const SHEET_OPTIONS = { pageSetup: { fitToPage: true, fitToHeight: 0 } };
+const SHEET_OPTIONS = { pageSetup: { fitToPage: true, fitToHeight: 0, showGridLines: true } };
 
 /** exceljs serializes a style once per object, so cells share them. */
 const amountStyles = new Map<string, Partial<Style>>();

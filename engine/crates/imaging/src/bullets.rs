@@ -50,7 +50,7 @@ fn find_mark_before(image: &GrayImage, run: &TextRun, word_index: usize) -> Opti
 pub(crate) fn find_bullets(image: &GrayImage, runs: &mut Vec<TextRun>) {
     const MAX_MISREAD_CHAR_COUNT: usize = 2;
     let mut bullets = Vec::new();
-    for run in runs.iter_mut() {
+    for run in runs.iter_mut().filter(|run| run.has_alphanumeric()) {
         let may_start_with_bullet = run.words[0].source.count_chars() <= MAX_MISREAD_CHAR_COUNT;
         let word_indexes = if may_start_with_bullet { 0..2 } else { 0..1 };
         let mut marks = word_indexes.rev().filter_map(|word_index| find_mark_before(image, run, word_index));

@@ -6,6 +6,9 @@ const SHORT_ASCENDER_HEIGHT: f32 = 0.64;
 const X_HEIGHT: f32 = 0.49;
 const DESCENDER_DEPTH: f32 = 0.21;
 const COMMA_DEPTH: f32 = 0.14;
+/// Where the ink of these marks begins, above the baseline.
+const DASH_HEIGHT: f32 = 0.22;
+const QUOTE_HEIGHT: f32 = 0.42;
 /// Scripts without case, such as Chinese, fill most of the em square.
 const CASELESS_HEIGHT: f32 = 0.8;
 const CASELESS_DEPTH: f32 = 0.1;
@@ -34,6 +37,8 @@ fn get_descent(character: char) -> f32 {
         }
         '(' | ')' | '[' | ']' | '{' | '}' | '@' | '|' => DESCENDER_DEPTH,
         ',' | ';' | 'Q' | '_' | 'д' | 'ц' | 'щ' => COMMA_DEPTH,
+        '-' | '–' | '—' | '=' | '•' | '·' => -DASH_HEIGHT,
+        '\'' | '"' | '‘' | '’' | '“' | '”' | '*' | '°' => -QUOTE_HEIGHT,
         _ if character.is_alphabetic() && !character.is_lowercase() && !character.is_uppercase() => {
             CASELESS_DEPTH
         }
@@ -45,7 +50,7 @@ impl GlyphExtent {
     pub fn predict(text: &str) -> Self {
         Self {
             ascent: text.chars().map(get_ascent).fold(X_HEIGHT, f32::max),
-            descent: text.chars().map(get_descent).fold(0.0, f32::max),
+            descent: text.chars().map(get_descent).fold(-QUOTE_HEIGHT, f32::max),
         }
     }
 

@@ -17,6 +17,11 @@ pub struct GrayImage {
     pub levels: Vec<u8>,
 }
 
+/// Converts `rect` between pixels and another unit.
+pub(crate) fn scale_rect(rect: &Rect, scale: f32) -> Rect {
+    Rect::new(rect.left * scale, rect.top * scale, rect.right * scale, rect.bottom * scale)
+}
+
 impl GrayImage {
     pub fn decode_jpeg(bytes: &[u8]) -> Result<Self> {
         let options = DecoderOptions::default()

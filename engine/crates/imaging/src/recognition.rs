@@ -1,5 +1,6 @@
 //! What a text recognizer reports, and how sure it is.
 
+use plainleaf_model::Rect;
 use serde::{Deserialize, Serialize};
 
 /// Below this, a word is wrong often enough to be worth a look.
@@ -65,8 +66,8 @@ impl RecognizedWord {
     }
 }
 
-pub(crate) fn enclose_points(points: [Point; 4]) -> plainleaf_model::Rect {
-    let rects = points.map(|Point { x, y }| plainleaf_model::Rect::new(x, y, x, y));
+pub(crate) fn enclose_points(points: [Point; 4]) -> Rect {
+    let rects = points.map(|Point { x, y }| Rect::new(x, y, x, y));
     rects.iter().fold(rects[0], |bounds, rect| bounds.union(rect))
 }
 

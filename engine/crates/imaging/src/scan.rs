@@ -1,12 +1,15 @@
 //! Runs the stages that turn a recognized image into a [`PageContent`].
 
-use plainleaf_model::{PageContent, PageMethod, Rect, Rule, Shape, ShapeKind, TextStyle, Word};
+use plainleaf_model::{PageContent, PageMethod, Rect, Rule, Shape, TextStyle, Word};
 
 use crate::bullets::find_bullets;
+use crate::gray_image::scale_rect;
+use crate::noise::{is_picture_noise, is_suspect, remove_misread_marks, reset_unreliable_sizes};
 use crate::orientation::Orientation;
 use crate::recognition::assess_quality;
 use crate::render::POINTS_PER_INCH;
 use crate::rules::find_rules;
+use crate::run_order::order_runs;
 use crate::shapes::find_shapes;
 use crate::text_runs::{TextRun, build_text_runs};
 use crate::typography::{find_body_font_size, mark_bold_words, unify_font_sizes};
@@ -20,29 +23,14 @@ pub struct Scan {
     pub quality: PageQuality,
 }
 
-pub(crate) fn scale_rect(rect: &Rect, scale: f32) -> Rect {
-    Rect::new(rect.left * scale, rect.top * scale, rect.right * scale, rect.bottom * scale)
-}
-
 /// Paints each word, with its detached dots and accents, in its background's level.
-fn erase_words(image: &mut GrayImage, runs: &[TextRun]) {
-    for run in runs {
+fn erase_words(image: &mut GrayImage, runs: &[TextRun], body_font_size: f32) {
+    for run in runs.iter().filter(|run| !is_suspect(run, body_font_size)) {
         for ink in run.words.iter().filter_map(|word| word.ink) {
             let top = ink.bounds.top.min(run.baseline - 0.75 * run.font_size);
             image.fill(&Rect { top, ..ink.bounds }.expand(2.0), ink.background_level);
         }
     }
-}
-
-/// Recognizers find letters in the texture of a photograph. They are unsure of them, and few form a word.
-fn is_picture_noise(run: &TextRun, shapes: &[Shape]) -> bool {
-    const MIN_WORD_CHAR_COUNT: usize = 3;
-    run.words.iter().all(|word| {
-        (word.source.is_doubtful() || word.source.count_chars() < MIN_WORD_CHAR_COUNT)
-            && shapes
-                .iter()
-                .any(|shape| shape.kind == ShapeKind::Image && shape.bounds.contains_center_of(&word.bounds))
-    })
 }
 
 fn push_run(content: &mut PageContent, run: &TextRun, points_per_pixel: f32) {
@@ -89,16 +77,26 @@ pub fn analyze_scan(image: GrayImage, lines: &[RecognizedLine], dpi: Option<f32>
 
     let mut runs = build_text_runs(&image, &orientation, lines);
     unify_font_sizes(&mut runs);
-    find_bullets(&image, &mut runs);
     let Some(body_font_size) = find_body_font_size(&runs) else {
         return Scan { content, quality: PageQuality::default() };
     };
+    remove_misread_marks(&mut runs, body_font_size);
+    find_bullets(&image, &mut runs);
     let word_bounds: Vec<Rect> = runs.iter().flat_map(|run| &run.words).map(|word| word.bounds).collect();
     let rules = find_rules(&image, body_font_size, &word_bounds);
-    erase_words(&mut image, &runs);
-    let shapes = find_shapes(&image, body_font_size);
+    erase_words(&mut image, &runs, body_font_size);
+    let mut shapes = find_shapes(&image, body_font_size);
+    // Where a blurred word tints its own background, erasing it leaves a rectangle.
+    shapes.retain(|shape| {
+        !word_bounds
+            .iter()
+            .map(|word| word.expand(body_font_size / 2.0))
+            .any(|word| word.union(&shape.bounds) == word)
+    });
     runs.retain(|run| !is_picture_noise(run, &shapes));
     mark_bold_words(&mut runs);
+    reset_unreliable_sizes(&mut runs, body_font_size);
+    let runs = order_runs(runs);
 
     runs.iter().for_each(|run| push_run(&mut content, run, points_per_pixel));
     content.rules = rules.iter().map(|rule| Rule { bounds: scale_rect(rule, points_per_pixel) }).collect();

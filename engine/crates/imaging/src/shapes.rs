@@ -3,6 +3,7 @@
 use plainleaf_model::{Rect, Shape, ShapeKind};
 
 use crate::GrayImage;
+use crate::gray_image::scale_rect;
 
 /// In font sizes. The image is analyzed as a grid of square tiles of this size.
 const TILE_SIZE: f32 = 0.25;
@@ -170,8 +171,5 @@ pub(crate) fn find_shapes(image: &GrayImage, font_size: f32) -> Vec<Shape> {
     let grid = TileGrid::measure(image, tile_size as usize);
     let mut shapes = find_fills(&grid);
     shapes.append(&mut find_pictures(&grid));
-    shapes
-        .into_iter()
-        .map(|shape| Shape { bounds: crate::scan::scale_rect(&shape.bounds, tile_size), ..shape })
-        .collect()
+    shapes.into_iter().map(|shape| Shape { bounds: scale_rect(&shape.bounds, tile_size), ..shape }).collect()
 }

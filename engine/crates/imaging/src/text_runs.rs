@@ -51,12 +51,27 @@ impl<'a> TextRun<'a> {
             (ink_height / (extent.ascent + extent.descent), word.get_size_weight())
         });
         let font_size = find_weighted_median(sizes).unwrap_or(1.0).max(1.0);
-        let baselines = words.iter().map(|word| {
+        let mut run = Self { words, quarter_turns, font_size, baseline: 0.0, bullet: None };
+        run.set_font_size(font_size);
+        run
+    }
+
+    /// Also moves the baseline, which lies a fraction of `font_size` above the descenders.
+    pub fn set_font_size(&mut self, font_size: f32) {
+        let baselines = self.words.iter().map(|word| {
             let descent = GlyphExtent::predict(&word.source.text).descent;
             (word.bounds.bottom - descent * font_size, word.source.count_chars() as f32)
         });
-        let baseline = find_weighted_median(baselines).unwrap_or(0.0);
-        Self { words, quarter_turns, font_size, baseline, bullet: None }
+        self.baseline = find_weighted_median(baselines).unwrap_or(0.0);
+        self.font_size = font_size;
+    }
+
+    pub fn has_alphanumeric(&self) -> bool {
+        self.words.iter().any(|word| word.source.has_alphanumeric())
+    }
+
+    pub fn compute_bounds(&self) -> Rect {
+        self.words.iter().fold(self.words[0].bounds, |bounds, word| bounds.union(&word.bounds))
     }
 
     pub fn count_chars(&self) -> usize {

@@ -48,7 +48,7 @@ fn find_common_size(runs: &[&mut TextRun]) -> Option<f32> {
 }
 
 pub(crate) fn find_body_font_size(runs: &[TextRun]) -> Option<f32> {
-    find_weighted_median(runs.iter().map(|run| (run.font_size, run.count_chars() as f32)))
+    find_weighted_median(runs.iter().map(|run| (run.font_size, run.sum_size_weights())))
 }
 
 /// Returns the word's stroke width and the number of letters and digits that it was measured on.
@@ -61,6 +61,10 @@ fn measure_stroke(word: &ScannedWord) -> (f32, f32) {
 fn scale_stroke(font_size: f32) -> f32 {
     const STROKE_GROWTH_EXPONENT: f32 = 0.75;
     font_size.powf(STROKE_GROWTH_EXPONENT)
+}
+
+pub(crate) fn find_median_stroke_width(runs: &[TextRun]) -> Option<f32> {
+    find_weighted_median(runs.iter().flat_map(|run| &run.words).map(measure_stroke))
 }
 
 pub(crate) fn mark_bold_words(runs: &mut [TextRun]) {

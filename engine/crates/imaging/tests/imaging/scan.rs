@@ -1,5 +1,5 @@
 use plainleaf_imaging::{GrayImage, Point, RecognizedLine, RecognizedWord, Scan, analyze_scan};
-use plainleaf_model::{PageContent, ShapeKind, Word};
+use plainleaf_model::{PageContent, Rule, ShapeKind, Word};
 use proptest::prelude::*;
 use proptest::test_runner::RngSeed;
 
@@ -97,7 +97,7 @@ fn finds_the_rules_of_a_skewed_table() {
 
     let content = analyze_page(grid, 3.0);
 
-    let (horizontal, vertical): (Vec<&plainleaf_model::Rule>, Vec<_>) =
+    let (horizontal, vertical): (Vec<&Rule>, Vec<_>) =
         content.rules.iter().partition(|rule| rule.is_horizontal());
     assert_eq!((horizontal.len(), vertical.len()), (3, 3));
     horizontal.iter().for_each(|rule| assert_near(rule.bounds.width(), 240.0, 3.0));
@@ -158,6 +158,56 @@ fn a_one_letter_word_is_not_a_bullet() {
     let content = analyze_page(&draw_text("Bold", 11.0, 60.0, 160.0, "a roof"), 0.0);
 
     assert_eq!(list_words(&content, |word| word.baseline > 150.0), ["a", "roof"]);
+}
+
+#[test]
+fn orders_side_by_side_lines_column_by_column() {
+    let operators = [
+        (40.0, 220.0, "First line of the left column"),
+        (210.0, 220.0, "Third line is on the right side"),
+        (40.0, 234.0, "Second line of the left column"),
+        (210.0, 234.0, "Fourth line is on the right side"),
+    ]
+    .map(|(left, baseline, text)| draw_text("Regular", 11.0, left, baseline, text))
+    .concat();
+
+    let content = analyze_page(&operators, 0.0);
+
+    let mut words = list_words(&content, |word| word.baseline > 200.0);
+    words.retain(|word| word.starts_with(char::is_uppercase));
+    assert_eq!(words, ["First", "Second", "Third", "Fourth"]);
+}
+
+#[test]
+fn a_lone_dash_gets_the_size_and_baseline_of_its_row() {
+    let content = analyze_page(&draw_text("Regular", 11.0, 370.0, 128.0, "-"), 0.0);
+
+    let (dash, neighbor) = (find_word(&content, "-"), find_word(&content, "address."));
+    assert_eq!(dash.font_size, neighbor.font_size);
+    assert_near(dash.baseline, neighbor.baseline, 1.0);
+}
+
+/// Returns the words below the body text, after a recognizer read "MB" in `operators` with little confidence.
+fn analyze_doubtful_mark(operators: &str) -> Vec<String> {
+    let (image, mut lines) = scan_page(&(draw_body() + operators), 0.0);
+    let corners =
+        [(124.0, 394.0), (160.0, 394.0), (160.0, 418.0), (124.0, 418.0)].map(|(x, y)| Point { x, y });
+    lines.truncate(3);
+    lines.push(RecognizedLine {
+        words: vec![RecognizedWord { text: "MB".to_owned(), corners, confidence: 0.3 }],
+    });
+    let content = analyze_scan(image, &lines, Some(DPI.into())).content;
+    list_words(&content, |word| word.baseline > 150.0).into_iter().map(str::to_owned).collect()
+}
+
+#[test]
+fn drops_doubtful_letters_that_were_read_from_a_solid_shape() {
+    assert!(analyze_doubtful_mark("60 200 16 10 re f").is_empty());
+}
+
+#[test]
+fn keeps_doubtful_letters_that_look_like_text() {
+    assert_eq!(analyze_doubtful_mark(&draw_text("Bold", 11.0, 60.0, 200.0, "MB")), ["MB"]);
 }
 
 #[test]

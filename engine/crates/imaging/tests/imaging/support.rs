@@ -3,7 +3,7 @@
 use plainleaf_imaging::{
     GrayImage, Point, RecognizedLine, RecognizedWord, RenderSize, RenderedPage, render_page,
 };
-use plainleaf_model::{Job, Result};
+use plainleaf_model::{Job, Rect, Result, Word};
 use plainleaf_pdf::{PageReader, PdfFile};
 
 pub const PAGE_SIZE: f32 = 400.0;
@@ -55,8 +55,8 @@ pub fn scan_page(operators: &str, degrees: f32) -> (GrayImage, Vec<RecognizedLin
         y: (center + (x - center) * sine + (y - center) * cosine) * PIXELS_PER_POINT,
     };
     let content = PageReader::new(&build_text_pdf(operators), &Job::default()).read_page(0).unwrap().content;
-    let convert_word = |word: &plainleaf_model::Word| {
-        let plainleaf_model::Rect { left, top, right, bottom } = word.bounds;
+    let convert_word = |word: &Word| {
+        let Rect { left, top, right, bottom } = word.bounds;
         RecognizedWord {
             text: content.get_word_text(word).to_owned(),
             corners: [(left, top), (right, top), (right, bottom), (left, bottom)].map(map_point),

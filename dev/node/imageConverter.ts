@@ -1,7 +1,6 @@
 import { mkdir, readFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import decodeHeic from 'heic-decode';
 import sharp, { type Sharp } from 'sharp';
 import type { ImageConverter } from '@/services/imageConverter';
 
@@ -11,6 +10,7 @@ const JPEG_QUALITY = 92;
 async function openImage(path: string): Promise<Sharp> {
   const image = sharp(path, { autoOrient: true });
   if ((await image.metadata()).compression !== 'hevc') return image;
+  const { default: decodeHeic } = await import('heic-decode');
   const { data, width, height } = await decodeHeic({ buffer: await readFile(path) });
   return sharp(data, { raw: { width, height, channels: 4 } });
 }

@@ -1,20 +1,25 @@
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { createWorker, OEM, PSM, type Page, type Worker } from 'tesseract.js';
+import { createWorker, OEM, PSM, type Word as TesseractWord, type Worker } from 'tesseract.js';
 import type { Point, Recognition, TextRecognizer } from '@/services/textRecognizer';
-import { eraseRules, flattenBackground } from './tesseract/cleanImage';
+import { eraseBoxes, eraseRules, flattenBackground } from './tesseract/cleanImage';
 import { openGrayImage, readGrayImage, type GrayImage } from './tesseract/grayImage';
+import { findLeaders } from './tesseract/leaders';
 import { measureSkew } from './tesseract/skew';
 
 /** Tesseract reads small print better when the shorter side has at least this many pixels. */
 const MIN_SIDE_PIXELS = 1600;
 const MAX_SCALE = 2;
-/** Upright text scores above this, and sideways or upside-down text well below it. */
-const MIN_UPRIGHT_CONFIDENCE = 0.7;
+/** Out of 100. Clean, upright words score above this, and sideways words and specks well below it. */
+const MIN_SURE_CONFIDENCE = 70;
+/** With this many characters read, the other orientations need not be tried. */
+const CONCLUSIVE_CHAR_COUNT = 30;
 /** The height of the strip on which each orientation is tried. */
-const PROBE_HEIGHT_PIXELS = 220;
+const PROBE_HEIGHT_PIXELS = 150;
 const QUARTER_TURN_DEGREES = [0, 90, 270, 180];
+
+type Word = Pick<TesseractWord, 'text' | 'confidence' | 'bbox'>;
 
 async function startWorker(): Promise<Worker> {
   const langPath = join(dirname(require.resolve('@tesseract.js-data/eng')), '4.0.0_best_int');
@@ -25,18 +30,42 @@ async function startWorker(): Promise<Worker> {
     errorHandler() {},
   });
   await worker.setParameters({
-    // Words are found anywhere on the page, as on the phones. The engine does the layout analysis.
-    tessedit_pageseg_mode: PSM.SPARSE_TEXT,
     textord_tabfind_vertical_text: '0',
+    // The cleaned image has no light text on dark, so a second attempt on the inverted line only costs time.
+    tessedit_do_invert: '0',
     user_defined_dpi: '200',
     debug_file: '/dev/null',
   });
   return worker;
 }
 
-async function readPage(worker: Worker, image: GrayImage): Promise<Page> {
+async function readLines(worker: Worker, image: GrayImage, mode: PSM): Promise<Word[][]> {
   const png = await openGrayImage(image).png({ compressionLevel: 0 }).toBuffer();
-  return (await worker.recognize(png, {}, { blocks: true })).data;
+  await worker.setParameters({ tessedit_pageseg_mode: mode });
+  const { data } = await worker.recognize(png, {}, { blocks: true });
+  const paragraphs = (data.blocks ?? []).flatMap((block) => block.paragraphs);
+  return paragraphs.flatMap(({ lines }) => lines).map(({ words }) => words.filter(({ text }) => text.trim()));
+}
+
+/** Tesseract's page segmentation skips isolated digits and labels, so a second pass reads what the first left. */
+async function readPage(worker: Worker, page: GrayImage): Promise<Word[][]> {
+  const leaders = findLeaders(page);
+  const image = eraseBoxes(
+    page,
+    leaders.map(({ bbox }) => bbox),
+  );
+  const lines = await readLines(worker, image, PSM.AUTO);
+  const remainder = eraseBoxes(
+    image,
+    lines.flat().map(({ bbox }) => bbox),
+  );
+  const extraLines = (await readLines(worker, remainder, PSM.SINGLE_BLOCK)).map((words) =>
+    words.filter(({ text, confidence }) => confidence >= MIN_SURE_CONFIDENCE && /[\p{L}\p{N}]/u.test(text)),
+  );
+  const leaderLines = leaders.map(({ bbox, dotCount }) => [
+    { text: '.'.repeat(dotCount), confidence: 100, bbox },
+  ]);
+  return [...lines, ...extraLines, ...leaderLines].filter((words) => words.length > 0);
 }
 
 function rotateImage(image: GrayImage, degrees: number): Promise<GrayImage> {
@@ -63,31 +92,26 @@ async function findQuarterTurn(worker: Worker, image: GrayImage): Promise<number
   let best = { degrees: 0, charCount: 0 };
   for (const degrees of QUARTER_TURN_DEGREES) {
     const strip = cutProbeStrip(await rotateImage(image, degrees));
-    const { confidence, lines } = convertPage(await readPage(worker, strip), (point) => point);
-    const charCount = lines
-      .flatMap(({ words }) => words)
-      .filter((word) => word.confidence >= MIN_UPRIGHT_CONFIDENCE && /[\p{L}\p{N}]{3}/u.test(word.text))
-      .filter(
-        ({ corners: [topLeft, , bottomRight] }) => bottomRight.x - topLeft.x > bottomRight.y - topLeft.y,
-      )
-      .reduce((sum, word) => sum + word.text.length, 0);
-    if (charCount >= 40 && confidence >= MIN_UPRIGHT_CONFIDENCE) return degrees;
+    const words = (await readLines(worker, strip, PSM.SINGLE_BLOCK)).flat();
+    const sureWords = words.filter(
+      ({ text, confidence }) => confidence >= MIN_SURE_CONFIDENCE && /[\p{L}\p{N}]{3}/u.test(text),
+    );
+    const charCount = sureWords.reduce((sum, word) => sum + word.text.length, 0);
+    if (charCount >= CONCLUSIVE_CHAR_COUNT && sureWords.length >= words.length / 3) return degrees;
     if (charCount > best.charCount) best = { degrees, charCount };
   }
   return best.degrees;
 }
 
-function convertPage({ blocks, text, confidence }: Page, mapPoint: (point: Point) => Point): Recognition {
-  const lines = (blocks ?? [])
-    .flatMap(({ paragraphs }) => paragraphs)
-    .flatMap((paragraph) => paragraph.lines);
+function convertPage(lines: Word[][], mapPoint: (point: Point) => Point): Recognition {
+  const allWords = lines.flat();
   return {
-    text,
-    confidence: text.trim() ? confidence / 100 : 0,
-    lines: lines.map(({ words }) => ({
-      words: words.map(({ bbox: { x0, y0, x1, y1 }, ...word }) => ({
-        text: word.text,
-        confidence: word.confidence / 100,
+    text: lines.map((words) => words.map(({ text }) => text).join(' ')).join('\n'),
+    confidence: allWords.reduce((sum, { confidence }) => sum + confidence / 100 / allWords.length, 0),
+    lines: lines.map((words) => ({
+      words: words.map(({ text, confidence, bbox: { x0, y0, x1, y1 } }) => ({
+        text,
+        confidence: confidence / 100,
         corners: [
           mapPoint({ x: x0, y: y0 }),
           mapPoint({ x: x1, y: y0 }),
@@ -122,9 +146,16 @@ async function recognizeImage(worker: Worker, path: string): Promise<Recognition
 /** A `TextRecognizer` on `file:` URIs that reads English with tesseract.js, offline. It starts on first use. */
 export function createTesseractRecognizer(): TextRecognizer & { stop(): Promise<void> } {
   let worker: Promise<Worker> | null = null;
+  let previousRecognition: Promise<unknown> = Promise.resolve();
   return {
-    recognize: async (imagePath) =>
-      recognizeImage(await (worker ??= startWorker()), fileURLToPath(imagePath)),
+    recognize(imagePath) {
+      // An image takes several worker calls with different parameters, so images must not interleave.
+      const recognition = previousRecognition.then(async () =>
+        recognizeImage(await (worker ??= startWorker()), fileURLToPath(imagePath)),
+      );
+      previousRecognition = Promise.allSettled([recognition]);
+      return recognition;
+    },
     listLanguages: async () => ['en'],
     async stop() {
       const startedWorker = worker;

@@ -1,3 +1,4 @@
+import type { Bbox } from 'tesseract.js';
 import { openGrayImage, readGrayImage, type GrayImage } from './grayImage';
 
 const WHITE = 255;
@@ -7,8 +8,12 @@ const BACKGROUND_WINDOW_PIXELS = 15;
 /** On a background darker than this, lighter pixels are text too. */
 const MAX_DARK_BACKGROUND_LEVEL = 190;
 const MIN_CONTRAST_RANGE = 110;
+/** Darkens gray type enough to pass the same threshold as black type. */
+const CONTRAST_GAIN = 1.3;
 const MAX_RULE_LEVEL = 200;
-/** As fractions of the shorter side: a rule is longer than any letter and thinner than a heading's stem. */
+/** Covers the blurred edge of a word. */
+const BOX_MARGIN_PIXELS = 3;
+/** As a fraction of the shorter side: a rule is longer than any letter. */
 const MIN_RULE_LENGTH = 0.035;
 
 /**
@@ -30,7 +35,7 @@ export async function flattenBackground(image: GrayImage): Promise<GrayImage> {
     const isLighter = level > backgroundLevel;
     if (isLighter && backgroundLevel > MAX_DARK_BACKGROUND_LEVEL) return WHITE;
     const range = Math.max(isLighter ? WHITE - backgroundLevel : backgroundLevel, MIN_CONTRAST_RANGE);
-    return WHITE - (WHITE * Math.abs(level - backgroundLevel)) / range;
+    return WHITE * Math.max(0, 1 - (CONTRAST_GAIN * Math.abs(level - backgroundLevel)) / range);
   });
   return { pixels, width, height };
 }
@@ -54,5 +59,17 @@ export function eraseRules({ pixels: source, width, height }: GrayImage): GrayIm
 
   for (let y = 0; y < height; y++) eraseRuns(y * width, width, 1, width);
   for (let x = 0; x < width; x++) eraseRuns(x, height, width, 1);
+  return { pixels, width, height };
+}
+
+export function eraseBoxes({ pixels: source, width, height }: GrayImage, boxes: Bbox[]): GrayImage {
+  const pixels = Uint8Array.from(source);
+  for (const { x0, y0, x1, y1 } of boxes) {
+    const left = Math.max(0, x0 - BOX_MARGIN_PIXELS);
+    const right = Math.min(width, x1 + BOX_MARGIN_PIXELS);
+    for (let y = Math.max(0, y0 - BOX_MARGIN_PIXELS); y < y1 + BOX_MARGIN_PIXELS; y++) {
+      pixels.fill(WHITE, y * width + left, y * width + right);
+    }
+  }
   return { pixels, width, height };
 }

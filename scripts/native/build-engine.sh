@@ -32,11 +32,10 @@ build_ios() {
 build_android() {
   local source_directory=$module_directory/android/src/main
   rustup target add aarch64-linux-android x86_64-linux-android
-  # The ABIs and the API level are those of app.json. Google Play requires 16 KB pages.
+  # The ABIs and the API level are those of app.json. cargo-ndk aligns to the 16 KB pages that Google Play requires.
   for abi_and_target in arm64-v8a:aarch64-linux-android x86_64:x86_64-linux-android; do
     local abi=${abi_and_target%:*} target=${abi_and_target#*:}
-    cargo ndk --target "$abi" --platform 29 \
-      rustc "${cargo_options[@]}" --crate-type cdylib -- -C link-arg=-Wl,-z,max-page-size=16384
+    cargo ndk --target "$abi" --platform 29 rustc "${cargo_options[@]}" --crate-type cdylib
     mkdir -p "$source_directory/jniLibs/$abi"
     cp "$target_directory/$target/release/libplainleaf_ffi.so" "$source_directory/jniLibs/$abi/"
   done

@@ -4,5 +4,5 @@
 set -euo pipefail
 cd "$(dirname "$0")/../../engine"
 
-cargo run --locked -p plainleaf-ffi --features bindgen --bin uniffi-bindgen -- \
+cargo run --locked -p plainleaf-bindgen --features generator --target-dir target/bindgen -- \
   generate "$2" --language "$1" --out-dir "$3" --no-format

@@ -34,7 +34,9 @@ function isAcceptedUse(name: string, sourcePath: string, source: string): boolea
 function findUnsupportedCode(code: string, sourceMap: SourceMap): string[] {
   const { sources, sourcesContent } = sourceMap.payload;
   return findMissingApis(code).flatMap(({ name, lineIndex, columnIndex }) => {
-    const { originalSource } = sourceMap.findEntry(lineIndex, columnIndex) as SourceMapping;
+    const { originalSource } = sourceMap.findEntry(lineIndex, columnIndex) as Partial<SourceMapping>;
+    // Metro's prelude and polyfills have no path.
+    if (!originalSource?.startsWith('/')) return [];
     const source = sourcesContent[sources.indexOf(originalSource)] ?? '';
     return isAcceptedUse(name, originalSource, source) ? [] : `${originalSource} uses ${name}`;
   });

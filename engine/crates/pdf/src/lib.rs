@@ -18,6 +18,7 @@ mod page;
 mod routing;
 mod stream;
 mod structure;
+mod syntax;
 mod text_string;
 mod words;
 

@@ -2,8 +2,7 @@
 
 use hayro_syntax::object::{Dict, Name, Object};
 
-use super::lexer::Operand;
-use super::operand::get_numbers;
+use crate::syntax::{Operand, get_numbers};
 
 /// Stands for a pattern or a palette entry.
 const MID_GRAY: u32 = 0x80_8080;
@@ -40,8 +39,8 @@ impl ColorSpace {
                 [cyan, magenta, yellow].map(|ink| (1.0 - ink) * (1.0 - black))
             }),
             (Self::Tint, _) => {
-                let tints = operands.chunks(1).filter_map(get_numbers::<1>);
-                Some([tints.fold(1.0, |lightness, [tint]| lightness * (1.0 - tint)); 3])
+                let tints = operands.iter().filter_map(|operand| operand.to_number());
+                Some([tints.fold(1.0, |lightness, tint| lightness * (1.0 - tint)); 3])
             }
             _ => None,
         };

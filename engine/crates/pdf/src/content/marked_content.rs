@@ -1,14 +1,14 @@
 //! Marked content: hidden layers, structure tags and replacement text.
 
-use hayro_syntax::object::{Dict, FromBytes, String as PdfString};
+use hayro_syntax::object::{Dict, String as PdfString};
 use plainleaf_model::{Result, StructureRole, StructureTag};
 
-use super::lexer::Operand;
 use super::{Scope, Walker};
 use crate::font::push_normalized;
 use crate::glyph::{Glyph, UNDECODED};
 use crate::limits::{MAX_STACK_DEPTH, check_limit};
 use crate::structure::StructureTree;
+use crate::syntax::{Lexer, Operand};
 use crate::text_string::decode_text_string;
 use crate::words::convert_to_visual_order;
 
@@ -20,6 +20,13 @@ const MAX_ACTUAL_TEXT_BYTES: usize = 2048;
 pub struct MarkedContent {
     pub is_hidden: bool,
     pub tag: Option<StructureTag>,
+}
+
+/// The entries of a marked-content sequence's property list that affect its text.
+#[derive(Default)]
+struct Properties {
+    identifier: Option<usize>,
+    actual_text: Option<Vec<u8>>,
 }
 
 /// The replacement for the glyphs of an open marked-content sequence.
@@ -44,22 +51,25 @@ impl<'a> Walker<'a, '_> {
             self.marked_content.tag = Some(StructureTag { role: StructureRole::Artifact, element_id: 0 });
             return Ok(());
         }
-        let properties = match operands.get(1) {
-            Some(Operand::Dictionary(bytes)) => Dict::from_bytes(bytes),
-            operand => operand.and_then(|operand| scope.resources.properties.get::<Dict>(operand.to_name()?)),
+        let properties = match operands {
+            [_, Operand::Dictionary(bytes)] => parse_inline_properties(bytes),
+            [tag, name] => {
+                let dictionary = name.to_name().and_then(|name| scope.resources.properties.get::<Dict>(name));
+                let Some(dictionary) = dictionary else { return Ok(()) };
+                if *tag == Operand::Name(b"OC") {
+                    self.marked_content.is_hidden |=
+                        !self.file.get_optional_content().is_visible(&dictionary);
+                }
+                let actual_text = dictionary.get::<PdfString>("ActualText").map(|text| text.to_vec());
+                Properties { identifier: dictionary.get("MCID"), actual_text }
+            }
+            _ => return Ok(()),
         };
-        let Some(properties) = properties else { return Ok(()) };
-        if operands.first() == Some(&Operand::Name(b"OC")) {
-            self.marked_content.is_hidden |= !self.file.get_optional_content().is_visible(&properties);
-        }
-        if let Some(Some(element)) =
-            properties.get::<usize>("MCID").and_then(|index| scope.elements.get(index))
-        {
+        if let Some(Some(element)) = properties.identifier.and_then(|index| scope.elements.get(index)) {
             self.marked_content.tag = self.get_structure_tree().find_tag(*element);
         }
         if self.actual_text.is_none()
-            && let Some(text) = properties.get::<PdfString>("ActualText")
-            && text.len() <= MAX_ACTUAL_TEXT_BYTES
+            && let Some(text) = properties.actual_text.filter(|text| text.len() <= MAX_ACTUAL_TEXT_BYTES)
         {
             self.actual_text = Some(ActualText {
                 text: decode_text_string(&text),
@@ -108,4 +118,28 @@ impl<'a> Walker<'a, '_> {
             Glyph { start, end, ..first },
         );
     }
+}
+
+/// `dictionary` includes its opening delimiter.
+fn parse_inline_properties(dictionary: &[u8]) -> Properties {
+    let mut properties = Properties::default();
+    let mut lexer = Lexer::new(&dictionary[2..]);
+    let mut operands = Vec::new();
+    let mut has_more = true;
+    while has_more {
+        // The lexer takes the values `true`, `false` and `null` for operators.
+        has_more = lexer.read_operation(&mut operands).is_some();
+        for pair in operands.windows(2) {
+            match (pair[0], pair[1]) {
+                (Operand::Name(b"MCID"), Operand::Number(identifier)) => {
+                    properties.identifier = Some(identifier as usize)
+                }
+                (Operand::Name(b"ActualText"), text) => {
+                    properties.actual_text = text.decode_string(&mut Vec::new()).map(<[u8]>::to_vec);
+                }
+                _ => {}
+            }
+        }
+    }
+    properties
 }

@@ -3,9 +3,7 @@
 mod caches;
 mod color;
 mod graphics;
-mod lexer;
 mod marked_content;
-mod operand;
 mod operators;
 mod path;
 mod state;
@@ -18,7 +16,6 @@ use plainleaf_model::{Job, Rect, Result};
 
 pub use self::caches::DocumentCaches;
 use self::graphics::Graphics;
-use self::lexer::Lexer;
 use self::marked_content::{ActualText, MarkedContent};
 use self::path::Path;
 use self::state::GraphicsState;
@@ -27,6 +24,7 @@ use crate::glyph::PageGlyphs;
 use crate::limits::{MAX_PAGE_OPERATOR_COUNT, check_limit};
 use crate::matrix::Matrix;
 use crate::stream::Integrity;
+use crate::syntax::Lexer;
 
 /// The cancel flag and the operator limit are checked once in this many operators, about every 0.1 ms.
 const OPERATORS_PER_CHECK: usize = 2048;

@@ -6,12 +6,11 @@ use rustc_hash::FxHashMap;
 
 use super::caches::Transparency;
 use super::color::ColorSpace;
-use super::lexer::Operand;
-use super::operand::get_numbers;
 use super::state::Paint;
 use super::{Scope, Walker};
 use crate::limits::{MAX_STACK_DEPTH, check_limit};
 use crate::matrix::{Matrix, intersect_rects};
+use crate::syntax::{Operand, get_numbers};
 
 impl<'a> Walker<'a, '_> {
     #[inline]

@@ -2,13 +2,12 @@
 
 use plainleaf_model::{Rect, Result, TextStyle};
 
-use super::lexer::Operand;
-use super::operand::get_numbers;
 use super::{Scope, Walker};
 use crate::font::{Font, GlyphText, push_normalized};
 use crate::glyph::{Frame, Glyph, Run};
 use crate::limits::{MAX_PAGE_GLYPH_COUNT, check_limit};
 use crate::matrix::{Matrix, Point};
+use crate::syntax::{Operand, get_numbers};
 use crate::words::{ASCENT, DESCENT, convert_to_visual_order};
 
 /// Text below this size, in points, cannot be seen at any zoom level that a reader uses.
@@ -142,7 +141,7 @@ impl<'a> Walker<'a, '_> {
                 distance -= sign * adjustment * 0.001 * state.font_size;
                 continue;
             }
-            let mut bytes = operand.decode_string(&mut self.string_buffer).unwrap_or_default();
+            let Some(mut bytes) = operand.decode_string(&mut self.string_buffer) else { continue };
             check_limit(self.page_glyphs.glyphs.len() + bytes.len() / 2, MAX_PAGE_GLYPH_COUNT)?;
             while !bytes.is_empty() {
                 let (code_length, font_glyph) = font.read_glyph(bytes, &mut self.caches.decoder)?;

@@ -7,12 +7,12 @@ use hayro_syntax::page::Resources;
 use plainleaf_model::Result;
 
 use super::caches::{Form, XObject};
-use super::lexer::Operand;
 use super::state::GraphicsState;
 use super::{Scope, Walker};
 use crate::limits::{MAX_FORM_DEPTH, MAX_STREAM_BYTES, check_limit};
 use crate::matrix::{Matrix, intersect_rects};
 use crate::stream::Integrity;
+use crate::syntax::Operand;
 
 impl<'a> Walker<'a, '_> {
     /// `matrix` maps the appearance, after its own `Matrix`, to the displayed page.

@@ -3,7 +3,7 @@
 use std::sync::{Arc, LazyLock, Mutex, PoisonError};
 
 use hayro_cmap::{BfString, CMap, CMapName, load_embedded};
-use hayro_syntax::object::{Dict, Stream};
+use hayro_syntax::object::Stream;
 use plainleaf_model::Result;
 use rustc_hash::FxHashMap;
 
@@ -26,20 +26,14 @@ pub fn read_cmap(stream: &Stream, decoder: &mut StreamDecoder) -> Result<Option<
     Ok(CMap::parse(&decoder.decode(stream)?, load_embedded))
 }
 
-pub fn read_to_unicode(font: &Dict, decoder: &mut StreamDecoder) -> Result<Option<CMap>> {
-    font.get::<Stream>("ToUnicode").map_or(Ok(None), |stream| read_cmap(&stream, decoder))
-}
-
-pub fn look_up_text(cmap: &CMap, code: u32) -> Option<String> {
-    convert_bf_string(cmap.lookup_bf_string(code)?)
-}
-
-/// Returns `None` for the placeholders that producers write for a glyph whose character they do not know.
-pub fn convert_bf_string(text: BfString) -> Option<String> {
+pub fn convert_bf_string(text: BfString) -> String {
     match text {
-        BfString::Char('\u{FFFD}'..='\u{FFFF}') => None,
-        BfString::Char(character) if character.is_control() && !character.is_whitespace() => None,
-        BfString::Char(character) => Some(character.into()),
-        BfString::String(text) => Some(text),
+        BfString::Char(character) => character.into(),
+        BfString::String(text) => text,
     }
+}
+
+/// Reads `bytes` as a big-endian number.
+pub fn join_bytes(bytes: &[u8]) -> u32 {
+    bytes.iter().fold(0, |value, byte| value << 8 | u32::from(*byte))
 }

@@ -8,10 +8,11 @@ use hayro_syntax::object::{Array, Dict, Object, String as PdfString};
 use plainleaf_model::Result;
 
 use super::Code;
-use super::cmaps::{load_predefined_cmap, look_up_text, read_cmap};
+use super::cmaps::{convert_bf_string, join_bytes, load_predefined_cmap, read_cmap};
 use super::program::FontProgram;
 use super::symbols::SymbolFont;
 use crate::stream::StreamDecoder;
+use crate::syntax::{Operand, read_number_array};
 
 struct WidthRange {
     first_cid: u32,
@@ -62,8 +63,10 @@ impl CompositeCodes {
     /// Returns the first code in the non-empty `bytes`.
     #[inline]
     pub fn read_code(&self, bytes: &[u8]) -> Code {
-        let length =
-            self.encoding.as_deref().map_or(2, |encoding| find_code_length(encoding, bytes)).min(bytes.len());
+        if let (None, [high, low, ..]) = (&self.encoding, bytes) {
+            return Code { value: u16::from_be_bytes([*high, *low]).into(), length: 2 };
+        }
+        let length = self.encoding.as_deref().map_or(1, |encoding| find_code_length(encoding, bytes));
         Code { value: join_bytes(&bytes[..length]), length: length as u8 }
     }
 
@@ -86,7 +89,7 @@ impl CompositeCodes {
     ) -> Result<Option<String>> {
         let cid = self.get_cid(code);
         match self.cid_to_unicode.get_or_init(|| load_predefined_cmap(self.family.ucs2_cmap()?)) {
-            Some(cmap) => Ok(look_up_text(cmap, cid)),
+            Some(cmap) => Ok(cmap.lookup_bf_string(cid).map(convert_bf_string)),
             None => {
                 let character = program.find_character(code, decoder)?;
                 Ok(character.or_else(|| symbol_font?.decode_glyph_id(cid)).map(String::from))
@@ -98,10 +101,6 @@ impl CompositeCodes {
         let Some(encoding) = &self.encoding else { return code.value };
         encoding.lookup_cid_code(code.value, code.length).unwrap_or(0)
     }
-}
-
-fn join_bytes(bytes: &[u8]) -> u32 {
-    bytes.iter().fold(0, |value, byte| value << 8 | u32::from(*byte))
 }
 
 /// Returns the shortest length at which the first bytes are a mapped code, or else lie in a code space range.
@@ -130,24 +129,18 @@ fn read_family(descendant: &Dict) -> Option<CidFamily> {
 
 /// Reads a `W` array, whose entries are `first [width ...]` or `first last width`.
 fn read_widths(array: Array) -> Vec<WidthRange> {
-    let mut ranges = Vec::new();
-    let mut entries = array.iter::<Object>();
-    while let Some(first_cid) = entries.next().and_then(Object::into_u16).map(u32::from) {
+    let operands = read_number_array(&array);
+    let mut ranges = Vec::with_capacity(operands.len());
+    let mut entries = operands.into_iter();
+    while let Some(first_cid) = entries.next().and_then(Operand::to_number).map(|cid| u32::from(cid as u16)) {
         match entries.next() {
-            Some(Object::Array(widths)) => ranges.extend(
-                (first_cid..=u16::MAX.into()).zip(widths.iter::<f32>()).map(|(cid, width)| WidthRange {
-                    first_cid: cid,
-                    last_cid: cid,
-                    width,
-                }),
-            ),
-            Some(Object::Number(last_cid)) => {
-                let width = entries.next().and_then(Object::into_f32);
-                ranges.extend(width.map(|width| WidthRange {
-                    first_cid,
-                    last_cid: last_cid.as_i64() as u32,
-                    width,
-                }));
+            Some(Operand::ArrayStart) => {
+                let widths = entries.by_ref().map_while(Operand::to_number).zip(first_cid..);
+                ranges.extend(widths.map(|(width, cid)| WidthRange { first_cid: cid, last_cid: cid, width }));
+            }
+            Some(Operand::Number(last_cid)) => {
+                let width = entries.next().and_then(Operand::to_number);
+                ranges.extend(width.map(|width| WidthRange { first_cid, last_cid: last_cid as u32, width }));
             }
             _ => break,
         }

@@ -9,20 +9,21 @@ mod program;
 mod simple;
 mod style;
 mod symbols;
+mod to_unicode;
 
-use hayro_cmap::CMap;
-use hayro_syntax::object::{Array, Dict, Name, Object};
+use hayro_syntax::object::{Dict, Name, Object};
 use plainleaf_model::{Result, TextStyle};
 use rustc_hash::FxHashMap;
 
 pub use self::cache::FontCache;
-use self::cmaps::{look_up_text, read_to_unicode};
 use self::composite::CompositeCodes;
+use self::normalize::is_placeholder;
 pub use self::normalize::push_normalized;
 use self::program::FontProgram;
 use self::simple::SimpleCodes;
 use self::style::FontName;
 use self::symbols::SymbolFont;
+use self::to_unicode::ToUnicode;
 use crate::glyph::{SILENT, UNDECODED};
 use crate::stream::StreamDecoder;
 use crate::words::convert_to_visual_order;
@@ -51,8 +52,8 @@ struct Code {
     length: u8,
 }
 
-enum Codes {
-    Simple(SimpleCodes),
+enum Codes<'a> {
+    Simple(SimpleCodes<'a>),
     Composite(CompositeCodes),
 }
 
@@ -64,8 +65,8 @@ pub struct Font<'a> {
     pub is_encoding_guessed: bool,
     /// The em size at a font size of 1. It differs from 1 only in Type 3 fonts.
     pub size_scale: f32,
-    codes: Codes,
-    to_unicode: Option<CMap>,
+    codes: Codes<'a>,
+    to_unicode: ToUnicode,
     symbol_font: Option<SymbolFont>,
     program: FontProgram<'a>,
     /// The decoded glyphs of a simple font, indexed by code. It is empty in a composite font.
@@ -77,7 +78,7 @@ pub struct Font<'a> {
 impl<'a> Font<'a> {
     fn read(dictionary: Dict<'a>, decoder: &mut StreamDecoder) -> Result<Self> {
         let descendant = match dictionary.get::<Object>("DescendantFonts") {
-            Some(Object::Array(descendants)) => Array::iter::<Dict>(&descendants).next(),
+            Some(Object::Array(descendants)) => descendants.iter::<Dict>().next(),
             descendant => descendant.and_then(Object::into_dict),
         };
         let descriptor: Dict =
@@ -93,7 +94,7 @@ impl<'a> Font<'a> {
             Codes::Composite(codes) => (codes.is_vertical(), 1.0, None, 0),
         };
         let (to_unicode, symbol_font) =
-            (read_to_unicode(&dictionary, decoder)?, SymbolFont::from_name(&name));
+            (ToUnicode::read(&dictionary, decoder)?, SymbolFont::from_name(&name));
         let has_private_codes = matches!(&codes, Codes::Simple(codes) if codes.has_private_codes());
         let mut style = name.infer_style(&descriptor, has_uniform_widths);
         let program = FontProgram::new(dictionary, descriptor);
@@ -101,7 +102,7 @@ impl<'a> Font<'a> {
             style = program.read_style(decoder)?.unwrap_or(style);
         }
         Ok(Self {
-            is_encoding_guessed: has_private_codes && to_unicode.is_none() && symbol_font.is_none(),
+            is_encoding_guessed: has_private_codes && to_unicode.is_empty() && symbol_font.is_none(),
             id: name.compute_id(),
             style,
             is_vertical,
@@ -172,7 +173,7 @@ impl<'a> Font<'a> {
     }
 
     fn decode_text(&mut self, code: Code, decoder: &mut StreamDecoder) -> Result<Option<String>> {
-        if let Some(text) = self.to_unicode.as_ref().and_then(|cmap| look_up_text(cmap, code.value)) {
+        if let Some(text) = self.to_unicode.find_text(code.value).filter(|text| !is_placeholder(text)) {
             return Ok(Some(text));
         }
         match &self.codes {

@@ -32,9 +32,17 @@ pub fn push_normalized(character: char, output: &mut Vec<char>) {
         '\u{F730}'..='\u{F739}' | '\u{F761}'..='\u{F77A}' | '\u{F7E0}'..='\u{F7FF}' => {
             output.push(char::from(character as u8));
         }
-        '\u{E000}'..='\u{F8FF}' | '\u{F0000}'.. => output.push(UNDECODED),
+        '\u{E000}'..='\u{F8FF}' | '\u{FFFE}' | '\u{FFFF}' | '\u{F0000}'.. => output.push(UNDECODED),
         _ if character.is_whitespace() => output.push(' '),
         _ if character.is_control() => {}
         _ => output.push(character),
     }
+}
+
+/// Tests for the values that producers map a glyph to when they do not know its character.
+pub fn is_placeholder(text: &str) -> bool {
+    let is_unknown = |character: char| {
+        matches!(character, '\u{FFFD}'..='\u{FFFF}') || (character.is_control() && !character.is_whitespace())
+    };
+    !text.is_empty() && text.chars().all(is_unknown)
 }

@@ -13,6 +13,7 @@ use skrifa::{FontRef, MetadataProvider};
 
 use super::Code;
 use super::cmaps::convert_bf_string;
+use super::normalize::is_placeholder;
 use crate::stream::StreamDecoder;
 
 /// The clear-text part of a Type 1 program, with a full encoding, fits in this many bytes.
@@ -62,7 +63,7 @@ impl<'a> FontProgram<'a> {
             FontGlyph::Outline(glyph) => glyph.as_unicode(),
             FontGlyph::Type3(glyph) => glyph.as_unicode(),
         });
-        Ok(text.and_then(convert_bf_string))
+        Ok(text.map(convert_bf_string).filter(|text| !is_placeholder(text)))
     }
 
     /// Returns the character that the `cmap` table of an embedded TrueType program maps to the code's glyph.

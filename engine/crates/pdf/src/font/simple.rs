@@ -1,5 +1,7 @@
 //! Type 1, TrueType and Type 3 fonts: one byte a code.
 
+use std::cell::OnceCell;
+
 use encoding_rs::{Encoding, MACINTOSH, WINDOWS_1252};
 use hayro_syntax::object::{Array, Dict, Name, Object};
 use plainleaf_model::Result;
@@ -9,6 +11,7 @@ use super::Code;
 use super::program::FontProgram;
 use super::symbols::SymbolFont;
 use crate::stream::StreamDecoder;
+use crate::syntax::read_number_array;
 
 /// The mean advance of Latin text, in em.
 const TYPICAL_GLYPH_WIDTH: f32 = 0.55;
@@ -26,7 +29,7 @@ enum BaseEncoding {
     BuiltIn,
 }
 
-pub struct SimpleCodes {
+pub struct SimpleCodes<'a> {
     first_code: usize,
     /// At a font size of 1.
     widths: Vec<f32>,
@@ -34,24 +37,25 @@ pub struct SimpleCodes {
     is_type3: bool,
     is_embedded_true_type: bool,
     base_encoding: BaseEncoding,
+    encoding: Dict<'a>,
     /// The glyph names that differ from the base encoding. The last entry for a code applies.
-    differences: Vec<(u8, Vec<u8>)>,
+    differences: OnceCell<Vec<(u8, Name<'a>)>>,
 }
 
-impl SimpleCodes {
-    pub fn read(font: &Dict, descriptor: &Dict) -> Self {
+impl<'a> SimpleCodes<'a> {
+    pub fn read(font: &Dict<'a>, descriptor: &Dict) -> Self {
         let is_type3 = font.get::<Name>("Subtype").as_deref() == Some(b"Type3");
         let scale = font.get::<[f32; 6]>("FontMatrix").filter(|_| is_type3).map_or(0.001, |matrix| matrix[0]);
-        let (encoding_name, differences) = match font.get::<Object>("Encoding") {
+        let (encoding_name, encoding) = match font.get::<Object>("Encoding") {
             Some(Object::Dict(encoding)) => {
-                (encoding.get::<Name>("BaseEncoding"), read_differences(&encoding))
+                (encoding.get::<Name>("BaseEncoding"), encoding)
             }
-            encoding => (encoding.and_then(Object::into_name), Vec::new()),
+            encoding => (encoding.and_then(Object::into_name), Dict::empty()),
         };
-        let widths = font.get::<Array>("Widths");
+        let widths = font.get("Widths").as_ref().map(read_number_array).unwrap_or_default();
         Self {
             first_code: font.get("FirstChar").unwrap_or(0),
-            widths: widths.iter().flat_map(Array::iter::<f32>).take(256).map(|width| width * scale).collect(),
+            widths: widths.iter().take(256).map(|width| width.to_number().unwrap_or(0.0) * scale).collect(),
             missing_width: descriptor.get::<f32>("MissingWidth").unwrap_or(0.0) * scale,
             is_type3,
             is_embedded_true_type: descriptor.contains_key("FontFile2"),
@@ -61,7 +65,8 @@ impl SimpleCodes {
                 Some(b"StandardEncoding") => BaseEncoding::Standard,
                 _ => BaseEncoding::BuiltIn,
             },
-            differences,
+            encoding,
+            differences: OnceCell::new(),
         }
     }
 
@@ -104,9 +109,8 @@ impl SimpleCodes {
         decoder: &mut StreamDecoder,
     ) -> Result<Option<String>> {
         let byte = code.value as u8;
-        if let Some((_, name)) =
-            self.differences.iter().rfind(|(difference_code, _)| *difference_code == byte)
-        {
+        let differences = self.differences.get_or_init(|| read_differences(&self.encoding));
+        if let Some((_, name)) = differences.iter().rfind(|(difference_code, _)| *difference_code == byte) {
             let name = str::from_utf8(name).unwrap_or_default();
             if let Some(text) = convert_glyph_name(name) {
                 return Ok(Some(text));
@@ -132,14 +136,14 @@ impl SimpleCodes {
     }
 }
 
-fn read_differences(encoding: &Dict) -> Vec<(u8, Vec<u8>)> {
+fn read_differences<'a>(encoding: &Dict<'a>) -> Vec<(u8, Name<'a>)> {
     let mut differences = Vec::new();
     let mut next_code = 0;
     for entry in encoding.get::<Array>("Differences").iter().flat_map(Array::iter::<Object>) {
         match entry {
             Object::Number(code) => next_code = code.as_i64(),
             Object::Name(name) => {
-                differences.extend(u8::try_from(next_code).ok().map(|code| (code, name.to_vec())));
+                differences.extend(u8::try_from(next_code).ok().map(|code| (code, name)));
                 next_code = next_code.saturating_add(1);
             }
             _ => {}

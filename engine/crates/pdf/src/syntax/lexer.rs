@@ -1,9 +1,9 @@
-//! Splits a content stream into operators and their operands, without allocating.
+//! Splits a stream into operators and their operands, without allocating.
 
 use memchr::memmem;
 
 /// `TJ` arrays of real files stay far below this. The bound keeps a stream without operators from filling memory.
-const MAX_OPERAND_COUNT: usize = 1 << 20;
+pub const MAX_OPERAND_COUNT: usize = 1 << 20;
 /// Up to this many digits fit in the `i64` mantissa of a number.
 const MAX_DIGIT_COUNT: usize = 18;
 const NEGATIVE_POWERS_OF_TEN: [f64; MAX_DIGIT_COUNT + 1] = [
@@ -20,6 +20,8 @@ pub enum Operand<'a> {
     PlainString(&'a [u8]),
     EscapedString(&'a [u8]),
     HexString(&'a [u8]),
+    ArrayStart,
+    ArrayEnd,
     /// Includes the delimiters.
     Dictionary(&'a [u8]),
 }
@@ -40,12 +42,16 @@ impl<'a> Lexer<'a> {
         operands.clear();
         loop {
             let operand = match *self.data.get(self.offset)? {
-                b' ' | b'\n' | b'\r' | b'\t' | b'\x0C' | 0 | b'[' | b']' | b')' | b'>' | b'{' | b'}' => {
+                b' ' | b'\n' | b'\r' | b'\t' | b'\x0C' | 0 | b')' | b'>' | b'{' | b'}' => {
                     self.offset += 1;
                     continue;
                 }
                 b'0'..=b'9' | b'.' | b'-' | b'+' => Operand::Number(self.read_number()),
                 b'(' => self.read_literal_string(),
+                bracket @ (b'[' | b']') => {
+                    self.offset += 1;
+                    if bracket == b'[' { Operand::ArrayStart } else { Operand::ArrayEnd }
+                }
                 b'<' if self.data.get(self.offset + 1) == Some(&b'<') => self.read_dictionary(),
                 b'<' => self.read_hex_string(),
                 b'/' => {

@@ -1,10 +1,28 @@
 //! The values of operands.
 
-use hayro_syntax::object::Name;
+use hayro_syntax::object::{Array, Name, Object};
 
-use super::lexer::Operand;
+use super::lexer::{Lexer, MAX_OPERAND_COUNT, Operand};
+
+const NOT_HEX: u8 = u8::MAX;
+const HEX_VALUES: [u8; 256] = {
+    let mut values = [NOT_HEX; 256];
+    let mut byte = 0;
+    while byte < values.len() {
+        if let Some(value) = (byte as u8 as char).to_digit(16) {
+            values[byte] = value as u8;
+        }
+        byte += 1;
+    }
+    values
+};
 
 impl<'a> Operand<'a> {
+    pub fn to_number(self) -> Option<f32> {
+        let Self::Number(number) = self else { return None };
+        Some(number)
+    }
+
     pub fn to_name(self) -> Option<Name<'a>> {
         let Self::Name(bytes) = self else { return None };
         Name::new(bytes)
@@ -32,16 +50,39 @@ impl<'a> Operand<'a> {
 pub fn get_numbers<const COUNT: usize>(operands: &[Operand]) -> Option<[f32; COUNT]> {
     let mut numbers = [0.0; COUNT];
     for (number, operand) in numbers.iter_mut().zip(operands.last_chunk::<COUNT>()?) {
-        let Operand::Number(value) = operand else { return None };
-        *number = *value;
+        *number = operand.to_number()?;
     }
     Some(numbers)
 }
 
+/// Returns the elements of an array of numbers and of arrays of numbers, such as a font's widths.
+pub fn read_number_array<'a>(array: &Array<'a>) -> Vec<Operand<'a>> {
+    let mut operands = Vec::with_capacity(MAX_OPERAND_COUNT.min(array.data().len() / 2));
+    let has_references = Lexer::new(array.data()).read_operation(&mut operands).is_some();
+    if has_references {
+        operands.clear();
+        for element in array.iter::<Object>() {
+            match element {
+                Object::Array(numbers) => {
+                    operands.push(Operand::ArrayStart);
+                    operands.extend(numbers.iter::<f32>().map(Operand::Number));
+                    operands.push(Operand::ArrayEnd);
+                }
+                element => operands.push(Operand::Number(element.into_f32().unwrap_or(0.0))),
+            }
+            if operands.len() > MAX_OPERAND_COUNT {
+                break;
+            }
+        }
+    }
+    operands
+}
+
 fn decode_hex(digits: &[u8], output: &mut Vec<u8>) {
-    let mut nibbles = digits.iter().filter_map(|digit| char::from(*digit).to_digit(16));
+    let mut nibbles =
+        digits.iter().map(|digit| HEX_VALUES[usize::from(*digit)]).filter(|value| *value != NOT_HEX);
     while let Some(high) = nibbles.next() {
-        output.push((high << 4 | nibbles.next().unwrap_or(0)) as u8);
+        output.push(high << 4 | nibbles.next().unwrap_or(0));
     }
 }
 

@@ -55,13 +55,9 @@ pub fn analyze_pdf(file: &PdfFile, force_ocr: bool, job: &Job) -> Result<PdfAnal
             // The other workers stop at their next page.
             .inspect_err(|_| next_page_index.store(file.get_page_count(), Ordering::Relaxed))
     };
-    // Each worker has its own font cache, so there is one a thread, and none is started for a single page.
-    let worker_count =
-        if file.get_page_count() > 1 { rayon::current_num_threads().min(file.get_page_count()) } else { 1 };
-    let batches: Vec<_> = match worker_count {
-        1 => vec![run_worker(0)?],
-        _ => (0..worker_count).into_par_iter().map(run_worker).collect::<Result<_>>()?,
-    };
+    // Each worker has a font cache of its own, so there is only one for each thread.
+    let worker_count = rayon::current_num_threads().min(file.get_page_count());
+    let batches: Vec<_> = (0..worker_count).into_par_iter().map(run_worker).collect::<Result<_>>()?;
     job.check_cancelled()?;
     let mut indexed_pages: Vec<_> = batches.into_iter().flatten().collect();
     indexed_pages.sort_by_key(|(page_index, _)| *page_index);

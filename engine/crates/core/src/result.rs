@@ -1,6 +1,10 @@
 use plainleaf_markdown::{serialize_markdown, serialize_plain_text};
 use plainleaf_model::{Block, Document, Page, PageMethod};
+use rayon::prelude::*;
 use serde::Serialize;
+
+/// Fewer pages are serialized faster than a task reaches another thread.
+const MIN_PAGES_PER_TASK: usize = 16;
 
 #[derive(Debug, Serialize)]
 #[cfg_attr(test, derive(ts_rs::TS))]
@@ -42,7 +46,8 @@ fn take_table_cells(block: Block) -> Option<Vec<Vec<String>>> {
 
 impl From<Document> for DocumentResult {
     fn from(document: Document) -> Self {
-        let pages: Vec<PageOutput> = document.pages.into_iter().map(PageOutput::from).collect();
+        let pages: Vec<PageOutput> =
+            document.pages.into_par_iter().with_min_len(MIN_PAGES_PER_TASK).map(PageOutput::from).collect();
         let page_markdowns: Vec<&str> =
             pages.iter().map(|page| page.markdown.as_str()).filter(|markdown| !markdown.is_empty()).collect();
         Self { title: document.title, markdown: page_markdowns.join("\n"), pages }

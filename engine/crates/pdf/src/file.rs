@@ -1,43 +1,41 @@
-use std::fs::File;
 use std::path::Path;
 use std::sync::{Arc, OnceLock};
 
 use hayro_syntax::object::Dict;
-use hayro_syntax::{DecryptionError, LoadPdfError, Pdf, PdfData};
-use memmap2::Mmap;
-use plainleaf_model::{EngineError, MAX_FILE_BYTES, MAX_PAGE_COUNT, OutlineEntry, Result};
+use hayro_syntax::{DecryptionError, LoadPdfError, Pdf};
+use plainleaf_model::{EngineError, MAX_PAGE_COUNT, OutlineEntry, Result};
 
 use crate::limits::{DocumentBudget, check_limit};
 use crate::optional_content::OptionalContent;
 use crate::outline::read_outline;
+use crate::preflight::{check_page_tree, check_structure_streams};
+use crate::source::Source;
 use crate::text_string::decode_single_line;
 
 /// An open PDF document.
 pub struct PdfFile {
     pub(crate) pdf: Pdf,
+    pub(crate) source: Arc<Source>,
     pub(crate) budget: DocumentBudget,
     optional_content: OnceLock<OptionalContent>,
 }
 
 impl PdfFile {
-    /// Maps the file into memory, so that only the parts that are read get loaded.
     pub fn open(path: &Path, password: Option<&str>) -> Result<Self> {
-        let file = File::open(path).map_err(|_| EngineError::Corrupt)?;
-        if file.metadata().map_err(|_| EngineError::Corrupt)?.len() > MAX_FILE_BYTES {
-            return Err(EngineError::TooLarge);
-        }
-        // SAFETY: the engine reads the app's private copy of a file, which nothing modifies during a job.
-        let mapping = unsafe { Mmap::map(&file) }.map_err(|_| EngineError::Corrupt)?;
-        Self::load(Arc::new(mapping).into(), password)
+        Self::load(Source::map_file(path)?, password)
     }
 
     pub fn from_bytes(bytes: Vec<u8>, password: Option<&str>) -> Result<Self> {
-        Self::load(bytes.into(), password)
+        Self::load(Source::Owned(bytes), password)
     }
 
-    fn load(data: PdfData, password: Option<&str>) -> Result<Self> {
+    fn load(source: Source, password: Option<&str>) -> Result<Self> {
+        check_structure_streams(&source)?;
+        let source = Arc::new(source);
+        let parse = |password| Pdf::new_with_password(Arc::clone(&source), password);
+        // A file that only restricts printing or editing opens with the empty password, whichever one is given.
         let pdf =
-            Pdf::new_with_password(data, password.unwrap_or_default()).map_err(|error| match error {
+            parse("").or_else(|error| password.map_or(Err(error), parse)).map_err(|error| match error {
                 LoadPdfError::Decryption(DecryptionError::PasswordProtected) => EngineError::BadPassword,
                 _ => EngineError::Corrupt,
             })?;
@@ -45,7 +43,10 @@ impl PdfFile {
         if pdf.pages().is_empty() {
             return Err(EngineError::Corrupt);
         }
-        Ok(Self { pdf, budget: DocumentBudget::default(), optional_content: OnceLock::new() })
+        let file = Self { pdf, source, budget: DocumentBudget::default(), optional_content: OnceLock::new() };
+        check_page_tree(&file.pdf, &file.get_catalog())?;
+        file.source.release_memory();
+        Ok(file)
     }
 
     /// The parsed document, for rendering.
@@ -57,9 +58,10 @@ impl PdfFile {
         self.pdf.pages().len()
     }
 
-    /// Returns the title in the document information dictionary.
+    /// Returns the title in the document information dictionary, unless the producer made it up.
     pub fn read_title(&self) -> Option<String> {
-        Some(decode_single_line(self.pdf.metadata().title.as_deref()?)).filter(|title| !title.is_empty())
+        Some(decode_single_line(self.pdf.metadata().title.as_deref()?))
+            .filter(|title| !is_generated_title(title))
     }
 
     pub fn read_outline(&self) -> Vec<OutlineEntry> {
@@ -73,4 +75,19 @@ impl PdfFile {
     pub(crate) fn get_optional_content(&self) -> &OptionalContent {
         self.optional_content.get_or_init(|| OptionalContent::read(&self.get_catalog()))
     }
+}
+
+/// Producers fill in the source file's name, as in "Microsoft Word - offer.docx", or a default.
+fn is_generated_title(title: &str) -> bool {
+    const PREFIXES: [&str; 4] = ["microsoft word -", "microsoft powerpoint -", "untitled", "about:"];
+    const DEFAULTS: [&str; 6] =
+        ["", "(anonymous)", "document", "powerpoint presentation", "slide 1", "title"];
+    let title = title.to_lowercase();
+    let has_extension = title.rsplit_once('.').is_some_and(|(_, extension)| {
+        (3..=4).contains(&extension.len())
+            && extension.starts_with(|character: char| character.is_ascii_lowercase())
+    });
+    has_extension
+        || DEFAULTS.contains(&title.as_str())
+        || PREFIXES.iter().any(|prefix| title.starts_with(prefix))
 }

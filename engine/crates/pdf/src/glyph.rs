@@ -1,6 +1,7 @@
 //! What the content stream walker hands to the word builder.
 
 use plainleaf_model::{Rect, StructureTag, TextStyle};
+use unicode_normalization::char::is_combining_mark;
 
 use crate::matrix::{Matrix, Point};
 
@@ -30,7 +31,7 @@ pub struct Run {
     pub color: u32,
     pub style: TextStyle,
     pub tag: Option<StructureTag>,
-    /// Drawn with text rendering mode 3 or 7, as the text layer of a searchable scan is.
+    /// Drawn without ink, as the text layer of a searchable scan is.
     pub is_invisible: bool,
     /// The font states neither an encoding nor Unicode values, so its codes are taken for ASCII.
     pub is_encoding_guessed: bool,
@@ -75,12 +76,15 @@ impl PageGlyphs {
         self.runs.len() as u32 - 1
     }
 
-    /// Appends `characters` in equal shares of the extent of `template`.
+    /// Appends `characters` in equal shares of the extent of `template`. A mark has the share of its letter.
     pub fn push_spread(&mut self, characters: &[char], template: Glyph) {
-        let width = (template.end - template.start) / characters.len() as f32;
-        for (index, &character) in characters.iter().enumerate() {
+        let clusters = characters.chunk_by(|_, next| !next.is_ascii() && is_combining_mark(*next));
+        let width = (template.end - template.start) / clusters.clone().count() as f32;
+        for (index, cluster) in clusters.enumerate() {
             let start = template.start + width * index as f32;
-            self.push_glyph(Glyph { character, start, end: start + width, ..template });
+            for &character in cluster {
+                self.push_glyph(Glyph { character, start, end: start + width, ..template });
+            }
         }
     }
 }
@@ -94,6 +98,7 @@ pub struct Frame {
 
 impl Frame {
     pub const UPRIGHT: Self = Self { direction: Point { x: 1.0, y: 0.0 } };
+    pub const DOWNWARD: Self = Self { direction: Point { x: 0.0, y: 1.0 } };
     /// The cosine of 10 degrees. Text within it of an axis, as on a skewed scan, is read along that axis.
     const MIN_AXIS_COSINE: f32 = 0.985;
 

@@ -13,6 +13,7 @@ use crate::words::{build_words, mark_struck_words};
 
 /// The largest page side that PDF allows, in points.
 const MAX_PAGE_SIDE: f32 = 14_400.0;
+const PAGES_PER_MEMORY_RELEASE: usize = 32;
 
 pub struct PdfPage {
     /// The text layer. A page that needs OCR keeps its few words, unless they do not decode.
@@ -53,6 +54,9 @@ impl<'a> PageReader<'a> {
         let page = &self.file.pdf.pages()[page_index];
         let (page_matrix, page_bounds) = compute_page_geometry(page);
         self.caches.trim();
+        if page_index.is_multiple_of(PAGES_PER_MEMORY_RELEASE) {
+            self.file.source.release_memory();
+        }
         self.page_glyphs.clear();
 
         let mut walker =
@@ -68,6 +72,7 @@ impl<'a> PageReader<'a> {
             None => PageLinks::default(),
         };
         let (graphics, is_damaged) = walker.finish();
+        self.file.budget.add_content_bytes(self.caches.decoder.take_decoded_byte_count())?;
         self.file.budget.add_glyphs(self.page_glyphs.glyphs.len())?;
 
         let mut content = PageContent {

@@ -6,7 +6,7 @@ use hayro_syntax::object::dict::keys::DECODE_PARMS;
 use plainleaf_model::Result;
 use zlib_rs::{Inflate, InflateFlush, Status};
 
-use crate::limits::{MAX_STREAM_BYTES, check_limit};
+use crate::limits::{MAX_PAGE_DECODED_BYTES, MAX_STREAM_BYTES, check_limit};
 
 const WINDOW_BITS: u8 = 15;
 /// Content streams usually compress to about a quarter.
@@ -22,11 +22,12 @@ pub enum Integrity {
 
 pub struct StreamDecoder {
     inflater: Inflate,
+    decoded_byte_count: usize,
 }
 
 impl StreamDecoder {
     pub fn new() -> Self {
-        Self { inflater: Inflate::new(false, WINDOW_BITS) }
+        Self { inflater: Inflate::new(false, WINDOW_BITS), decoded_byte_count: 0 }
     }
 
     /// Returns the bytes of `stream` that decode.
@@ -48,6 +49,7 @@ impl StreamDecoder {
 
     /// Appends the decoded bytes of `stream`, and fails once `output` exceeds [`MAX_STREAM_BYTES`].
     pub fn append_decoded(&mut self, stream: &Stream, output: &mut Vec<u8>) -> Result<Integrity> {
+        let start = output.len();
         let integrity = if is_plain_flate(stream) {
             self.inflate(&stream.raw_data(), output, MAX_STREAM_BYTES + 1)
         } else {
@@ -57,31 +59,37 @@ impl StreamDecoder {
                 Integrity::Intact
             })
         };
+        self.decoded_byte_count += output.len() - start;
         check_limit(output.len(), MAX_STREAM_BYTES)?;
+        check_limit(self.decoded_byte_count, MAX_PAGE_DECODED_BYTES)?;
         Ok(integrity)
     }
 
     /// Fails when `hayro_syntax` would decode `stream` to more than [`MAX_STREAM_BYTES`].
     pub fn check_decoded_size(&mut self, stream: &Stream) -> Result<()> {
-        self.check_filter_output(&stream.raw_data(), &stream.filters())
+        let (input, filters) = (stream.raw_data(), stream.filters());
+        if get_max_ratio(&filters).saturating_mul(input.len()) > MAX_STREAM_BYTES {
+            self.measure_output(&input, &filters)?;
+        }
+        Ok(())
     }
 
-    /// Runs leading Flate filters under the limit, unless the worst case of `filters` already fits in it.
-    pub fn check_filter_output(&mut self, input: &[u8], filters: &[Filter]) -> Result<()> {
-        let worst_case_bytes = filters
-            .iter()
-            .fold(input.len(), |byte_count, filter| byte_count.saturating_mul(get_max_ratio(*filter)));
-        match filters {
-            _ if worst_case_bytes <= MAX_STREAM_BYTES => Ok(()),
-            [Filter::FlateDecode, later_filters @ ..] => {
-                let mut output = Vec::new();
-                self.inflate(input, &mut output, MAX_STREAM_BYTES + 1);
-                check_limit(output.len(), MAX_STREAM_BYTES)?;
-                self.check_filter_output(&output, later_filters)
-            }
-            // The output of other chains cannot be measured. Real files have one compressing filter in them.
-            _ => check_limit(filters.iter().filter(|filter| get_max_ratio(**filter) > 1).count(), 1),
-        }
+    /// Runs the leading Flate filters of `filters` under the limit, and returns the length of their output.
+    pub fn measure_output(&mut self, input: &[u8], filters: &[Filter]) -> Result<usize> {
+        let [Filter::FlateDecode, later_filters @ ..] = filters else {
+            // The output of other filters cannot be measured. Real files have one that compresses.
+            check_limit(filters.chunks(1).filter(|filter| get_max_ratio(filter) > 1).count(), 1)?;
+            return Ok(input.len());
+        };
+        let mut output = Vec::new();
+        self.inflate(input, &mut output, MAX_STREAM_BYTES + 1);
+        check_limit(output.len(), MAX_STREAM_BYTES)?;
+        self.measure_output(&output, later_filters)
+    }
+
+    /// Returns the number of bytes decoded since the last call.
+    pub fn take_decoded_byte_count(&mut self) -> usize {
+        std::mem::take(&mut self.decoded_byte_count)
     }
 
     /// Appends to `output` until the data ends or `output` has `max_length` bytes.
@@ -112,13 +120,15 @@ fn is_plain_flate(stream: &Stream) -> bool {
     stream.filters()[..] == [Filter::FlateDecode] && !stream.dict().contains_key(DECODE_PARMS)
 }
 
-fn get_max_ratio(filter: Filter) -> usize {
-    match filter {
+/// Returns the most output bytes that `filters` can produce from one input byte.
+pub fn get_max_ratio(filters: &[Filter]) -> usize {
+    let ratios = filters.iter().map(|filter| match filter {
         Filter::FlateDecode => 1032,
         Filter::LzwDecode => 2730,
         Filter::RunLengthDecode => 64,
         _ => 1,
-    }
+    });
+    ratios.fold(1, usize::saturating_mul)
 }
 
 fn strip_zlib_header(data: &[u8]) -> &[u8] {

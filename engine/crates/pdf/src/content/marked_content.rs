@@ -94,7 +94,10 @@ impl<'a> Walker<'a, '_> {
     /// Spreads the replacement text evenly over the extent of the glyphs that it replaces.
     fn replace_glyphs(&mut self, actual_text: &ActualText) {
         let drawn = &self.page_glyphs.glyphs[actual_text.first_glyph_index..];
-        let Some(&first) = drawn.first() else { return };
+        // Marks have no width and a shifted baseline, so the first glyph with a width gives the position.
+        let Some(&first) = drawn.iter().find(|glyph| glyph.end > glyph.start).or(drawn.first()) else {
+            return;
+        };
         let mut characters = Vec::new();
         actual_text.text.chars().for_each(|character| push_normalized(character, &mut characters));
         let font_size = self.page_glyphs.runs[first.run_index as usize].font_size;
@@ -107,16 +110,15 @@ impl<'a> Walker<'a, '_> {
         if characters.contains(&UNDECODED) || (is_decoded && is_multiline) || is_hyphen {
             return;
         }
-        let (start, end) =
-            drawn.iter().filter(is_on_first_line).fold((first.start, first.end), |(start, end), glyph| {
+        let (start, end) = drawn
+            .iter()
+            .filter(|glyph| glyph.end > glyph.start && is_on_first_line(glyph))
+            .fold((first.start, first.end), |(start, end), glyph| {
                 (start.min(glyph.start), end.max(glyph.end))
             });
+        let template = Glyph { start, end, follows_space: drawn[0].follows_space, ..first };
         convert_to_visual_order(&mut characters);
-        self.page_glyphs.replace_tail(
-            actual_text.first_glyph_index,
-            &characters,
-            Glyph { start, end, ..first },
-        );
+        self.page_glyphs.replace_tail(actual_text.first_glyph_index, &characters, template);
     }
 }
 

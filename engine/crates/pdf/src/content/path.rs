@@ -6,6 +6,8 @@ use crate::matrix::Point;
 
 /// A segment whose ends differ by less than this across its direction, in points, is horizontal or vertical.
 const MAX_AXIS_DEVIATION: f32 = 0.6;
+/// Only a map has more segments or subpaths in one path. Further ones extend the last subpath's bounds.
+const MAX_SEGMENT_COUNT: usize = 200_000;
 
 #[derive(Debug, Clone, Copy)]
 pub struct Subpath {
@@ -47,7 +49,7 @@ impl Path {
     pub fn line_to(&mut self, point: Point) {
         let segment = self.current.to_rect().union(&point.to_rect());
         let is_diagonal = segment.width().min(segment.height()) > MAX_AXIS_DEVIATION;
-        if !is_diagonal {
+        if !is_diagonal && self.axis_segments.len() < MAX_SEGMENT_COUNT {
             self.axis_segments.push(segment);
         }
         self.extend_subpath(point).has_diagonals |= is_diagonal;
@@ -74,7 +76,7 @@ impl Path {
     }
 
     fn extend_subpath(&mut self, point: Point) -> &mut Subpath {
-        if !self.is_subpath_open {
+        if !self.is_subpath_open && self.subpaths.len() < MAX_SEGMENT_COUNT {
             self.is_subpath_open = true;
             let bounds = self.current.to_rect();
             self.subpaths.push(Subpath { bounds, segment_end: 0, has_curves: false, has_diagonals: false });

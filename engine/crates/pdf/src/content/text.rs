@@ -201,7 +201,8 @@ impl<'a> Walker<'a, '_> {
         // Stroking the outline in the fill colour is how producers embolden a font that has no bold.
         style.is_bold |=
             matches!(state.rendering_mode, 2 | 6) && self.state.stroke.color == self.state.fill.color;
-        let is_invisible = matches!(state.rendering_mode, 3 | 7);
+        let is_invisible = matches!(state.rendering_mode, 3 | 7)
+            || (state.rendering_mode == 0 && self.state.fill.is_transparent);
         // The font of an OCR layer is a placeholder, often a fixed-pitch one.
         style.is_code &= !is_invisible;
 

@@ -9,7 +9,7 @@ use plainleaf_model::Result;
 use super::caches::{Form, XObject};
 use super::state::GraphicsState;
 use super::{Scope, Walker};
-use crate::limits::{MAX_FORM_DEPTH, MAX_STREAM_BYTES, check_limit};
+use crate::limits::{MAX_FORM_DEPTH, check_limit};
 use crate::matrix::{Matrix, intersect_rects};
 use crate::stream::Integrity;
 use crate::syntax::Operand;
@@ -62,7 +62,6 @@ impl<'a> Walker<'a, '_> {
             _ => {
                 let form = Form::read(&stream, &mut self.caches.decoder)?;
                 self.caches.form_bytes += form.content.len();
-                check_limit(self.caches.form_bytes, MAX_STREAM_BYTES)?;
                 XObject::Form(Box::new(form))
             }
         });

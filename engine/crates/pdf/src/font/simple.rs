@@ -47,9 +47,7 @@ impl<'a> SimpleCodes<'a> {
         let is_type3 = font.get::<Name>("Subtype").as_deref() == Some(b"Type3");
         let scale = font.get::<[f32; 6]>("FontMatrix").filter(|_| is_type3).map_or(0.001, |matrix| matrix[0]);
         let (encoding_name, encoding) = match font.get::<Object>("Encoding") {
-            Some(Object::Dict(encoding)) => {
-                (encoding.get::<Name>("BaseEncoding"), encoding)
-            }
+            Some(Object::Dict(encoding)) => (encoding.get::<Name>("BaseEncoding"), encoding),
             encoding => (encoding.and_then(Object::into_name), Dict::empty()),
         };
         let widths = font.get("Widths").as_ref().map(read_number_array).unwrap_or_default();
@@ -112,7 +110,10 @@ impl<'a> SimpleCodes<'a> {
         let differences = self.differences.get_or_init(|| read_differences(&self.encoding));
         if let Some((_, name)) = differences.iter().rfind(|(difference_code, _)| *difference_code == byte) {
             let name = str::from_utf8(name).unwrap_or_default();
-            if let Some(text) = convert_glyph_name(name) {
+            // pdfTeX's bitmap fonts have names such as "a104", which are also those of Zapf Dingbats.
+            let is_numbered =
+                self.is_type3 && name.strip_prefix('a').is_some_and(|digits| digits.parse() == Ok(byte));
+            if !is_numbered && let Some(text) = convert_glyph_name(name) {
                 return Ok(Some(text));
             }
             let text = if self.is_type3 { None } else { program.read_text(code, decoder)? };
@@ -132,7 +133,9 @@ impl<'a> SimpleCodes<'a> {
         if let Some(text) = glyph_name.and_then(convert_glyph_name) {
             return Ok(Some(text));
         }
-        Ok(program.read_text(code, decoder)?.or_else(|| decode_byte(WINDOWS_1252, byte)))
+        // In a subset, the codes of tab and line feed are glyphs like any other.
+        let guess_text = || decode_byte(WINDOWS_1252, byte).filter(|_| byte >= b' ');
+        Ok(program.read_text(code, decoder)?.or_else(guess_text))
     }
 }
 

@@ -1,5 +1,6 @@
 //! Converts between the visual order of glyphs and the logical order of Arabic and Hebrew text.
 
+use plainleaf_model::{PageContent, Word};
 use unicode_normalization::char::is_combining_mark;
 
 use crate::glyph::{Glyph, PageGlyphs};
@@ -46,12 +47,28 @@ pub fn sort_right_to_left_lines(page_glyphs: &mut PageGlyphs) -> bool {
     true
 }
 
-/// Reorders the word at the end of `text`, which begins at the byte offset `start`.
-pub fn convert_to_logical_order(text: &mut String, start: usize) {
-    if text[start..].chars().any(is_right_to_left) {
-        let visual: Vec<char> = text.drain(start..).collect();
-        text.extend(reverse_text(&visual));
+/// Reorders the text of the right-to-left words of `content`, and the punctuation of the numbers and Latin
+/// words that stand among them: ",2024" reads "2024,".
+pub fn convert_to_logical_order(content: &mut PageContent) {
+    let is_right_to_left_word = |word: &Word| content.get_word_text(word).chars().any(is_right_to_left);
+    let has_letters = |word: &Word| content.get_word_text(word).chars().any(char::is_alphabetic);
+    let mut text = String::with_capacity(content.text.len());
+    for (index, word) in content.words.iter().enumerate() {
+        let neighbors = [index.wrapping_sub(1), index + 1].map(|index| content.words.get(index));
+        let is_on_line =
+            |neighbor: &&Word| neighbor.bounds.vertical_overlap(&word.bounds) > word.font_size / 2.0;
+        let mut neighbors =
+            neighbors.into_iter().flatten().filter(is_on_line).filter(|word| has_letters(word)).peekable();
+        let is_embedded = neighbors.peek().is_some() && neighbors.all(is_right_to_left_word);
+        let word_text = content.get_word_text(word);
+        if is_embedded || is_right_to_left_word(word) {
+            text.extend(reverse_text(&word_text.chars().collect::<Vec<_>>()));
+        } else {
+            text.push_str(word_text);
+        }
     }
+    // The words are stored end to end and keep their lengths, so their ranges stay valid.
+    content.text = text;
 }
 
 /// Reverses right-to-left text, except within numbers and Latin words, and keeps marks after their letters.
@@ -60,9 +77,15 @@ fn reverse_text(characters: &[char]) -> Vec<char> {
     let is_strong =
         |index: usize| characters.get(index).is_some_and(|character| is_left_to_right(*character));
     let is_embedded = |index: usize| {
-        let is_separator =
-            matches!(characters[index], '.' | ',' | ':' | '/' | '-' | '@' | '_' | '\u{66B}' | '\u{66C}');
-        is_strong(index) || (is_separator && index > 0 && is_strong(index - 1) && is_strong(index + 1))
+        let (follows_strong, precedes_strong) = (is_strong(index.wrapping_sub(1)), is_strong(index + 1));
+        match characters[index] {
+            '.' | ',' | ':' | '/' | '-' | '@' | '_' | '\'' | '’' | '&' | '\u{66B}' | '\u{66C}' => {
+                follows_strong && precedes_strong
+            }
+            '%' | '°' => follows_strong,
+            '$' | '€' | '£' | '₪' | '#' => precedes_strong,
+            _ => is_strong(index),
+        }
     };
     let mut reversed = Vec::with_capacity(characters.len());
     let mut end = characters.len();

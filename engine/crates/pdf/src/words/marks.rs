@@ -9,6 +9,8 @@ use crate::glyph::{Glyph, PageGlyphs};
 const MAX_ACCENT_SHIFT: f32 = 0.7;
 /// A zero-width mark is drawn at the edge of its letter or at most this far from it, in em.
 const MAX_MARK_DISTANCE: f32 = 0.5;
+/// The ink of a zero-width Hebrew or Arabic mark lies about this far to the right of its origin, in em.
+const RIGHT_TO_LEFT_MARK_OFFSET: f32 = 0.15;
 
 /// Moves each mark behind its letter and composes the two where Unicode has one character for them.
 pub fn attach_marks(page_glyphs: &mut PageGlyphs) {
@@ -74,7 +76,9 @@ fn append_mark(glyphs: &mut [Glyph], length: usize, mark: char) -> usize {
 
 /// Returns the distance between the centres, or `None` when `mark` is not on `base`.
 fn measure_distance(mark: &Glyph, base: &Glyph, font_size: f32) -> Option<f32> {
-    let center = (mark.start + mark.end) / 2.0;
+    let has_ink_after_origin = mark.start == mark.end && is_right_to_left(mark.character);
+    let center = (mark.start + mark.end) / 2.0
+        + if has_ink_after_origin { RIGHT_TO_LEFT_MARK_OFFSET * font_size } else { 0.0 };
     let is_spacing_accent = !is_combining_mark(mark.character);
     let margin = if is_spacing_accent { 0.0 } else { MAX_MARK_DISTANCE * font_size };
     let is_on_base = (!is_spacing_accent || (base.character.is_alphabetic() && mark.end > mark.start))

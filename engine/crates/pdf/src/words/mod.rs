@@ -1,10 +1,12 @@
 //! Joins glyphs into words.
 
 mod bidi;
+mod bullets;
 mod duplicates;
 mod marks;
 mod spacing;
 mod strikethrough;
+mod vertical;
 
 use plainleaf_model::{PageContent, Rect, Word};
 
@@ -30,7 +32,7 @@ pub struct GlyphCounts {
     pub text_area: f32,
 }
 
-/// Appends the words of `page_glyphs` to `content`.
+/// Fills the empty text and word list of `content` from `page_glyphs`.
 pub fn build_words(
     page_glyphs: &mut PageGlyphs,
     link_areas: &[LinkArea],
@@ -39,26 +41,37 @@ pub fn build_words(
     let page_side = content.width.max(content.height);
     duplicates::remove_duplicates(page_glyphs, page_side);
     marks::attach_marks(page_glyphs);
-    let has_right_to_left_text = bidi::sort_right_to_left_lines(page_glyphs);
+    let has_non_latin_text = page_glyphs.glyphs.iter().any(|glyph| is_non_latin(glyph.character));
+    if has_non_latin_text {
+        bullets::decode_bullets(page_glyphs);
+        vertical::turn_vertical_columns(page_glyphs);
+    }
+    let has_right_to_left_text = has_non_latin_text && bidi::sort_right_to_left_lines(page_glyphs);
     content.text.reserve(page_glyphs.glyphs.len());
     content.words.reserve(page_glyphs.glyphs.len() / TYPICAL_WORD_LENGTH);
     let mut writer = WordWriter {
         content,
         link_areas,
-        has_right_to_left_text,
         valid_area: Rect::new(0.0, 0.0, page_side, page_side).expand(page_side),
         counts: GlyphCounts::default(),
     };
     spacing::split_words(&page_glyphs.glyphs, &page_glyphs.runs, |glyphs, run, is_attached| {
         writer.write_word(glyphs, run, is_attached);
     });
+    if has_right_to_left_text {
+        bidi::convert_to_logical_order(writer.content);
+    }
     writer.counts
+}
+
+/// Excludes the punctuation and symbols that Latin text uses, and includes [`UNDECODED`].
+fn is_non_latin(character: char) -> bool {
+    character >= '\u{370}' && !matches!(character, '\u{2000}'..='\u{2BFF}')
 }
 
 struct WordWriter<'a> {
     content: &'a mut PageContent,
     link_areas: &'a [LinkArea],
-    has_right_to_left_text: bool,
     /// A line that runs off the page keeps its words, up to a distance that bounds their coordinates.
     valid_area: Rect,
     counts: GlyphCounts,
@@ -149,8 +162,6 @@ impl WordWriter<'_> {
         self.counts.undecoded += undecoded_count;
         if undecoded_count + silent_count == glyphs.len() {
             text.truncate(start);
-        } else if self.has_right_to_left_text {
-            bidi::convert_to_logical_order(text, start);
         }
     }
 }

@@ -32,11 +32,18 @@ pub fn split_words(glyphs: &[Glyph], runs: &[Run], mut visit: impl FnMut(&[Glyph
     while start < glyphs.len() {
         let run = &runs[glyphs[start].run_index as usize];
         let (phrase, letter_spacing) = take_phrase(&glyphs[start..], runs);
-        let min_word_gap = letter_spacing + MIN_WORD_GAP * run.font_size;
         let mut is_attached = start > 0 && is_touching(&glyphs[start - 1], &phrase[0], runs);
-        for word in phrase.chunk_by(|previous, next| !is_word_boundary(previous, next, run, min_word_gap)) {
-            visit(word, run, is_attached);
-            is_attached = false;
+        for part in phrase.chunk_by(|previous, next| !has_separating_space(previous, next, run)) {
+            // A single word between drawn spaces can be letter-spaced for emphasis.
+            let is_loose =
+                letter_spacing == 0.0 && part.windows(2).all(|pair| !is_tight(&pair[0], &pair[1], run));
+            let letter_spacing =
+                if is_loose { measure_letter_spacing(part, run.font_size) } else { letter_spacing };
+            let min_word_gap = letter_spacing + MIN_WORD_GAP * run.font_size;
+            for word in part.chunk_by(|previous, next| !is_word_gap(previous, next, run, min_word_gap)) {
+                visit(word, run, is_attached);
+                is_attached = false;
+            }
         }
         start += phrase.len();
     }
@@ -49,19 +56,18 @@ fn take_phrase<'a>(glyphs: &'a [Glyph], runs: &[Run]) -> (&'a [Glyph], f32) {
     let (mut length, mut tight_pair_count) = (1, 0);
     for pair in glyphs.windows(2) {
         let (previous, next) = (&pair[0], &pair[1]);
-        let gap = next.start - previous.end;
-        let is_continued = gaps.contains(&gap)
+        // A mark in a ligature or an `ActualText` entry has the extent of its letter.
+        let is_continued = (gaps.contains(&(next.start - previous.end)) || next.end == previous.end)
             && (next.baseline - previous.baseline).abs() <= MAX_BASELINE_JITTER * run.font_size
             && (next.run_index == previous.run_index || is_same_style(run, &runs[next.run_index as usize]));
         if !is_continued {
             break;
         }
         length += 1;
-        tight_pair_count += u32::from(gap < LETTER_SPACINGS.start() * run.font_size);
+        tight_pair_count += u32::from(is_tight(previous, next, run));
     }
     let phrase = &glyphs[..length];
-    let is_loose = length > MIN_LETTER_SPACED_PAIR_COUNT
-        && tight_pair_count as f32 <= MAX_TIGHT_PAIR_SHARE * (length - 1) as f32;
+    let is_loose = tight_pair_count as f32 <= MAX_TIGHT_PAIR_SHARE * (length - 1) as f32;
     (phrase, if is_loose { measure_letter_spacing(phrase, run.font_size) } else { 0.0 })
 }
 
@@ -83,11 +89,15 @@ fn is_touching(previous: &Glyph, next: &Glyph, runs: &[Run]) -> bool {
 }
 
 #[inline]
-fn is_word_boundary(previous: &Glyph, next: &Glyph, run: &Run, min_word_gap: f32) -> bool {
+fn is_tight(previous: &Glyph, next: &Glyph, run: &Run) -> bool {
+    next.start - previous.end < LETTER_SPACINGS.start() * run.font_size
+}
+
+#[inline]
+fn is_word_gap(previous: &Glyph, next: &Glyph, run: &Run, min_word_gap: f32) -> bool {
     let gap = next.start - previous.end;
     let is_between_ideographs = || is_ideograph(previous.character) && is_ideograph(next.character);
-    (gap > min_word_gap && (!is_between_ideographs() || gap > MIN_IDEOGRAPH_GAP * run.font_size))
-        || has_separating_space(previous, next, run)
+    gap > min_word_gap && (!is_between_ideographs() || gap > MIN_IDEOGRAPH_GAP * run.font_size)
 }
 
 /// An OCR layer stretches its words over the scan, so there every space counts.
@@ -99,6 +109,9 @@ fn has_separating_space(previous: &Glyph, next: &Glyph, run: &Run) -> bool {
 
 /// Returns the usual gap between the letters of `phrase`, or 0 when it is not letter-spaced.
 fn measure_letter_spacing(phrase: &[Glyph], font_size: f32) -> f32 {
+    if phrase.len() <= MIN_LETTER_SPACED_PAIR_COUNT {
+        return 0.0;
+    }
     let pairs = || phrase.windows(2).filter(|pair| !pair[1].follows_space);
     // Evenly spaced digits and dots are table cells and leaders, so only letters count.
     let letter_pairs = pairs().filter(|pair| pair.iter().all(|glyph| glyph.character.is_alphabetic()));
@@ -113,7 +126,7 @@ fn measure_letter_spacing(phrase: &[Glyph], font_size: f32) -> f32 {
 
 /// Includes kana and full-width punctuation. Korean separates its words with spaces.
 #[inline]
-fn is_ideograph(character: char) -> bool {
+pub fn is_ideograph(character: char) -> bool {
     character >= '\u{3001}'
         && matches!(character, '\u{3001}'..='\u{30FF}' | '\u{3400}'..='\u{9FFF}' | '\u{FF01}'..='\u{FF9F}' | '\u{20000}'..='\u{3FFFF}')
 }

@@ -1,0 +1,12 @@
+//! Reads small generated PDF files through the crate's public interface.
+
+mod annotations;
+mod builder;
+mod document;
+mod fonts;
+mod graphics;
+mod limits;
+mod properties;
+mod routing;
+mod visibility;
+mod words;

@@ -1,0 +1,87 @@
+use plainleaf_model::PageMethod;
+use plainleaf_pdf::PdfPage;
+
+use crate::builder::*;
+
+const FULL_PAGE_IMAGE: &str = "q 600 0 0 800 0 0 cm BI /W 1 /H 1 /BPC 8 /CS /G ID x EI Q\n";
+
+fn route_content(content: &str) -> PdfPage {
+    read_page(PdfBuilder::default().build(content)).unwrap()
+}
+
+fn show_lines(line: &str, line_count: usize) -> String {
+    wrap_text(&format!("12 TL {}", format!("({line}) ' ").repeat(line_count)))
+}
+
+/// Uses a TrueType font that has neither an encoding nor a `ToUnicode` CMap.
+fn route_private_codes(line: &str) -> PdfPage {
+    let mut builder = PdfBuilder::default();
+    let program = builder.add_stream("", "");
+    builder.set_font(&format!(
+        "/Subtype /TrueType /Widths [500] /FontDescriptor << /MissingWidth 500 /FontFile2 {program} >>"
+    ));
+    read_page(builder.build(&show_lines(line, 4))).unwrap()
+}
+
+#[test]
+fn twenty_characters_are_a_text_page() {
+    assert_eq!(route_content(&show_text("0123456789 0123456789")).method, PageMethod::Text);
+}
+
+#[test]
+fn nineteen_characters_need_ocr_and_are_kept() {
+    let page = route_content(&show_text("0123456789 012345678"));
+    assert_eq!((page.method, join_words(&page.content).as_str()), (PageMethod::Ocr, "0123456789 012345678"));
+}
+
+#[test]
+fn a_page_without_contents_is_blank_and_no_error() {
+    let page = read_page(PdfBuilder::default().build_with_contents("[]")).unwrap();
+    assert_eq!((page.method, page.content.words.len()), (PageMethod::Ocr, 0));
+}
+
+#[test]
+fn a_stamped_scan_needs_ocr() {
+    assert_eq!(
+        route_content(&(FULL_PAGE_IMAGE.to_owned() + &show_lines(SENTENCE, 2))).method,
+        PageMethod::Ocr
+    );
+}
+
+#[test]
+fn a_page_of_text_on_a_background_image_is_a_text_page() {
+    assert_eq!(
+        route_content(&(FULL_PAGE_IMAGE.to_owned() + &show_lines(SENTENCE, 20))).method,
+        PageMethod::Text
+    );
+}
+
+#[test]
+fn a_scan_with_a_short_invisible_layer_is_a_text_page() {
+    let page = route_content(&format!("{FULL_PAGE_IMAGE} 3 Tr {}", show_text(SENTENCE)));
+    assert_eq!((page.method, join_words(&page.content).as_str()), (PageMethod::Text, SENTENCE));
+}
+
+#[test]
+fn glyph_identifiers_without_unicode_values_need_ocr() {
+    let mut builder = PdfBuilder::default();
+    builder.set_font("/Subtype /Type0 /Encoding /Identity-H /DescendantFonts [<< /Subtype /CIDFontType2 >>]");
+    let page = read_page(builder.build(&wrap_text(&format!("{} Tj", encode_utf16(SENTENCE))))).unwrap();
+    assert_eq!((page.method, page.content.words.len()), (PageMethod::Ocr, 0));
+}
+
+#[test]
+fn codes_numbered_in_order_of_use_need_ocr() {
+    let page = route_private_codes("!\"#$%&''*+##$,--.&/#0$+\"#$1203#+");
+    assert_eq!((page.method, page.content.words.len()), (PageMethod::Ocr, 0));
+}
+
+#[test]
+fn codes_at_an_offset_from_ascii_need_ocr() {
+    assert_eq!(route_private_codes("7KH FRPPLWWHH DSSURYHG WKH EXGJHW").method, PageMethod::Ocr);
+}
+
+#[test]
+fn ascii_codes_without_an_encoding_are_a_text_page() {
+    assert_eq!(route_private_codes(SENTENCE).method, PageMethod::Text);
+}

@@ -65,6 +65,11 @@ pub fn starts_lowercase(text: &str) -> bool {
     text.starts_with(char::is_lowercase)
 }
 
+/// Whether `word` can only be in mid-sentence. An email or web address is in lowercase anywhere.
+pub fn continues_sentence(word: &str) -> bool {
+    starts_lowercase(word) && !word.contains('@') && !word.starts_with("www.")
+}
+
 pub fn count_letters(text: &str) -> usize {
     text.chars().filter(|character| character.is_alphabetic()).count()
 }

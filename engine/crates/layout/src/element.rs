@@ -9,6 +9,8 @@ use crate::marker::Marker;
 const TEXT_SIZE_TOLERANCE: f32 = 1.06;
 /// OCR estimates sizes from ink heights, which vary with the ascenders and descenders of a line.
 const OCR_SIZE_TOLERANCE: f32 = 1.2;
+/// A paragraph indent is 1 em or more. Smaller offsets are side bearings, hung quotes or OCR jitter.
+pub const MIN_INDENT_EM: f32 = 0.6;
 /// Titles and labels are shorter than this, in bytes.
 const MAX_PHRASE_LENGTH: usize = 150;
 /// Shorter text that ends in a period or colon is a label, in bytes.
@@ -89,7 +91,9 @@ pub struct Paragraph {
     pub is_rotated: bool,
     /// A single line with a rule of its own length under it.
     pub is_underlined: bool,
+    /// The role and identity of the structure element in a tagged PDF.
     pub role: Option<StructureRole>,
+    pub element_id: Option<u32>,
     pub heading_level: Option<u8>,
 }
 

@@ -44,6 +44,7 @@ pub fn assign_levels(pages: &mut [PageLayout], headings: &[Heading]) {
 }
 
 /// The title is the largest of the first headings, in a style that no section shares.
+/// A centered one can be smaller than the chapter headings after it.
 fn find_title(headings: &[Heading]) -> Option<usize> {
     let page_index =
         headings.first().map(|heading| heading.page_index).filter(|&index| index <= MAX_TITLE_PAGE_INDEX)?;
@@ -60,7 +61,9 @@ fn find_title(headings: &[Heading]) -> Option<usize> {
     let (index, title) = candidates()
         .reduce(|best, next| if next.1.font.is_larger_than(&best.1.font) { next } else { best })?;
     let has_peer = headings.iter().enumerate().any(|(other_index, other)| {
-        other_index != index && (has_same_style(title, other) || other.font.is_larger_than(&title.font))
+        other_index != index
+            && (has_same_style(title, other)
+                || (other.font.is_larger_than(&title.font) && !title.is_centered))
     });
     (title.section_depth.is_none() && title.is_prominent && !has_peer).then_some(index)
 }

@@ -59,6 +59,7 @@ fn is_continued(element: &Element, next: &Element, body_font: &Font) -> bool {
     let is_below =
         next.bounds.top > element.bounds.center_y() && element.bounds.horizontal_overlap(&next.bounds) > 0.0;
     is_title_part(first)
+        && !second.text.text.contains(|character: char| character.is_ascii_digit())
         && has_same_font
         && is_below
         && is_within(MAX_LINE_GAP_EM)

@@ -2,7 +2,7 @@
 
 use plainleaf_model::StructureRole;
 
-use crate::characters::{count_letters, starts_lowercase};
+use crate::characters::{count_letters, get_final_character, starts_lowercase};
 use crate::element::Paragraph;
 use crate::marker::{parse_section_depth, starts_with_caption_label};
 
@@ -29,6 +29,11 @@ pub fn has_heading_form(paragraph: &Paragraph) -> bool {
 
 pub fn get_section_depth(paragraph: &Paragraph) -> Option<u8> {
     parse_section_depth(paragraph.get_first_word())
+}
+
+/// A heading can end in a colon or a question mark, but rarely in one of these.
+pub fn ends_clause(text: &str) -> bool {
+    matches!(get_final_character(text), Some('.' | ',' | ';' | '。'))
 }
 
 pub fn is_caption(paragraph: &Paragraph) -> bool {

@@ -2,7 +2,8 @@
 
 use plainleaf_model::{OutlineEntry, StructureRole};
 
-use super::heading_rules::{Candidate, is_display_size};
+use super::heading_candidate::Candidate;
+use super::heading_rules::is_display_size;
 use super::heading_wording::{get_section_depth, has_heading_form, is_caption};
 use super::outline::OutlineIndex;
 use crate::characters::is_all_uppercase;
@@ -25,6 +26,7 @@ pub struct Heading {
     pub is_certain_title: bool,
     /// The type is larger than the body's, or the heading starts the document.
     pub is_prominent: bool,
+    pub is_centered: bool,
 }
 
 pub fn find_headings(pages: &[PageLayout], body_font: &Font, outline: &[OutlineEntry]) -> Vec<Heading> {
@@ -63,7 +65,7 @@ fn create_heading(candidate: &Candidate, page_index: usize, outline: &mut Outlin
     if !is_typographic && !is_certain_title && !candidate.is_distinct() {
         return None;
     }
-    let declared_depth = outline.take_depth(page_index, &paragraph.text.text).or(match paragraph.role {
+    let declared_depth = outline.take_depth(page_index, paragraph).or(match paragraph.role {
         Some(StructureRole::Heading(level)) if !is_caption(paragraph) && !paragraph.is_prose() => {
             Some(level.saturating_sub(1))
         }
@@ -77,6 +79,7 @@ fn create_heading(candidate: &Candidate, page_index: usize, outline: &mut Outlin
         section_depth: get_section_depth(paragraph),
         declared_depth,
         is_certain_title,
+        is_centered: candidate.is_centered(),
         is_prominent: paragraph.font.is_larger_than(candidate.body_font)
             || (page_index, candidate.index) == (0, 0),
     })

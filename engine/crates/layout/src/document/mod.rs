@@ -3,6 +3,7 @@
 mod blocks;
 mod continuation;
 mod furniture;
+mod heading_candidate;
 mod heading_levels;
 mod heading_parts;
 mod heading_rules;
@@ -11,6 +12,7 @@ mod headings;
 mod hyphens;
 mod outline;
 mod table_continuation;
+mod text_continuation;
 
 use plainleaf_model::{Block, Document, OutlineEntry, Page, StructureRole};
 

@@ -2,6 +2,8 @@
 
 use plainleaf_model::OutlineEntry;
 
+use crate::element::Paragraph;
+
 /// A printed heading can have a label that its bookmark lacks, as long as "Appendix A" or "Chapter 12".
 const MAX_LABEL_LENGTH: usize = 10;
 
@@ -24,17 +26,20 @@ impl OutlineIndex {
         Self { entries_by_page }
     }
 
-    /// Returns the depth of the bookmark on the page that names `text`. A bookmark matches once.
-    pub fn take_depth(&mut self, page_index: usize, text: &str) -> Option<u8> {
+    /// Returns the depth of the bookmark on the page that names `paragraph`. A bookmark matches once.
+    pub fn take_depth(&mut self, page_index: usize, paragraph: &Paragraph) -> Option<u8> {
         let entries = &mut self.entries_by_page[page_index];
         if entries.is_empty() {
             return None;
         }
-        let printed = normalize_title(text);
+        let printed = normalize_title(&paragraph.text.text);
+        // An entry of a reference manual is bookmarked by its name, and prints a summary after a tab.
+        let entry_name = paragraph.has_tab_gap.then(|| normalize_title(paragraph.get_first_word()));
         let position = entries.iter().position(|(title, _)| {
-            printed
-                .strip_suffix(title.as_str())
-                .is_some_and(|label| label.is_empty() || is_section_label(label))
+            entry_name.as_ref() == Some(title)
+                || printed
+                    .strip_suffix(title.as_str())
+                    .is_some_and(|label| label.is_empty() || is_section_label(label))
         })?;
         Some(entries.remove(position).1)
     }

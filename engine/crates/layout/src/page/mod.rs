@@ -13,21 +13,24 @@ mod inline_text;
 mod line_starts;
 mod lines;
 mod margins;
+mod measure;
 mod neighbors;
 mod paragraphs;
 mod reading_order;
 mod rotated_text;
+mod stack_lines;
 mod stacks;
 mod table_cells;
 
 use plainleaf_model::{PageContent, PageMethod, Rect};
 use plainleaf_tables::{TableRegion, find_tables};
 
-use self::breaks::StackLines;
 use self::direction::PageDirection;
 use self::lines::PageLines;
+use self::measure::JustifiedEdges;
 use self::reading_order::{ReadingOrder, Region, get_extent};
 use self::rotated_text::RotatedText;
+use self::stack_lines::StackLines;
 use self::stacks::Stack;
 use crate::body_font::{PROSE_SIZE_QUANTILE, find_body_font};
 use crate::element::{Content, Element, Font, PageLayout, Zone};
@@ -100,6 +103,7 @@ fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Eleme
         page_lines,
         body_font,
         figures: figures::find_figures(page).into_iter().map(|bounds| page_lines.mirror(bounds)).collect(),
+        justified_edges: JustifiedEdges::find(&page_lines.lines),
         is_code_marked: code::is_code_marked(page),
     };
     let mut elements = Vec::with_capacity(2 * sources.len());
@@ -147,12 +151,13 @@ struct ElementBuilder<'a> {
     page_lines: &'a PageLines<'a>,
     body_font: Font,
     figures: Vec<Rect>,
+    justified_edges: JustifiedEdges,
     is_code_marked: bool,
 }
 
 impl ElementBuilder<'_> {
     fn push_elements(&self, source: &mut Source, region: &Region, zone: Zone, elements: &mut Vec<Element>) {
-        let Region { bounds, column, .. } = *region;
+        let (bounds, column) = (region.bounds, self.justified_edges.trim_overrun(region.column));
         let page_lines = self.page_lines;
         match source {
             Source::Stack(stack) => {
@@ -160,7 +165,12 @@ impl ElementBuilder<'_> {
                 let is_label = bounds.width() <= MAX_LABEL_WIDTH_EM * self.body_font.size
                     && self.figures.iter().any(|figure| figure.contains_center_of(&bounds));
                 let zone = if is_label && zone == Zone::Body { Zone::Figure } else { zone };
-                let stack = StackLines::new(page_lines, lines, bounds, column);
+                let stack = StackLines::new(
+                    page_lines,
+                    lines,
+                    Rect { right: bounds.right.min(column.right), ..bounds },
+                    column,
+                );
                 paragraphs::push_stack_elements(&stack, zone, self.is_code_marked, elements);
             }
             Source::Table(region) => {

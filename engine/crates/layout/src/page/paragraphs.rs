@@ -2,13 +2,14 @@
 
 use plainleaf_model::Rect;
 
-use super::breaks::{Break, MIN_INDENT_EM, StackLines};
+use super::breaks::{Break, classify_breaks};
 use super::code::{format_code, is_code_line};
 use super::contents::is_contents_entry;
 use super::inline_text::TextBuilder;
+use super::stack_lines::StackLines;
 
 use super::lines::{Line, PageLines};
-use crate::element::{Content, Element, Font, Paragraph, Zone};
+use crate::element::{Content, Element, Font, MIN_INDENT_EM, Paragraph, Zone};
 
 /// An underline runs through the descenders.
 const MAX_UNDERLINE_OFFSET_EM: f32 = 0.35;
@@ -25,7 +26,7 @@ pub fn push_stack_elements(
     is_code_marked: bool,
     elements: &mut Vec<Element>,
 ) {
-    let mut breaks = stack.classify_breaks();
+    let mut breaks = classify_breaks(stack);
     let is_code = find_code_lines(stack, &breaks, is_code_marked);
     for index in 1..breaks.len() {
         if is_code[index] || is_code[index - 1] {
@@ -80,10 +81,15 @@ fn build_paragraph(
 
         builder.push_line(page_lines.get_word_indexes(line));
     }
-    let shows_measure =
-        stack.lines.len() > 2 && !breaks.contains(&Break::Hard) && !stack.is_short_stack(last.font.size);
-    let right_edge = if shows_measure { stack.bounds.right } else { stack.column.right };
+    let shows_measure = stack.lines.len() > 2 && !breaks.contains(&Break::Hard) && !stack.is_short();
+    let is_wrapped = breaks.last() == Some(&Break::Wrap);
+    let right_edge = if shows_measure || (is_wrapped && !stack.is_short()) {
+        stack.bounds.right
+    } else {
+        stack.column.right
+    };
     let is_label = last.bounds.width() < MIN_FULL_LINE_WIDTH_EM * last.font.size;
+    let tag = page_lines.get_last_word(first).tag;
     Paragraph {
         text: builder.finish(),
         font: combine_fonts(lines),
@@ -97,7 +103,8 @@ fn build_paragraph(
         has_tab_gap: lines.iter().all(|line| line.has_tab_gap),
         is_rotated: false,
         is_underlined: lines.len() == 1 && is_underlined(page_lines, first),
-        role: page_lines.get_last_word(first).tag.map(|tag| tag.role),
+        role: tag.map(|tag| tag.role),
+        element_id: tag.map(|tag| tag.element_id),
         heading_level: None,
     }
 }

@@ -43,3 +43,18 @@ fn a_complete_paragraph_does_not_continue() {
     let pages = [TestPage::new().draw_prose(600.0), TestPage::new().draw_prose(200.0)];
     assert_eq!(convert_to_markdown(pages), format!("{0}\n\n{0}", get_prose()));
 }
+
+#[test]
+fn a_paragraph_under_a_heading_continues_past_a_table() {
+    let first = TestPage::new()
+        .with_bold_font(14.0)
+        .draw_text(LEFT, 580.0, "Budget")
+        .with_regular_font()
+        .draw_lines(LEFT, 600.0, &PROSE_LINES[..2]);
+    let second = TestPage::new().draw_table(100.0, &[&["Item", "Price"], &["Tiles", "120"]]).draw_text(
+        LEFT,
+        340.0,
+        PROSE_LINES[2],
+    );
+    assert!(convert_to_markdown([first, second]).contains(&format!("Budget\n\n{}", get_prose())));
+}

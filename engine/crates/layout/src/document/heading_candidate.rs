@@ -1,5 +1,6 @@
 //! How a possible heading relates to the body font and to the elements around it.
 
+use super::heading_rules::is_display_size;
 use super::heading_wording::{has_heading_form, is_caption};
 use crate::characters::{is_all_uppercase, starts_lowercase};
 use crate::element::{Content, Element, Font, MIN_INDENT_EM, Paragraph, Zone};
@@ -9,6 +10,8 @@ use crate::marker::starts_with_caption_label;
 const MIN_SPACE_ABOVE_EM: f32 = 0.5;
 /// A heading stands at most a few lines above the text that it introduces.
 pub const MAX_SPACE_BELOW_EM: f32 = 3.5;
+/// A part of a table of contents has fewer entries than this.
+const MAX_CONTENTS_PART_LENGTH: usize = 40;
 
 /// A paragraph that has the form of a heading, with the elements that it is compared with.
 pub struct Candidate<'a> {
@@ -145,9 +148,20 @@ impl<'a> Candidate<'a> {
     pub fn is_among_contents_entries(&self) -> bool {
         let is_entry =
             |element: &Element| element.as_paragraph().is_some_and(|paragraph| paragraph.is_contents_entry);
-        self.previous.is_some_and(is_entry)
-            && self.following.first().is_some_and(is_entry)
-            && !self.paragraph.text.text.starts_with("List of")
+        let is_next_part =
+            |element: &Element| element.as_paragraph().is_some_and(|other| other.font == self.paragraph.font);
+        let mut later_elements = self.following.iter().take(MAX_CONTENTS_PART_LENGTH);
+        self.following.first().is_some_and(is_entry)
+            && (self.previous.is_some_and(is_entry)
+                || later_elements.find(|element| !is_entry(element)).is_some_and(is_next_part))
+            && !is_display_size(&self.paragraph.font, self.body_font)
+    }
+
+    /// Whether the paragraph is no larger than the text and centered directly over a table.
+    pub fn is_table_title(&self) -> bool {
+        let is_over_table =
+            self.following.first().is_some_and(|next| matches!(next.content, Content::Table { .. }));
+        is_over_table && self.is_centered() && !self.paragraph.font.is_larger_than(self.body_font)
     }
 
     pub fn precedes_prominent_line(&self) -> bool {

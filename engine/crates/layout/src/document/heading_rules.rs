@@ -117,6 +117,7 @@ impl Candidate<'_> {
             || self.is_bullet_item()
             || self.is_among_contents_entries()
             || self.is_figure_label()
+            || self.is_table_title()
     }
 
     fn is_large_enough(&self) -> bool {
@@ -138,23 +139,10 @@ impl Candidate<'_> {
                 || self.is_list_item())
     }
 
-    /// The first line of a page can be a heading or a running head. A heading is alone on its line.
     fn is_in_text_flow(&self) -> bool {
         match self.element.zone {
             Zone::Body => true,
-            Zone::Header => {
-                let is_beside = |other: &Element| other.bounds.vertical_overlap(&self.element.bounds) > 0.0;
-                let is_alone =
-                    !self.previous.is_some_and(is_beside) && !self.following.first().is_some_and(is_beside);
-                let font = &self.paragraph.font;
-                let is_emphasized = font.is_larger_than(self.body_font)
-                    || (font.is_bold && !self.body_font.is_larger_than(font));
-                is_alone
-                    && (!self.paragraph.has_tab_gap || (self.is_numbered() && font.is_bold))
-                    && self.paragraph.role != Some(StructureRole::Artifact)
-                    && ((is_emphasized && font.size > MAX_RUNNING_HEAD_SIZE)
-                        || self.get_space_below_em() <= MAX_FIRST_LINE_SPACE_BELOW_EM)
-            }
+            Zone::Header => self.is_first_line_heading(),
             // Ornaments around a heading look like a drawing.
             Zone::Figure => {
                 self.paragraph.font.is_larger_than(self.body_font)
@@ -162,6 +150,23 @@ impl Candidate<'_> {
             }
             Zone::Footer | Zone::Footnote => false,
         }
+    }
+
+    /// The first line of a page can be a heading or a running head. A heading has no equal beside it.
+    fn is_first_line_heading(&self) -> bool {
+        let font = &self.paragraph.font;
+        let is_display = is_display_size(font, self.body_font);
+        let is_rival = |other: &Element| {
+            let is_smaller = other.as_paragraph().is_some_and(|other| is_display_size(font, &other.font));
+            other.bounds.vertical_overlap(&self.element.bounds) > 0.0 && !(is_display && is_smaller)
+        };
+        let is_emphasized =
+            font.is_larger_than(self.body_font) || (font.is_bold && !self.body_font.is_larger_than(font));
+        !self.previous.is_some_and(is_rival) && !self.following.first().is_some_and(is_rival)
+  && (!self.paragraph.has_tab_gap || (self.is_numbered() && font.is_bold))
+  // A title that is placed on a master page is tagged as an artifact too.
+  && (is_display || self.paragraph.role != Some(StructureRole::Artifact))
+  && ((is_emphasized && font.size > MAX_RUNNING_HEAD_SIZE) || self.get_space_below_em() <= MAX_FIRST_LINE_SPACE_BELOW_EM)
     }
 
     /// A figure's caption stands under it, so the line directly above one is an axis title or a legend.

@@ -118,3 +118,21 @@ fn a_cover_has_only_its_title_as_a_heading() {
     let markdown = convert_to_markdown([cover, create_page(&[(14.0, "Scope")])]);
     assert_eq!(list_headings(&markdown), ["# Annual Report", "## Scope"]);
 }
+
+#[test]
+fn a_display_size_artifact_that_does_not_repeat_is_a_heading() {
+    let tag = StructureTag { role: StructureRole::Artifact, element_id: 0 };
+    let page = TestPage::new().with_size(24.0).with_attributes(|word| word.tag = Some(tag)).draw_text(
+        LEFT,
+        80.0,
+        "General Profile",
+    );
+    assert_eq!(list_headings(&page.draw_prose(200.0).into_markdown()), ["# General Profile"]);
+}
+
+#[test]
+fn a_centered_title_over_a_table_is_not_a_heading() {
+    let page = TestPage::new().draw_prose(200.0).with_bold_font(10.0).draw_text(200.0, 252.0, "Price list");
+    let page = page.with_regular_font().draw_table(260.0, &[&["Item", "Price"], &["Tiles", "120"]]);
+    assert!(list_headings(&page.into_markdown()).is_empty());
+}

@@ -100,7 +100,7 @@ fn find_min_row_count(page: &PageIndex, grid: &Grid, is_ruled: bool, has_header:
     let last_column = grid.column_count() - 1;
     match (grid.column_count(), has_header, has_values) {
         // Terms with definitions, or notes in columns.
-        (_, false, false) if (1..=last_column).any(is_prose) => None,
+        (_, false, false) if (0..=last_column).any(is_prose) => None,
         (_, false, _) if is_prose(0) && is_prose(last_column) => None,
         // Headings with a date at the right margin, as in a résumé, have other text between them.
         (2, false, _) if !has_quantities() && compute_fill_share(grid) <= MIN_DENSE_FILL_SHARE => None,

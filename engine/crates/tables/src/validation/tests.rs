@@ -114,3 +114,14 @@ fn prose_with_a_column_rule_and_a_ruled_header_is_not_a_table() {
     let body = "the survey team has looked | at the estimate once again\n".repeat(14);
     assert_no_table(&TestPage::new(&format!("{header}{body}")));
 }
+
+#[test]
+fn wide_spaces_that_line_up_in_a_paragraph_are_not_a_gutter() {
+    let picture = "
+        It is a small positive number such   that it
+        equals the base raised to a power    if base
+        is two or the rounding mode is off   and not
+        otherwise, as the next part shows    in full.
+        ";
+    assert_no_table(&TestPage::new(picture));
+}

@@ -80,13 +80,10 @@ impl Flow {
 
 /// Whether `element` is a table, caption or label, which can float into the middle of the paragraph `open`.
 fn is_float(element: &Element, open: &Element) -> bool {
-    let Some(open) = open
-        .as_paragraph()
-        .filter(|open| open.heading_level.is_none() && !starts_with_caption_label(&open.text.text))
-    else {
+    let Some(open) = open.as_paragraph().filter(|open| open.heading_level.is_none()) else {
         return false;
     };
-    match &element.content {
+    let can_float = match &element.content {
         Content::Table { .. } => true,
         Content::Paragraph(paragraph) => {
             paragraph.heading_level.is_none()
@@ -94,7 +91,8 @@ fn is_float(element: &Element, open: &Element) -> bool {
                     || starts_with_caption_label(&paragraph.text.text))
         }
         Content::Code(_) => false,
-    }
+    };
+    can_float && !starts_with_caption_label(&open.text.text)
 }
 
 /// Moves the content of `next`, on the page at `page_index`, to the end of `open` if it continues there.

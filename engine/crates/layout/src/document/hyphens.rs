@@ -1,6 +1,9 @@
 //! Decides for each line-end hyphen whether it divides a word or belongs to a compound.
 
+use std::sync::atomic::{AtomicBool, Ordering};
+
 use plainleaf_model::RichText;
+use rayon::iter::{IntoParallelRefMutIterator, ParallelIterator};
 use rustc_hash::FxHashMap;
 
 use crate::characters::LINE_END_HYPHEN;
@@ -18,45 +21,57 @@ const SUFFIXES: [&str; 9] = ["er", "est", "ing", "ly", "ness", "ish", "es", "en"
 const COMPOUND_TAILS: [&str; 10] =
     ["based", "related", "specific", "oriented", "driven", "level", "scale", "free", "known", "owned"];
 
+/// The table of 16 KB stays in the first-level cache.
 const FILTER_BIT_COUNT: u32 = 14;
+/// A shorter document takes less time than starting the worker threads.
+const MIN_PARALLEL_PAGE_COUNT: usize = 16;
 
 /// Whether each word of interest occurs unbroken in the document, by its hash.
-type Vocabulary = FxHashMap<u64, bool>;
+type Vocabulary = FxHashMap<u64, AtomicBool>;
 
 pub fn resolve_hyphens(pages: &mut [PageLayout]) {
     let mut vocabulary = Vocabulary::default();
     visit_texts(pages, |text| {
         for (offset, _) in text.text.match_indices(LINE_END_HYPHEN) {
-            vocabulary.extend(BrokenWord::read(&text.text, offset).get_hashes().map(|hash| (hash, false)));
+            vocabulary.extend(
+                BrokenWord::read(&text.text, offset).get_hashes().map(|hash| (hash, AtomicBool::new(false))),
+            );
         }
     });
     if vocabulary.is_empty() {
         return;
     }
-    mark_seen_words(pages, &mut vocabulary);
-    visit_texts(pages, |text| replace_hyphens(text, &vocabulary));
+    mark_seen_words(pages, &vocabulary);
+    visit_texts_in_parallel(pages, |text| replace_hyphens(text, &vocabulary));
 }
 
-/// This is the one pass over every word that cannot run in parallel, so it hashes as it scans, and a table of
-/// the hashes' top bits spares most lookups.
-fn mark_seen_words(pages: &mut [PageLayout], vocabulary: &mut Vocabulary) {
+/// Hashes every word of the document as it scans. A table of the hashes' top bits spares most lookups.
+fn mark_seen_words(pages: &mut [PageLayout], vocabulary: &Vocabulary) {
     let get_slot = |hash: u64| (hash >> (u64::BITS - FILTER_BIT_COUNT)) as usize;
     let mut filter = vec![false; 1 << FILTER_BIT_COUNT];
     for &hash in vocabulary.keys() {
         filter[get_slot(hash)] = true;
     }
-    visit_texts(pages, |text| {
+    visit_texts_in_parallel(pages, |text| {
         let mut hash = 0;
         for &byte in text.text.as_bytes().iter().chain(b" ") {
             let is_word_byte = byte.is_ascii_alphabetic() | !byte.is_ascii() | (byte == b'-');
             if !is_word_byte & (hash != 0) & filter[get_slot(hash)]
-                && let Some(is_seen) = vocabulary.get_mut(&hash)
+                && let Some(is_seen) = vocabulary.get(&hash)
             {
-                *is_seen = true;
+                is_seen.store(true, Ordering::Relaxed);
             }
             hash = if is_word_byte { extend_hash(hash, byte) } else { 0 };
         }
     });
+}
+
+fn visit_texts_in_parallel(pages: &mut [PageLayout], visit: impl Fn(&mut RichText) + Sync) {
+    if pages.len() < MIN_PARALLEL_PAGE_COUNT {
+        visit_texts(pages, visit);
+    } else {
+        pages.par_iter_mut().for_each(|page| visit_texts(std::slice::from_mut(page), &visit));
+    }
 }
 
 fn visit_texts(pages: &mut [PageLayout], mut visit: impl FnMut(&mut RichText)) {
@@ -124,8 +139,9 @@ impl<'a> BrokenWord<'a> {
     }
 
     fn is_compound(&self, vocabulary: &Vocabulary) -> bool {
-        let [is_closed_seen, is_hyphenated_seen, is_head_seen, is_tail_seen] =
-            self.get_hashes().map(|hash| vocabulary.get(&hash) == Some(&true));
+        let [is_closed_seen, is_hyphenated_seen, is_head_seen, is_tail_seen] = self
+            .get_hashes()
+            .map(|hash| vocabulary.get(&hash).is_some_and(|is_seen| is_seen.load(Ordering::Relaxed)));
         if is_closed_seen || is_hyphenated_seen {
             return is_hyphenated_seen;
         }

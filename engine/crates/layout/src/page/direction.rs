@@ -30,31 +30,6 @@ pub fn detect_page_direction(text: &str) -> PageDirection {
     if majority > 0 { PageDirection::RightToLeft } else { PageDirection::Mixed }
 }
 
-/// Returns a copy of a right-to-left page in which the punctuation around numbers and Latin words is in logical
-/// order too. Such a word arrives as displayed, so the label "1." reads ".1".
-pub fn reorder_punctuation(page: &PageContent) -> PageContent {
-    let mut result = PageContent {
-        text: String::with_capacity(page.text.len()),
-        words: Vec::with_capacity(page.words.len()),
-        ..page.clone()
-    };
-    for word in &page.words {
-        let text = page.get_word_text(word);
-        let without_closing = text.trim_start_matches(['.', ',', ':', ';', '!', '?', ')', ']']);
-        let core = without_closing.trim_end_matches(['(', '[']);
-        if core.is_empty() || core.len() == text.len() || contains_right_to_left(text) {
-            result.push_word(text, word.clone());
-        } else {
-            let (closing, opening) =
-                (&text[..text.len() - without_closing.len()], &without_closing[core.len()..]);
-            let reordered: String =
-                opening.chars().rev().chain(core.chars()).chain(closing.chars().rev()).collect();
-            result.push_word(&reordered, word.clone());
-        }
-    }
-    result
-}
-
 fn get_direction(text: &str) -> Direction {
     if contains_right_to_left(text) {
         Direction::RightToLeft

@@ -13,6 +13,8 @@ pub const MIN_ALIGNED_LINE_COUNT: usize = 3;
 const MAX_PITCH_EM: f32 = 2.75;
 /// The lines of a column start at the same x, allowing for side bearings and OCR jitter.
 pub const ALIGNMENT_TOLERANCE_EM: f32 = 0.3;
+/// The spaces of one justified line differ by less than this, OCR jitter included.
+const MIN_SPACE_RATIO: f32 = 1.25;
 /// A gap this tall across all columns ends their section.
 const MAX_ROW_DISTANCE_EM: f32 = 4.0;
 /// The narrowest column holds no more words than this.
@@ -59,22 +61,35 @@ pub fn find_gutters(page: &PageContent, fragments: &[Fragment], gaps: &[Gap]) ->
     let separates_columns = |gap: &Gap| {
         measure_run(gap.left_index, &left_indexes).min(measure_run(gap.right_index, &right_indexes))
             >= MIN_COLUMN_WIDTH_EM * gap.em
+            && exceeds_word_spaces(page, fragments, gap)
     };
     wide_gaps
         .chunk_by(|first, second| {
             second.bounds.right - first.bounds.right <= ALIGNMENT_TOLERANCE_EM * first.em
         })
-        .filter(|aligned_gaps| {
-            2 * aligned_gaps.iter().filter(|gap| separates_columns(gap)).count() >= aligned_gaps.len()
-        })
-        .flat_map(find_aligned_runs)
+        .flat_map(|aligned_gaps| find_aligned_runs(aligned_gaps, separates_columns))
         .take(MAX_GUTTER_COUNT)
         .map(|(run, em)| extend_gutter(fragments, run, em))
         .collect()
 }
 
+/// Justification widens all spaces of a line alike, so a gap no wider than the spaces next to it is one of them.
+fn exceeds_word_spaces(page: &PageContent, fragments: &[Fragment], gap: &Gap) -> bool {
+    let measure_space_before = |word_index: u32| {
+        let word = page.words.get(word_index as usize)?;
+        let previous = &page.words[word_index.checked_sub(1)? as usize];
+        (previous.bounds.vertical_overlap(&word.bounds) > gap.em / 2.0)
+            .then(|| -previous.bounds.horizontal_overlap(&word.bounds))
+    };
+    let word_indexes = [fragments[gap.left_index].words.end - 1, fragments[gap.right_index].words.start + 1];
+    word_indexes
+        .into_iter()
+        .filter_map(measure_space_before)
+        .all(|space| gap.bounds.width() > MIN_SPACE_RATIO * space)
+}
+
 /// Returns a vertical line, with the font size, for each run of successive lines among `aligned_gaps`.
-fn find_aligned_runs(aligned_gaps: &[&Gap]) -> Vec<(Rect, f32)> {
+fn find_aligned_runs(aligned_gaps: &[&Gap], separates_columns: impl Fn(&Gap) -> bool) -> Vec<(Rect, f32)> {
     let mut gaps = aligned_gaps.to_vec();
     gaps.sort_unstable_by(|first, second| first.bounds.top.total_cmp(&second.bounds.top));
 
@@ -83,7 +98,8 @@ fn find_aligned_runs(aligned_gaps: &[&Gap]) -> Vec<(Rect, f32)> {
         let leftmost_start = run.iter().map(|gap| gap.bounds.right).fold(f32::MAX, f32::min);
         let x = leftmost_start - ALIGNMENT_TOLERANCE_EM * run[0].em;
         let is_aligned = extent.right - leftmost_start <= 2.0 * ALIGNMENT_TOLERANCE_EM * run[0].em;
-        (is_aligned && run.len() >= MIN_ALIGNED_LINE_COUNT)
+        let column_gap_count = run.iter().filter(|gap| separates_columns(gap)).count();
+        (is_aligned && column_gap_count >= MIN_ALIGNED_LINE_COUNT && 2 * column_gap_count >= run.len())
             .then_some((Rect { left: x, right: x, ..extent }, run[0].em))
     };
     gaps.chunk_by(|first, second| second.bounds.top - first.bounds.top <= MAX_PITCH_EM * first.em)

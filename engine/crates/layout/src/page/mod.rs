@@ -25,7 +25,6 @@ mod table_cells;
 use plainleaf_model::{PageContent, PageMethod, Rect};
 use plainleaf_tables::{TableRegion, find_tables};
 
-use self::direction::PageDirection;
 use self::lines::PageLines;
 use self::measure::JustifiedEdges;
 use self::reading_order::{ReadingOrder, Region, get_extent};
@@ -50,9 +49,6 @@ enum Source {
 /// Runs the stages that need one page only. Pages can be analyzed in parallel.
 pub fn analyze_page(content: &PageContent) -> PageLayout {
     let direction = direction::detect_page_direction(&content.text);
-    let is_visual_order = direction == PageDirection::RightToLeft && content.method == PageMethod::Text;
-    let reordered = is_visual_order.then(|| direction::reorder_punctuation(content));
-    let content = reordered.as_ref().unwrap_or(content);
     let with_checkboxes = checkboxes::insert_checkboxes(content);
     let content = with_checkboxes.as_ref().unwrap_or(content);
     let tables = find_tables(content);

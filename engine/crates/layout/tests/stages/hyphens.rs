@@ -1,4 +1,4 @@
-use crate::test_page::{LEFT, TestPage};
+use crate::test_page::{LEFT, TestPage, convert_to_markdown};
 
 /// Converts a paragraph whose first line ends in `head` and whose second line is `rest`.
 fn join_lines(head: &str, rest: &str) -> String {
@@ -40,4 +40,13 @@ fn a_style_still_covers_a_joined_word() {
     let page =
         page.append_text("time-").draw_text(LEFT, 312.0, "table").with_regular_font().append_text("again.");
     assert_eq!(page.into_markdown(), "The committee has now reviewed the **timetable** again.");
+}
+
+#[test]
+fn a_compound_on_a_distant_page_keeps_its_hyphen() {
+    let first = TestPage::new().draw_lines(LEFT, 300.0, &["The committee has now reviewed the by-", "laws."]);
+    let others = (0..20).map(|_| TestPage::new().draw_prose(300.0));
+    let last = TestPage::new().draw_text(LEFT, 300.0, "The by-laws apply.");
+    let markdown = convert_to_markdown([first].into_iter().chain(others).chain([last]));
+    assert!(markdown.starts_with("The committee has now reviewed the by-laws."));
 }

@@ -127,3 +127,13 @@ fn a_caption_beside_a_spanning_picture_precedes_the_columns() {
         .draw_shape(ShapeKind::Image, Rect::new(LEFT, 120.0, 400.0, 280.0));
     assert_eq!(page.into_markdown(), format!("The old quay.\n\n{}", get_both_columns()));
 }
+
+#[test]
+fn wide_spaces_that_line_up_in_justified_text_are_not_a_gutter() {
+    let page = TestPage::new().draw_lines(
+        LEFT,
+        300.0,
+        &["harbour   offices   postpone   further   storage   reviews"; 4],
+    );
+    assert_eq!(page.into_markdown(), ["harbour offices postpone further storage reviews"; 4].join(" "));
+}

@@ -8,6 +8,7 @@ use crate::content::{DocumentCaches, Walker};
 use crate::glyph::PageGlyphs;
 use crate::matrix::Matrix;
 use crate::orientation::turn_page_upright;
+use crate::preflight::{has_missing_element, is_truncated};
 use crate::routing::route_page;
 use crate::words::{build_words, mark_struck_words};
 
@@ -29,6 +30,7 @@ pub struct PageReader<'a> {
     caches: DocumentCaches<'a>,
     page_glyphs: PageGlyphs,
     are_appearances_stale: bool,
+    is_file_truncated: bool,
 }
 
 impl<'a> PageReader<'a> {
@@ -41,10 +43,12 @@ impl<'a> PageReader<'a> {
             caches: DocumentCaches::new(),
             page_glyphs: PageGlyphs::default(),
             are_appearances_stale,
+            is_file_truncated: is_truncated((*file.source).as_ref()),
         }
     }
 
-    /// Fails with [`EngineError::Corrupt`] when the page's content is damaged and nothing of it can be read.
+    /// Fails with [`EngineError::Corrupt`] when the page's content is damaged and nothing of it can be read,
+    /// or when the file is truncated and a part of the page is in its missing end.
     ///
     /// # Panics
     ///
@@ -67,11 +71,19 @@ impl<'a> PageReader<'a> {
             page_matrix,
             are_appearances_stale: self.are_appearances_stale,
         };
-        let links = match page.raw().get::<Array>("Annots") {
-            Some(annotations) => annotation_reader.read_annotations(&annotations, &mut walker)?,
+        let annotations = page.raw().get::<Array>("Annots");
+        let links = match &annotations {
+            Some(annotations) => annotation_reader.read_annotations(annotations, &mut walker)?,
             None => PageLinks::default(),
         };
-        let (graphics, is_damaged) = walker.finish();
+        let (graphics, damage) = walker.finish();
+        if self.is_file_truncated
+            && (damage.has_broken_content
+                || damage.has_missing_resource
+                || annotations.is_some_and(has_missing_element))
+        {
+            return Err(EngineError::Corrupt);
+        }
         self.file.budget.add_content_bytes(self.caches.decoder.take_decoded_byte_count())?;
         self.file.budget.add_glyphs(self.page_glyphs.glyphs.len())?;
 
@@ -88,7 +100,7 @@ impl<'a> PageReader<'a> {
         mark_struck_words(&mut content);
         let method = route_page(&mut content, &self.page_glyphs, &counts);
         let has_images = content.shapes.iter().any(|shape| shape.kind == ShapeKind::Image);
-        if is_damaged && method == PageMethod::Ocr && !has_images {
+        if damage.has_broken_content && method == PageMethod::Ocr && !has_images {
             return Err(EngineError::Corrupt);
         }
         Ok(PdfPage { content, method })

@@ -41,8 +41,17 @@ pub fn check_structure_streams(source: &Source) -> Result<()> {
     Ok(())
 }
 
+/// Tests for a file without its end marker, as an interrupted download leaves it.
+pub fn is_truncated(data: &[u8]) -> bool {
+    memmem::rfind(get_tail(data), b"%%EOF").is_none()
+}
+
+fn get_tail(data: &[u8]) -> &[u8] {
+    &data[data.len().saturating_sub(MAX_DICTIONARY_BYTES)..]
+}
+
 fn has_cross_reference_table(data: &[u8]) -> bool {
-    let tail = &data[data.len().saturating_sub(MAX_DICTIONARY_BYTES)..];
+    let tail = get_tail(data);
     let read_offset = |keyword_offset: usize| {
         let mut tokens =
             tail[keyword_offset..].split(u8::is_ascii_whitespace).filter(|token| !token.is_empty());
@@ -75,12 +84,16 @@ pub fn check_page_tree(pdf: &Pdf, catalog: &Dict) -> Result<()> {
     while let Some(node) = pending_nodes.pop() {
         let Some(children) = node.get::<Array>("Kids") else { continue };
         if visited_addresses.insert(node.data().as_ptr()) {
-            let pending_count = pending_nodes.len();
             pending_nodes.extend(children.filter_iter::<Dict>());
-            if pending_nodes.len() - pending_count < children.raw_iter().count() {
+            if has_missing_element(children) {
                 return Err(EngineError::Corrupt);
             }
         }
     }
     Ok(())
+}
+
+/// Tests an array whose elements are all meant to be dictionaries.
+pub fn has_missing_element(array: Array) -> bool {
+    array.filter_iter::<Dict>().count() < array.raw_iter().count()
 }

@@ -55,7 +55,7 @@ fn count_wrong_guesses(page_glyphs: &PageGlyphs) -> usize {
         |predicate: fn(char) -> bool| guesses.clone().filter(|glyph| predicate(glyph.character)).count();
     let total_count = count_guesses(|_| true);
     let symbol_count = count_guesses(|character| "!\"#$%&'*+;<>?@[\\]^`{}~".contains(character));
-    let letter_count = count_guesses(char::is_alphabetic);
+    let letter_count = count_guesses(|character| character <= 'ÿ' && character.is_alphabetic());
     let vowel_count = count_guesses(|character| "aeiouyAEIOUY".contains(character));
     let has_many_symbols =
         total_count >= MIN_SAMPLE_LENGTH && symbol_count as f32 > MAX_SYMBOL_SHARE * total_count as f32;

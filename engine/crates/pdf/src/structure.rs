@@ -60,7 +60,7 @@ impl<'a> StructureTree<'a> {
     fn read_tag(&mut self, element: ObjRef, depth: usize) -> Option<StructureTag> {
         let dictionary: Dict = self.xref.get(element.into())?;
         let role = dictionary.get("S").and_then(|element_type| self.resolve_role(element_type));
-        let own_tag = role.map(|role| StructureTag { role, element_id: element.obj_number as u32 });
+        let own_tag = role.map(|role| StructureTag { role, element_id: element.obj_number });
         if role.is_some_and(|role| role != StructureRole::Paragraph) {
             return own_tag;
         }

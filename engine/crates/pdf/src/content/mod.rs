@@ -39,6 +39,15 @@ struct Scope<'a, 's> {
     base_marked_content_depth: usize,
 }
 
+/// What the walker could not read of a page.
+#[derive(Debug, Default)]
+pub struct Damage {
+    /// A content stream is missing or does not decode to its end.
+    pub has_broken_content: bool,
+    /// A font or XObject is missing. Sound files have such references too.
+    pub has_missing_resource: bool,
+}
+
 /// Collects the glyphs and graphics of one page.
 pub struct Walker<'a, 'w> {
     file: &'a PdfFile,
@@ -60,7 +69,7 @@ pub struct Walker<'a, 'w> {
     active_forms: Vec<ObjRef>,
     string_buffer: Vec<u8>,
     operator_count: usize,
-    is_damaged: bool,
+    damage: Damage,
 }
 
 impl<'a, 'w> Walker<'a, 'w> {
@@ -90,7 +99,7 @@ impl<'a, 'w> Walker<'a, 'w> {
             active_forms: Vec::new(),
             string_buffer: Vec::new(),
             operator_count: 0,
-            is_damaged: false,
+            damage: Damage::default(),
         }
     }
 
@@ -108,9 +117,8 @@ impl<'a, 'w> Walker<'a, 'w> {
         self.page_glyphs.glyphs.len()
     }
 
-    /// Returns the page's graphics, and whether any of its content was missing or did not decode.
-    pub fn finish(self) -> (Graphics, bool) {
-        (self.graphics, self.is_damaged)
+    pub fn finish(self) -> (Graphics, Damage) {
+        (self.graphics, self.damage)
     }
 
     fn decode_page_content(&mut self, page: &Page<'a>, content: &mut Vec<u8>) -> Result<()> {
@@ -125,7 +133,7 @@ impl<'a, 'w> Walker<'a, 'w> {
         };
         for part in parts {
             self.job.check_cancelled()?;
-            self.is_damaged |= match part {
+            self.damage.has_broken_content |= match part {
                 Some(Object::Stream(stream)) => {
                     self.caches.decoder.append_decoded(&stream, content)? == Integrity::Damaged
                 }

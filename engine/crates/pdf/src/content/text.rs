@@ -132,6 +132,7 @@ impl<'a> Walker<'a, '_> {
         let run_index = self.page_glyphs.push_run(pen.run);
         let first_glyph_index = self.get_glyph_count();
         let font = self.caches.fonts.get_font_mut(font_index);
+        self.damage.has_missing_resource |= font.is_incomplete;
         // Vertical writing advances toward negative y, which reverses the sign of adjustments and spacings.
         let sign = if font.is_vertical { -1.0 } else { 1.0 };
         let (character_spacing, word_spacing) = (sign * state.character_spacing, sign * state.word_spacing);

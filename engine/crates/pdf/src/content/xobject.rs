@@ -51,7 +51,7 @@ impl<'a> Walker<'a, '_> {
             return Ok(Rc::clone(xobject));
         }
         let Some(stream) = self.file.pdf.xref().get::<Stream>(reference.into()) else {
-            self.is_damaged = true;
+            self.damage.has_missing_resource = true;
             return Ok(Rc::new(XObject::Hidden));
         };
         let dictionary = stream.dict();
@@ -70,7 +70,7 @@ impl<'a> Walker<'a, '_> {
     }
 
     fn draw_form(&mut self, form: &Form<'a>, outer_resources: &Resources<'a>) -> Result<()> {
-        self.is_damaged |= form.integrity == Integrity::Damaged;
+        self.damage.has_broken_content |= form.integrity == Integrity::Damaged;
         let outer_state = (self.state, self.text_matrix, self.line_matrix);
         self.state.matrix = form.matrix.concatenate(&self.state.matrix);
         if let Some(bounding_box) = form.bounding_box {

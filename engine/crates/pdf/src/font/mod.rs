@@ -61,6 +61,8 @@ pub struct Font<'a> {
     pub id: u32,
     pub style: TextStyle,
     pub is_vertical: bool,
+    /// The font dictionary, or an object that decoding depends on, is not in the file.
+    pub is_incomplete: bool,
     /// Nothing in the font says which characters its codes stand for.
     pub is_encoding_guessed: bool,
     /// The em size at a font size of 1. It differs from 1 only in Type 3 fonts.
@@ -96,12 +98,18 @@ impl<'a> Font<'a> {
         let (to_unicode, symbol_font) =
             (ToUnicode::read(&dictionary, decoder)?, SymbolFont::from_name(&name));
         let has_private_codes = matches!(&codes, Codes::Simple(codes) if codes.has_private_codes());
+        let is_incomplete = dictionary.is_empty()
+            || ["DescendantFonts", "Encoding", "ToUnicode", "Widths"]
+                .iter()
+                .any(|key| dictionary.contains_key(key) && dictionary.get::<Object>(key).is_none())
+            || (descendant.is_none() && dictionary.contains_key("DescendantFonts"));
         let mut style = name.infer_style(&descriptor, has_uniform_widths);
         let program = FontProgram::new(dictionary, descriptor);
         if name.is_generated() {
             style = program.read_style(decoder)?.unwrap_or(style);
         }
         Ok(Self {
+            is_incomplete,
             is_encoding_guessed: has_private_codes && to_unicode.is_empty() && symbol_font.is_none(),
             id: name.compute_id(),
             style,

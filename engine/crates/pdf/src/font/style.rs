@@ -14,9 +14,9 @@ const MIN_ITALIC_ANGLE: f32 = 4.0;
 
 /// "-medi" is the bold of the URW fonts that TeX uses for Times; "medium" is excluded below.
 const BOLD_MARKERS: &[&str] =
-    &["bold", "black", "heavy", "demi", "-medi", "-bd", "-blk", "-sb", "-smbd", "negrita"];
+    &["bold", "black", "heavy", "-demi", "gothicdemi", "-medi", "-bd", "-blk", "-sb", "-smbd", "negrita"];
 const REGULAR_MARKERS: &[&str] = &["regu", "light", "book", "roman", "thin", "medium", "normal"];
-const ITALIC_MARKERS: &[&str] = &["ital", "obli", "slant", "kursiv", "-it"];
+const ITALIC_MARKERS: &[&str] = &["italic", "obli", "slant", "kursiv", "-it"];
 const MONOSPACE_MARKERS: &[&str] = &[
     "mono",
     "courier",

@@ -134,3 +134,21 @@ fn a_cyclic_outline_ends() {
     builder.catalog_entries = format!("/Outlines << /First {item} >>");
     assert_eq!(PdfFile::from_bytes(builder.build(""), None).unwrap().read_outline().len(), 1);
 }
+
+#[test]
+fn a_truncated_file_that_lost_part_of_a_page_is_corrupt() {
+    let mut builder = PdfBuilder::default();
+    let contents = builder.add_stream("", show_text(SENTENCE));
+    builder.page_entries =
+        format!("/Annots [{}]", builder.add_object("<< /Subtype /Widget /FT /Tx /V (lost) >>"));
+    let mut bytes = builder.build_with_contents(&contents);
+    bytes.truncate(memchr::memmem::find(&bytes, b"5 0 obj").unwrap());
+    assert_eq!(read_page(bytes).err(), Some(EngineError::Corrupt));
+}
+
+#[test]
+fn a_truncated_file_that_lost_only_its_trailer_is_read() {
+    let mut bytes = PdfBuilder::default().build(&show_text(SENTENCE));
+    bytes.truncate(memchr::memmem::find(&bytes, b"xref").unwrap());
+    assert_eq!(join_words(&read_page(bytes).unwrap().content), SENTENCE);
+}

@@ -204,3 +204,10 @@ fn a_stroked_outline_is_bold() {
 fn a_slanted_text_matrix_is_italic() {
     assert!(read_content(&wrap_text("1 0 0.3 1 100 700 Tm (a) Tj")).words[0].style.is_italic);
 }
+
+#[test]
+fn a_style_marker_inside_a_family_name_is_ignored() {
+    for name in ["Academica", "DigitalSans"] {
+        assert_eq!(read_style(name, ""), TextStyle::default(), "{name}");
+    }
+}

@@ -85,3 +85,12 @@ fn codes_at_an_offset_from_ascii_need_ocr() {
 fn ascii_codes_without_an_encoding_are_a_text_page() {
     assert_eq!(route_private_codes(SENTENCE).method, PageMethod::Text);
 }
+
+#[test]
+fn a_type_3_font_with_cyrillic_glyph_names_is_a_text_page() {
+    let mut builder = PdfBuilder::default();
+    builder.set_font(
+        "/Subtype /Type3 /FirstChar 97 /Widths [500 500] /Encoding << /Differences [97 /uni0434 /uni0430] >>",
+    );
+    assert_eq!(read_page(builder.build(&show_lines("ab ab ab ab", 10))).unwrap().method, PageMethod::Text);
+}

@@ -42,6 +42,12 @@ export function DocumentEditor({ document }: { document: EditorDocument }): Reac
       .catch(() => showToast('error', messages.settings.saveFailed));
   }
 
+  function toggleFind(): void {
+    // The find bar replaces the title field, which reports no blur when it is removed.
+    setIsTitleFocused(false);
+    setIsFinding(!isFinding);
+  }
+
   function openOriginal(pageIndex?: number): void {
     void KeyboardController.dismiss();
     const pageParams = pageIndex === undefined ? {} : { page: pageIndex };
@@ -59,7 +65,7 @@ export function DocumentEditor({ document }: { document: EditorDocument }): Reac
         mode={mode}
         isFinding={isFinding}
         onChangeMode={changeMode}
-        onToggleFind={() => setIsFinding(!isFinding)}
+        onToggleFind={toggleFind}
         onOpenOriginal={isTitleShown ? undefined : onOpenOriginal}
       />
       {isTitleShown && (

@@ -32,14 +32,14 @@ export const SurfaceHost = memo(function SurfaceHost({
   const { colors } = useUnistyles().theme;
   const { fontScale } = useWindowDimensions();
   const messages = useMessages();
-  const [surfaceKey, setSurfaceKey] = useState(0);
+  const [loadCount, setLoadCount] = useState(0);
   const revisionAtBlur = useRef<number | null>(null);
 
   useFocusEffect(
     useCallback(() => {
       // Another screen on the same extraction has edited it, so the text in this surface is outdated.
       const isOutdated = revisionAtBlur.current !== null && revisionAtBlur.current !== session.revision;
-      if (isOutdated) setSurfaceKey((key) => key + 1);
+      if (isOutdated) setLoadCount((count) => count + 1);
       return () => {
         revisionAtBlur.current = session.revision;
         void session.save();
@@ -55,9 +55,9 @@ export const SurfaceHost = memo(function SurfaceHost({
 
   return (
     <EditorSurface
-      key={surfaceKey}
       ref={controlRef}
       dom={WEB_VIEW_PROPS}
+      loadCount={loadCount}
       mode={mode}
       query={query}
       fontScale={Math.min(fontScale, MAX_FONT_SCALE)}

@@ -18,7 +18,7 @@ type Props = SurfaceProps & { ref: Ref<SurfaceControl>; dom: DOMProps };
 
 /** The editing surface. On a phone this module and its imports run inside a WebView. */
 export default function EditorSurface(props: Props): ReactElement {
-  const { ref, mode, query, colors, fontScale } = props;
+  const { ref, loadCount, mode, query, colors, fontScale } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [controller, setController] = useState<SurfaceController | null>(null);
 
@@ -45,8 +45,9 @@ export default function EditorSurface(props: Props): ReactElement {
     return () => {
       isMounted = false;
       createdController?.destroy();
+      setController(null);
     };
-  }, []);
+  }, [loadCount]);
 
   useEffect(() => controller?.setMode(mode), [controller, mode]);
   useEffect(() => controller?.setQuery(query), [controller, query]);

@@ -45,6 +45,8 @@ export type SurfaceColors = Record<
 
 /** Expo sends all of these again on each render, so none of them holds the document. */
 export interface SurfaceProps {
+  /** A new value makes the surface load the Markdown again, with an empty undo history. */
+  loadCount: number;
   mode: EditorMode;
   /** The text to find. Empty while the find bar is closed. */
   query: string;

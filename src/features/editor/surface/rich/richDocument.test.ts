@@ -46,6 +46,14 @@ describe('sections', () => {
     expect(openDocument(TABLE).getMap(1).doc.child(0).child(0).textContent).toBe('NameCost');
   });
 
+  test('later parts of a long table show the new header after the old one is removed', () => {
+    const document = openDocument(TABLE);
+    const { doc } = document.getMap(0);
+    const edited = new Transform(doc).delete(1, 1 + doc.child(0).child(0).nodeSize).doc;
+    document.applySectionEdit(0, createText(applyChanges(TABLE, document.writeSection(0, edited))));
+    expect(document.getMap(2).doc.child(0).child(0).child(0).textContent).toBe('row 0');
+  });
+
   test('a paragraph at the end of a section stays separate from the rest of a split list', () => {
     const document = openDocument(LIST);
     const { doc } = document.getMap(0);

@@ -1,4 +1,4 @@
-import type { ChangeDesc, Text } from '@codemirror/state';
+import type { Text } from '@codemirror/state';
 import type { Node, Schema } from '@tiptap/pm/model';
 import { diffText, findRangeIndex, type TextChange, type TextRange } from '../textRanges';
 import { findInDoc, replaceInDoc } from './richSearch';
@@ -62,9 +62,10 @@ export class RichDocument {
   }
 
   /** Takes over `text`, which results from the change that `writeSection` returned for `sectionIndex`. */
-  applySectionEdit(sectionIndex: number, text: Text, changes: ChangeDesc): void {
+  applySectionEdit(sectionIndex: number, text: Text): void {
+    const delta = text.length - this.text.length;
     this.text = text;
-    this.sections = mapSections(this.sections, sectionIndex, changes);
+    this.sections = mapSections(this.sections, this.getSection(sectionIndex), text, delta);
   }
 
   /** Takes over `text` after any other change. Sections whose Markdown is the same are not parsed again. */

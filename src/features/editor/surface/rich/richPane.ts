@@ -81,7 +81,7 @@ export class RichPane implements Pane {
   applyTransaction(transaction: Transaction): void {
     if (!transaction.docChanged) return;
     if (transaction.annotation(sectionEdit)) {
-      this.richDocument.applySectionEdit(this.sectionIndex, transaction.newDoc, transaction.changes);
+      this.richDocument.applySectionEdit(this.sectionIndex, transaction.newDoc);
       return;
     }
     const { from, to } = this.richDocument.getSection(this.sectionIndex);

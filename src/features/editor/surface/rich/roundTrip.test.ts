@@ -172,6 +172,37 @@ describe('an edit', () => {
     );
   });
 
+  test('that deletes, splits or formats any range gives Markdown that parses to the edited document', () => {
+    const EDITS = [
+      (transform, from, to) => transform.delete(from, to),
+      (transform, from) => transform.split(from),
+      (transform, from, to) => transform.addMark(from, to, schema.mark('italic')),
+      (transform, from, to) => transform.setBlockType(from, to, schema.nodes.heading, { level: 2 }),
+    ];
+    const stepArbitrary = fc.tuple(fc.constantFrom(...EDITS), fc.nat(), fc.nat(40));
+    // Markdown cannot keep two adjacent lists of one kind apart, and merging them loses no text.
+    const describeItems = (structure) => structure.replace(/(bulletList|orderedList\d+)\(|\)/g, '');
+    fc.assert(
+      fc.property(sourceArbitrary, fc.array(stepArbitrary, { maxLength: 4 }), (source, steps) => {
+        let map = createSourceMap(schema, source);
+        for (const [edit, seed, length] of steps) {
+          const from = seed % map.doc.content.size;
+          const to = Math.min(from + length, map.doc.content.size);
+          const parents = [from, to].map((position) => map.doc.resolve(position));
+          if (
+            !parents.every(
+              ($position) => $position.parent.isTextblock && $position.node(1).type.name !== 'table',
+            )
+          )
+            continue;
+          map = updateSourceMap(map, edit(new Transform(map.doc), from, to).doc);
+        }
+        expect(describeItems(describeSource(map.source))).toBe(describeItems(describeStructure(map.doc)));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
   test('in a table leaves the other rows as they were', () => {
     expect(insertText('|a|b|\n|-|-:|\n|one|__1__|\n|two|2|\n', 'two', 'x')).toBe(
       '|a|b|\n|-|-:|\n|one|__1__|\n| xtwo | 2 |\n',

@@ -1,4 +1,4 @@
-import type { ChangeDesc, Text } from '@codemirror/state';
+import type { Text } from '@codemirror/state';
 import { trackFence } from '../codeFence';
 import type { TextRange } from '../textRanges';
 
@@ -69,22 +69,28 @@ export function splitSections(doc: Text): Section[] {
   return sections;
 }
 
-/** Moves the boundaries of `sections` over `changes`, all of which lie inside the section at `editedIndex`. */
-export function mapSections(sections: Section[], editedIndex: number, changes: ChangeDesc): Section[] {
-  const delta = changes.newLength - changes.length;
-  return sections.map((section, index) => {
-    if (index < editedIndex) return section;
-    const { from, to, tableHeader } = section;
-    return {
-      ...section,
-      from: index === editedIndex ? from : from + delta,
-      to: to + delta,
-      tableHeader: tableHeader && {
-        from: changes.mapPos(tableHeader.from, 1),
-        to: changes.mapPos(tableHeader.to, -1),
-      },
-    };
-  });
+/** Returns the header and delimiter rows of the table whose rows reach up to `offset`. */
+function findTableHeader(doc: Text, offset: number): TextRange {
+  let lineNumber = doc.lineAt(offset).number;
+  while (lineNumber > 1 && doc.line(lineNumber - 1).text[0] === '|') lineNumber--;
+  return { from: doc.line(lineNumber).from, to: doc.line(lineNumber + 1).to + 1 };
+}
+
+/** Returns the sections of `doc`, in which the text of `edited` has changed its length by `delta`. */
+export function mapSections(sections: Section[], edited: Section, doc: Text, delta: number): Section[] {
+  let editedHeader: TextRange | undefined;
+  function mapHeader(header: TextRange | null): TextRange | null {
+    if (!header || header.from < edited.from) return header;
+    if (header.from >= edited.to) return { from: header.from + delta, to: header.to + delta };
+    return (editedHeader ??= findTableHeader(doc, edited.to + delta));
+  }
+  const editedIndex = sections.indexOf(edited);
+  return sections.map((section, index) => ({
+    title: section.title,
+    from: section.from + (index > editedIndex ? delta : 0),
+    to: section.to + (index >= editedIndex ? delta : 0),
+    tableHeader: mapHeader(section.tableHeader),
+  }));
 }
 
 /** Returns the Markdown of `section`, preceded by the header of the table that it continues. */

@@ -1,0 +1,68 @@
+// Loads the page that a phone's WebView loads, with a stand-in for the native end of Expo's bridge.
+
+import { resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { expect, test, type Page } from '@playwright/test';
+import { PAGE_SETUP_SCRIPT } from '@/features/editor/webViewPolicy';
+import { editor as messages } from '@/i18n/parts/editor';
+
+const SURFACE_FILE = pathToFileURL(resolve(__dirname, '../../src/features/editor/surface/EditorSurface.tsx'));
+const MARKDOWN = 'A paragraph of the lease.\n\n'.repeat(1000);
+
+/** Returns the list that collects the page's calls to the app. */
+async function openSurface(page: Page, mode: string) {
+  const calls: { actionId: string; args: unknown[] }[] = [];
+  await page.exposeFunction('postToApp', async (json: string) => {
+    const { type, data } = JSON.parse(json);
+    if (type !== '$$native_action') return;
+    calls.push(data);
+    if (data.actionId !== 'loadMarkdown') return;
+    const detail = { type: '$$native_action_result', data: { ...data, result: MARKDOWN } };
+    await page.evaluate((detail) => dispatchEvent(new CustomEvent('$$dom_event', { detail })), detail);
+  });
+  const initialProps = {
+    names: ['loadMarkdown', 'onChanges', 'onStateChange'],
+    props: { mode, query: '', colors: {}, fontScale: 1.5, labels: messages.surface },
+  };
+  const injectedJson = JSON.stringify({ EXPO_DOM_HOST_OS: 'ios', initialProps });
+  await page.addInitScript(
+    `window.ReactNativeWebView = { injectedObjectJson: () => ${JSON.stringify(injectedJson)}, postMessage: (json) => postToApp(json) }`,
+  );
+  await page.goto(`/_expo/@dom/EditorSurface.tsx?file=${SURFACE_FILE}`);
+  await page.evaluate(PAGE_SETUP_SCRIPT);
+  await page.getByRole('textbox').waitFor();
+  return calls;
+}
+
+for (const mode of ['markdown', 'rich']) {
+  test(`a keystroke in ${mode} mode sends only its change over the bridge`, async ({ page }) => {
+    const calls = await openSurface(page, mode);
+    await page.getByRole('textbox').focus();
+    await page.keyboard.type('Z');
+    await expect
+      .poll(() => calls.filter((call) => call.actionId === 'onChanges').map((call) => call.args))
+      .toEqual([[[[0, 'Z'], MARKDOWN.length]]]);
+  });
+}
+
+test('the surface fills the WebView', async ({ page }) => {
+  await openSurface(page, 'rich');
+  expect(await page.locator('.editor-surface').boundingBox()).toEqual({ x: 0, y: 0, ...page.viewportSize() });
+});
+
+test('the surface follows the system text size', async ({ page }) => {
+  await openSurface(page, 'rich');
+  await expect(page.getByRole('textbox')).toHaveCSS('font-size', '24px');
+});
+
+test('the content security policy blocks requests', async ({ page }) => {
+  await openSurface(page, 'markdown');
+  expect(
+    await page.evaluate(() =>
+      fetch('/status').then(
+        () => 'loaded',
+        () => 'blocked',
+      ),
+    ),
+  ).toBe('blocked');
+});

@@ -178,11 +178,12 @@
   vertical-align: top;
 }
 .editor-surface .tiptap td > p {
-  /* Short cells keep to one line and a wide table scrolls, instead of squeezing its columns. */
   min-width: 2.5em;
   margin: 0;
 }
-.editor-surface .tiptap table:has(td:nth-child(4)) td > p {
+/* From four columns on, short cells keep to one line and the table scrolls. */
+.editor-surface .tiptap td:nth-last-child(n + 4) > p,
+.editor-surface .tiptap td:nth-last-child(4) ~ td > p {
   width: max-content;
   min-width: 100%;
   max-width: 14em;

@@ -1,18 +1,36 @@
 import type { Text, Transaction } from '@codemirror/state';
 
-const UNSPACED_SCRIPTS = String.raw`\u3040-\u30ff\u3400-\u9fff`;
-const LIST_NUMBER = String.raw`^[ >]*\d+[.)] `;
+const LIST_NUMBER_OR_LINE_BREAK = /^[ >]*\d+[.)] |<br>/g;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-/** Captures a word, or one character of a script written without spaces. List numbers and `<br>` are skipped. */
-const WORD = new RegExp(
-  String.raw`${LIST_NUMBER}|<br>|([${UNSPACED_SCRIPTS}]|[\p{L}\p{N}][^\s|<${UNSPACED_SCRIPTS}]*)`,
-  'gu',
-);
+type CharacterKind = 'separator' | 'word' | 'unspaced' | 'other';
+
+function classifyCharacter(character: string): CharacterKind {
+  if (/[\s|]/.test(character)) return 'separator';
+  // Kana and Han are written without spaces, so each character counts as a word.
+  if (/[\u3040-\u30ff\u3400-\u9fff]/.test(character)) return 'unspaced';
+  return LETTER_OR_DIGIT.test(character) ? 'word' : 'other';
+}
+
+/** By UTF-16 code unit. A lookup is several times faster than matching words with a Unicode pattern. */
+const kindByCode: CharacterKind[] = new Array(0x10000);
+
+function countLineWords(line: string): number {
+  let wordCount = 0;
+  let isInWord = false;
+  for (let index = 0; index < line.length; index++) {
+    const kind = (kindByCode[line.charCodeAt(index)] ??= classifyCharacter(line.charAt(index)));
+    if (kind === 'other') continue;
+    if (kind === 'unspaced' || (kind === 'word' && !isInWord)) wordCount++;
+    isInWord = kind === 'word';
+  }
+  return wordCount;
+}
 
 export function countWords(text: Text, firstLineNumber = 1, lastLineNumber = text.lines): number {
   let wordCount = 0;
   for (const line of text.iterLines(firstLineNumber, lastLineNumber + 1)) {
-    for (let match = WORD.exec(line); match; match = WORD.exec(line)) if (match[1]) wordCount++;
+    wordCount += countLineWords(line.replace(LIST_NUMBER_OR_LINE_BREAK, ' '));
   }
   return wordCount;
 }

@@ -163,7 +163,7 @@ export class RichPane implements Pane {
     if (!match) return;
     if (match.sectionIndex !== this.sectionIndex) this.openSection(match.sectionIndex);
     this.highlightMatches(index);
-    this.scroller.querySelector('.current-match')?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+    this.scroller.querySelector('.current-match')?.scrollIntoView({ block: 'center', inline: 'nearest' });
   }
 
   replaceMatches(startIndex: number, endIndex: number, replacement: string): void {

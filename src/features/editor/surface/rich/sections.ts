@@ -7,7 +7,7 @@ const MIN_SECTION_LENGTH = 40_000;
 /** From this length it ends before any block, list item or table row. */
 const MAX_SECTION_LENGTH = 50_000;
 /** A table cell costs about as much to lay out as this many characters of prose. */
-const CELL_COST = 20;
+const CELL_COST = 50;
 
 const HEADING = /^#{1,6} /;
 const LIST_ITEM = /^([-+*]|\d{1,9}[.)]) /;

@@ -59,7 +59,10 @@ export class SourcePane implements Pane {
   }
 
   getScrollOffset(): number {
-    return this.view.lineBlockAtHeight(this.view.scrollDOM.scrollTop).from;
+    const { scrollDOM } = this.view;
+    if (scrollDOM.scrollTop === 0) return 0;
+    const { left, top } = scrollDOM.getBoundingClientRect();
+    return this.view.posAtCoords({ x: left, y: top + 1 }, false);
   }
 
   getActiveFormats(): Format[] {
@@ -96,7 +99,7 @@ export class SourcePane implements Pane {
 
   revealMatch(index: number): void {
     const match = this.matches[index];
-    if (match) this.view.dispatch({ effects: EditorView.scrollIntoView(match.from, { yMargin: 48 }) });
+    if (match) this.view.dispatch({ effects: EditorView.scrollIntoView(match.from, { y: 'center' }) });
   }
 
   replaceMatches(startIndex: number, endIndex: number, replacement: string): void {

@@ -5,6 +5,8 @@ import { Text } from '@/design/Text';
 import { useMessages } from '@/i18n';
 
 const MAX_FONT_SCALE = 1.5;
+/** Makes one line a full touch target. */
+const VERTICAL_INSET = 7;
 
 interface TitleFieldProps {
   title: string;
@@ -29,7 +31,7 @@ export function TitleField({ title, onChange, onFocusChange }: TitleFieldProps):
         color={title ? 'onSurface' : 'onSurfaceMuted'}
         numberOfLines={isFocused ? 4 : 2}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.title, isFocused && title !== '' && styles.invisible]}
+        style={[styles.title, styles.label, isFocused && title !== '' && styles.invisible]}
       >
         {title || common.untitled}
       </Text>
@@ -51,15 +53,16 @@ export function TitleField({ title, onChange, onFocusChange }: TitleFieldProps):
 
 const styles = StyleSheet.create((theme) => ({
   title: {
-    paddingHorizontal: 0,
-    paddingTop: 7,
-    paddingBottom: 7,
     fontSize: 24,
     lineHeight: 30,
     fontWeight: '800',
     letterSpacing: -0.5,
   },
+  label: { marginVertical: VERTICAL_INSET },
   input: {
+    paddingHorizontal: 0,
+    paddingTop: VERTICAL_INSET,
+    paddingBottom: VERTICAL_INSET,
     position: 'absolute',
     inset: 0,
     color: theme.colors.onSurface,

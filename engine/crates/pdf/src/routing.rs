@@ -2,12 +2,14 @@
 
 use plainleaf_model::{PageContent, PageMethod, ShapeKind};
 
-use crate::glyph::PageGlyphs;
+use crate::glyph::{PageGlyphs, UNDECODED};
 use crate::words::GlyphCounts;
 
 const MIN_CHARACTER_COUNT: usize = 20;
 /// Formulas and symbols leave a few glyphs undecoded. A larger share means that a text font does not decode.
 const MAX_UNDECODED_SHARE: f32 = 0.15;
+/// Inside words they are missing letters. One unmapped ligature stays below this share.
+const MAX_MISSING_LETTER_SHARE: f32 = 0.04;
 const MAX_USABLE_UNDECODED_SHARE: f32 = 0.5;
 /// A scan fills its page, apart from margins and a different aspect ratio.
 const MIN_SCAN_AREA_SHARE: f32 = 0.6;
@@ -29,7 +31,13 @@ pub fn route_page(content: &mut PageContent, page_glyphs: &PageGlyphs, counts: &
         content.text.clear();
     }
     let has_too_little_text = content.text.chars().nth(MIN_CHARACTER_COUNT - 1).is_none();
-    if has_too_little_text || undecoded_share > MAX_UNDECODED_SHARE || is_stamped_scan(content, counts) {
+    let has_missing_letters = counts.undecoded > 0
+        && content.text.matches(UNDECODED).count() as f32 > MAX_MISSING_LETTER_SHARE * counts.total as f32;
+    if has_too_little_text
+        || has_missing_letters
+        || undecoded_share > MAX_UNDECODED_SHARE
+        || is_stamped_scan(content, counts)
+    {
         PageMethod::Ocr
     } else {
         PageMethod::Text

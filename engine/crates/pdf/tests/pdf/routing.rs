@@ -94,3 +94,11 @@ fn a_type_3_font_with_cyrillic_glyph_names_is_a_text_page() {
     );
     assert_eq!(read_page(builder.build(&show_lines("ab ab ab ab", 10))).unwrap().method, PageMethod::Text);
 }
+
+#[test]
+fn words_with_many_undecoded_letters_need_ocr_and_are_kept() {
+    let text = encode_utf16(&SENTENCE.replace('t', "\u{E123}"));
+    let page = read_page(PdfBuilder::default().set_unicode_font("").build(&wrap_text(&format!("{text} Tj"))))
+        .unwrap();
+    assert_eq!((page.method, page.content.words.len()), (PageMethod::Ocr, 5));
+}

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { createPlainSpan, getCellTexts, getLeafBlocks } from './blocks';
-import { convertTokens, parseBlocks } from './parseBlocks';
+import { convertTokens, parseBlocks, parseSections } from './parseBlocks';
 import { markdownParser } from './parser';
 import { toPlainText } from './plainText';
+import { hasInlineSyntax } from './spans';
 import { findTables } from './tables';
 
 const FRAGMENTS = [
@@ -13,6 +14,29 @@ const FRAGMENTS = [
 ];
 const createMarkdownArbitrary = (fragments) =>
   fc.array(fc.constantFrom(...fragments), { maxLength: 30, size: 'max' }).map((lines) => lines.join('\n'));
+
+const ROW_FRAGMENTS = [
+  '|',
+  '|',
+  ' | ',
+  ' ',
+  '\t',
+  '\u00A0',
+  'a',
+  '\\',
+  '\\|',
+  '_',
+  '*',
+  '`',
+  '<br>',
+  '&amp;',
+  '[x]',
+];
+const rowArbitrary = fc.array(fc.constantFrom(...ROW_FRAGMENTS)).map((parts) => `|${parts.join('')}`);
+const tableArbitrary = fc.array(rowArbitrary).map((rows) => ['| A | B |', '|---|--:|', ...rows].join('\n'));
+const tableDocumentArbitrary = fc
+  .tuple(createMarkdownArbitrary(FRAGMENTS), tableArbitrary, createMarkdownArbitrary(FRAGMENTS))
+  .map((parts) => parts.join('\n\n'));
 
 function parseWholeDocument(markdown) {
   const env = {};
@@ -35,10 +59,30 @@ describe('parseBlocks', () => {
 
   test('parsing by section gives the blocks of a whole parse', () => {
     fc.assert(
-      fc.property(createMarkdownArbitrary([...FRAGMENTS, 'x'.repeat(9000)]), (markdown) => {
-        expect(parseBlocks(markdown)).toEqual(parseWholeDocument(markdown));
+      fc.property(
+        fc.oneof(createMarkdownArbitrary([...FRAGMENTS, 'x'.repeat(9000)]), tableDocumentArbitrary),
+        (markdown) => {
+          expect(parseBlocks(markdown)).toEqual(parseWholeDocument(markdown));
+        },
+      ),
+      { seed: 1, numRuns: 2000 },
+    );
+  });
+
+  test('a long table is parsed in several steps, and stays one table', () => {
+    const markdown = `Intro\n\n| A |\n|---|\n${'| **cell** |\n'.repeat(3000)}`;
+    expect(Array.from(parseSections(markdown)).length).toBeGreaterThan(4);
+    expect(parseBlocks(markdown)).toEqual(parseWholeDocument(markdown));
+  });
+
+  test('content without inline syntax is literal text for markdown-it too', () => {
+    const characterArbitrary = fc.constantFrom(...'_~&;#a1é.!]>', 'amp', '_ _');
+    fc.assert(
+      fc.property(fc.string({ unit: characterArbitrary }), (content) => {
+        fc.pre(!hasInlineSyntax(content));
+        expect(markdownParser.renderInline(content)).toBe(markdownParser.utils.escapeHtml(content));
       }),
-      { seed: 1, numRuns: 1000 },
+      { seed: 1, numRuns: 2000 },
     );
   });
 });
@@ -59,11 +103,11 @@ describe('findTables', () => {
 
   test('agrees with a whole parse', () => {
     fc.assert(
-      fc.property(createMarkdownArbitrary(FRAGMENTS), (markdown) => {
+      fc.property(fc.oneof(createMarkdownArbitrary(FRAGMENTS), tableDocumentArbitrary), (markdown) => {
         const tables = getLeafBlocks(parseWholeDocument(markdown)).filter(({ kind }) => kind === 'table');
         expect(findTables(markdown)).toEqual(tables.map(getCellTexts));
       }),
-      { seed: 1, numRuns: 5000 },
+      { seed: 1, numRuns: 8000 },
     );
   });
 });

@@ -2,9 +2,11 @@ import type { Env, Token } from 'markdown-it';
 import type { Block, ColumnAlignment, ListBlock, Span, TableBlock } from './blocks';
 import { normalizeSource, tokenizeMatchingSections, tokenizeSection } from './sections';
 import { parseSpans } from './spans';
+import { splitTableRow } from './tableRows';
 
 /** Short enough that a phone parses one section within a few frames. */
 const MIN_SECTION_LENGTH = 8192;
+const TABLE_START = '\n\n|';
 
 const ALIGNMENT_BY_STYLE: Record<string, ColumnAlignment> = {
   'text-align:left': 'left',
@@ -84,6 +86,13 @@ export function convertTokens(tokens: Token[], env: Env): Block[] {
   return readBlocks(-1);
 }
 
+/** Ends a section before a table, so that the table is a section of its own. */
+function getMinEndIndex(source: string, startIndex: number): number {
+  const text = source.slice(startIndex, startIndex + MIN_SECTION_LENGTH + TABLE_START.length);
+  const tableIndex = text.indexOf(TABLE_START);
+  return startIndex + (tableIndex < 0 ? MIN_SECTION_LENGTH : tableIndex);
+}
+
 /** Parses `markdown` section by section, so that a caller can pause. `fraction` is the part parsed so far. */
 export function* parseSections(markdown: string): Generator<{ blocks: Block[]; fraction: number }> {
   const source = normalizeSource(markdown);
@@ -91,9 +100,22 @@ export function* parseSections(markdown: string): Generator<{ blocks: Block[]; f
   // A link may precede its reference definition.
   tokenizeMatchingSections(source, env);
   for (let startIndex = 0; startIndex < source.length;) {
-    const { tokens, endIndex } = tokenizeSection(source, startIndex, startIndex + MIN_SECTION_LENGTH, env);
-    yield { blocks: convertTokens(tokens, env), fraction: endIndex / source.length };
-    startIndex = endIndex;
+    const section = tokenizeSection(source, startIndex, getMinEndIndex(source, startIndex), env);
+    const blocks = convertTokens(section.tokens, env);
+    const [table] = blocks;
+    if (table?.kind === 'table') {
+      let parsedLength = 0;
+      for (const line of section.tableBodyLines) {
+        table.rows.push(splitTableRow(line, table.alignments.length).map((cell) => parseSpans(cell, env)));
+        parsedLength += line.length;
+        if (parsedLength < MIN_SECTION_LENGTH) continue;
+        startIndex += parsedLength;
+        parsedLength = 0;
+        yield { blocks: [], fraction: startIndex / source.length };
+      }
+    }
+    startIndex = section.endIndex;
+    yield { blocks, fraction: startIndex / source.length };
   }
 }
 

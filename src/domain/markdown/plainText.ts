@@ -28,24 +28,48 @@ function padCell(text: string, width: number, alignment: ColumnAlignment | null 
   return ' '.repeat(leftPadding) + text + ' '.repeat(padding - leftPadding);
 }
 
-function formatTable({ alignments, rows }: TableBlock): string {
-  const cellLines = rows.map((row) => row.map((cell) => formatSpans(cell).split('\n')));
-  const widths = alignments.map((_, columnIndex) =>
-    cellLines
-      .flatMap((row) => row[columnIndex] ?? [])
-      .map(getDisplayWidth)
-      .reduce((maxWidth, width) => (width > MAX_COLUMN_WIDTH ? maxWidth : Math.max(maxWidth, width)), 1),
-  );
-  const formatRow = (row: string[][]): string =>
-    Array.from({ length: Math.max(...row.map((lines) => lines.length)) }, (_, lineIndex) =>
-      widths
-        .map((width, index) => padCell(row[index]?.[lineIndex] ?? '', width, alignments[index]))
+/** Aligns the columns of a table. It works row by row, so that a caller can pause. */
+export class TableFormatter {
+  private readonly widths: number[];
+  private readonly rows: string[][] = [];
+
+  constructor(private readonly alignments: TableBlock['alignments']) {
+    this.widths = alignments.map(() => 1);
+  }
+
+  addRow(row: Span[][]): void {
+    const texts = row.map(formatSpans);
+    this.rows.push(texts);
+    texts.forEach((text, index) => {
+      for (const width of text.split('\n').map(getDisplayWidth)) {
+        if (width <= MAX_COLUMN_WIDTH) this.widths[index] = Math.max(this.widths[index] ?? 1, width);
+      }
+    });
+  }
+
+  /** Yields the text of each added row. An empty header row is left out. */
+  *formatRows(): Generator<string> {
+    const header = this.formatRow(this.rows[0] ?? []);
+    const rule = this.widths.map((width) => '─'.repeat(width)).join(COLUMN_GAP);
+    if (header.trim() !== '') yield `${header}\n${rule}`;
+    for (const texts of this.rows.slice(1)) yield this.formatRow(texts);
+  }
+
+  private formatRow(texts: string[]): string {
+    const cellLines = texts.map((text) => text.split('\n'));
+    return Array.from({ length: Math.max(...cellLines.map((lines) => lines.length)) }, (_, lineIndex) =>
+      this.widths
+        .map((width, index) => padCell(cellLines[index]?.[lineIndex] ?? '', width, this.alignments[index]))
         .join(COLUMN_GAP)
         .trimEnd(),
     ).join('\n');
-  const [header = '', ...body] = cellLines.map(formatRow);
-  if (header.trim() === '') return body.join('\n');
-  return [header, widths.map((width) => '─'.repeat(width)).join(COLUMN_GAP)].concat(body).join('\n');
+  }
+}
+
+function formatTable({ alignments, rows }: TableBlock): string {
+  const formatter = new TableFormatter(alignments);
+  for (const row of rows) formatter.addRow(row);
+  return Array.from(formatter.formatRows()).join('\n');
 }
 
 function indentFollowingLines(text: string, width: number): string {

@@ -2,8 +2,15 @@ import type { Env, Token } from 'markdown-it';
 import { createPlainSpan, getSpansText, type Span } from './blocks';
 import { markdownParser } from './parser';
 
-/** Inline content without one of these characters is a single plain span. */
-const INLINE_SYNTAX = /[\n\\`*_~[<&]/;
+/** An underscore after a letter or digit cannot open emphasis, and an entity ends with a semicolon. */
+const INLINE_SYNTAX = /[\n\\`*[<]|~~|(?:^|[^A-Za-z\d])_|&[#\w]+;/;
+/** Much faster to search for than `INLINE_SYNTAX`, of which it is a superset. */
+const INLINE_SYNTAX_CHARACTER = /[\n\\`*[<~_&]/;
+
+/** Returns false only where `content` is literal text. */
+export function hasInlineSyntax(content: string): boolean {
+  return INLINE_SYNTAX_CHARACTER.test(content) && INLINE_SYNTAX.test(content);
+}
 
 function hasSameStyle(first: Span, second: Span): boolean {
   return (
@@ -49,6 +56,6 @@ function convertInlineTokens(tokens: Token[]): Span[] {
 /** Parses the `content` of an inline token. `env` holds the link reference definitions. */
 export function parseSpans(content: string, env: Env): Span[] {
   if (content === '') return [];
-  if (!INLINE_SYNTAX.test(content)) return [createPlainSpan(content)];
+  if (!hasInlineSyntax(content)) return [createPlainSpan(content)];
   return convertInlineTokens(markdownParser.parseInline(content, env)[0]?.children ?? []);
 }

@@ -1,8 +1,8 @@
 import type { Block } from '@/domain/markdown/blocks';
 import { parseSections } from '@/domain/markdown/parseBlocks';
-import { formatBlockAsText } from '@/domain/markdown/plainText';
 import type { Progress } from './progress';
 import type { ExportedFile, ExportOptions, FileFormat } from './types';
+import { writeText } from './writeText';
 
 /** Parses `markdown` as the first phase of an export. */
 export async function parseWithProgress(markdown: string, progress: Progress): Promise<Block[]> {
@@ -15,16 +15,6 @@ export async function parseWithProgress(markdown: string, progress: Progress): P
     parsedFraction = fraction;
   }
   return sections.flat();
-}
-
-async function writeText(blocks: Block[], progress: Progress): Promise<string> {
-  const texts: string[] = [];
-  progress.startPhase(1, blocks.length);
-  for (const block of blocks) {
-    texts.push(formatBlockAsText(block));
-    await progress.advance();
-  }
-  return `${texts.join('\n\n')}\n`;
 }
 
 /** Builds the file for `format`. A format's library is loaded on its first use. */

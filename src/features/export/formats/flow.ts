@@ -19,6 +19,7 @@ import {
   LIST_ITEM_GAP,
   QUOTE_INDENT,
 } from './pageStyle';
+import type { Progress } from './progress';
 import { isRightToLeft } from './textProperties';
 
 /** Deeper nesting is not indented further, so that the text keeps a readable width. */
@@ -60,7 +61,7 @@ function getListIndent({ startNumber, items }: ListBlock): number {
   return LIST_INDENT + Math.max(0, digitCount - 2) * MARKER_DIGIT_WIDTH;
 }
 
-export function flattenBlocks(blocks: Block[]): FlowItem[] {
+export async function flattenBlocks(blocks: Block[], progress: Progress): Promise<FlowItem[]> {
   const items: FlowItem[] = [];
 
   function addLeaf(block: LeafBlock, nesting: Nesting, marker: FlowItem['marker']): void {
@@ -96,7 +97,10 @@ export function flattenBlocks(blocks: Block[]): FlowItem[] {
     for (const child of block.blocks) addBlock(child, { ...nesting, indent, quoteIndents });
   }
 
-  for (const block of blocks) addBlock(block, { indent: 0, listDepth: 0, quoteIndents: [] });
+  for (const block of blocks) {
+    addBlock(block, { indent: 0, listDepth: 0, quoteIndents: [] });
+    await progress.advance(0);
+  }
   return items;
 }
 

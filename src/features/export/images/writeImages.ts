@@ -23,7 +23,7 @@ export async function writeImages(
   getTargetUri: (pageIndex: number, pageCount: number) => string,
 ): Promise<string[]> {
   const { width, height } = PAPER_DIMENSIONS[paperSize];
-  const items = flattenBlocks(await parseWithProgress(markdown, progress));
+  const items = await flattenBlocks(await parseWithProgress(markdown, progress), progress);
   const strips = await createStrips(items, width - 2 * PAGE_MARGIN, progress);
 
   const heights: number[] = [];

@@ -17,6 +17,7 @@ import {
   PAGE_COLORS,
   QUOTE_BAR_WIDTH,
   RULE_THICKNESS,
+  TABLE_FONT_SIZE,
 } from '../pageStyle';
 
 /** Word's limit. */
@@ -81,6 +82,7 @@ export const STYLES: IStylesOptions = {
       id: 'TableText',
       name: 'Table Text',
       basedOn: 'Normal',
+      run: { size: toHalfPoints(TABLE_FONT_SIZE) },
       paragraph: { spacing: { after: 0, line: 252 } },
     },
   ],

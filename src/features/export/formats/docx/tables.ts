@@ -1,9 +1,10 @@
 import { Paragraph, Table, TableCell, TableLayoutType, TableRow, WidthType } from 'docx';
 import { getSpansText, type Span, type TableBlock } from '@/domain/markdown/blocks';
-import { CELL_PADDING } from '../pageStyle';
+import { CELL_PADDING, TABLE_FONT_SIZE } from '../pageStyle';
 import type { Progress } from '../progress';
 import { estimateCellWidth, layOutTable, splitHeader, type TablePart } from '../tableLayout';
 import { isRightToLeft } from '../textProperties';
+import type { DocumentWriter } from './documentWriter';
 import { createRuns } from './runs';
 import { RULE_BORDER, SHADING, toHalfPoints, toTwips } from './styles';
 
@@ -17,7 +18,10 @@ function createRow(
   cells: Span[][],
   isHeader: boolean,
 ): TableRow {
-  const runOptions = { size: toHalfPoints(fontSize), ...(isHeader && { bold: true }) };
+  const runOptions = {
+    size: fontSize === TABLE_FONT_SIZE ? undefined : toHalfPoints(fontSize),
+    ...(isHeader && { bold: true }),
+  };
   return new TableRow({
     tableHeader: isHeader || undefined,
     children: columns.map(({ index }) => {
@@ -33,37 +37,48 @@ function createRow(
   });
 }
 
-/** Returns one Word table per group of columns that fits the page, each followed by a small gap. */
-export async function createTables(
+function createTable(
+  rows: TableRow[],
+  { columns, fontSize }: TablePart,
+  indent: number,
+  width: number,
+): Table {
+  const horizontal = toTwips(fontSize * CELL_PADDING.horizontal);
+  const vertical = toTwips(fontSize * CELL_PADDING.vertical);
+  return new Table({
+    rows,
+    layout: TableLayoutType.FIXED,
+    width: { size: toTwips(width), type: WidthType.DXA },
+    indent: { size: toTwips(indent), type: WidthType.DXA },
+    columnWidths: columns.map((column) => toTwips(column.width)),
+    margins: { left: horizontal, right: horizontal, top: vertical, bottom: vertical },
+    borders: BORDERS,
+  });
+}
+
+/** Writes one Word table per group of columns that fits the page, each followed by a small gap. */
+export async function writeTable(
+  writer: DocumentWriter,
   table: TableBlock,
   indent: number,
   width: number,
   progress: Progress,
-): Promise<(Table | Paragraph)[]> {
+): Promise<void> {
   const { header, body } = splitHeader(table);
   const parts = await layOutTable(table, width, estimateCellWidth, progress);
-  const children: (Table | Paragraph)[] = [];
   for (const part of parts) {
-    const rows = header ? [createRow(table, part, header, true)] : [];
-    for (const cells of body) {
-      rows.push(createRow(table, part, cells, false));
-      await progress.advance(1 / parts.length);
+    let rows: TableRow[] = [];
+    for (const cells of header ? [header, ...body] : body) {
+      if (writer.isChunkFull && rows.length > 0) {
+        await writer.addChild(createTable(rows, part, indent, width));
+        rows = [];
+      }
+      rows.push(createRow(table, part, cells, cells === header));
+      for (const { index } of part.columns) writer.addCost(cells[index] ?? []);
+      await progress.advance(cells === header ? 0 : 1 / parts.length);
     }
-    const horizontal = toTwips(part.fontSize * CELL_PADDING.horizontal);
-    const vertical = toTwips(part.fontSize * CELL_PADDING.vertical);
-    children.push(
-      new Table({
-        rows,
-        layout: TableLayoutType.FIXED,
-        width: { size: toTwips(width), type: WidthType.DXA },
-        indent: { size: toTwips(indent), type: WidthType.DXA },
-        columnWidths: part.columns.map((column) => toTwips(column.width)),
-        margins: { left: horizontal, right: horizontal, top: vertical, bottom: vertical },
-        borders: BORDERS,
-      }),
-      // Word merges two tables that no paragraph separates.
-      new Paragraph({ style: 'TableText' }),
-    );
+    await writer.addChild(createTable(rows, part, indent, width));
+    // Word merges two tables that no paragraph separates.
+    await writer.addChild(new Paragraph({ style: 'TableText' }));
   }
-  return children;
 }

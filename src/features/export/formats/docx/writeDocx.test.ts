@@ -43,3 +43,48 @@ test('markup stays text, and characters that XML forbids become spaces', async (
 test('a Hebrew paragraph is right to left', async () => {
   expect(readZipEntry(await exportDocx('שלום'), 'word/document.xml')).toMatch(/<w:bidi\/>.*<w:rtl\/>/);
 });
+
+test('the file names no author', async () => {
+  expect(readZipEntry(await exportDocx('a'), 'docProps/core.xml')).not.toMatch(/<dc:creator>\w/);
+});
+
+describe('a document of several chunks', () => {
+  const numbers = Array.from({ length: 400 }, (_, index) => index + 1);
+  const repeatText = (createText) => numbers.map(createText).join('');
+
+  test('keeps one numbering for a list that spans chunks', async () => {
+    const content = await exportDocx(repeatText((number) => `${number}. Item\n`));
+    const listIds = readZipEntry(content, 'word/document.xml').match(/<w:numId [^>]*>/g);
+    expect(new Set(listIds).size).toBe(1);
+    expect(await readDocxAsHtml(content)).toBe(`<ol>${'<li>Item</li>'.repeat(400)}</ol>`);
+  });
+
+  test('gives each list its own kind and start number', async () => {
+    const content = await exportDocx(repeatText((number) => `${(number % 7) + 1}. a\n\n- b\n\n`));
+    const numberingXml = readZipEntry(content, 'word/numbering.xml');
+    const startNumbers = Array.from(
+      readZipEntry(content, 'word/document.xml').matchAll(/<w:numId w:val="(\d+)"/g),
+      ([, id]) => Number(new RegExp(`w:numId="${id}".*?startOverride w:val="(\\d+)"`).exec(numberingXml)[1]),
+    );
+    expect(startNumbers).toEqual(numbers.flatMap((number) => [(number % 7) + 1, 1]));
+    expect(await readDocxAsHtml(content)).toBe('<ol><li>a</li></ol><ul><li>b</li></ul>'.repeat(400));
+  });
+
+  test('keeps the target of each link', async () => {
+    expect(await exportHtml(repeatText((number) => `[é](https://example.com/${number})\n\n`))).toBe(
+      repeatText((number) => `<p><a href="https://example.com/${number}">é</a></p>`),
+    );
+  });
+
+  test('keeps a table that spans chunks one table with one header', async () => {
+    expect(await exportHtml(`| A |\n|---|\n${repeatText((number) => `| ${number} |\n`)}`)).toBe(
+      '<table><thead><tr><th><p><strong>A</strong></p></th></tr></thead>' +
+        `<tbody>${repeatText((number) => `<tr><td><p>${number}</p></td></tr>`)}</tbody></table>`,
+    );
+  });
+
+  test('keeps tables apart where a chunk ends with one', async () => {
+    const table = `| ${'x'.repeat(20_000)} |\n|---|\n\n`;
+    expect(await exportHtml(table.repeat(3))).toBe((await exportHtml(table)).repeat(3));
+  });
+});

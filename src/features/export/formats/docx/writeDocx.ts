@@ -1,37 +1,14 @@
-import { Document, Packer, Paragraph, type IParagraphOptions, type Table } from 'docx';
-import { createPlainSpan, type Block, type ListBlock } from '@/domain/markdown/blocks';
+import { Document, Paragraph } from 'docx';
+import { createPlainSpan, type Block } from '@/domain/markdown/blocks';
 import { countSteps, flattenBlocks, type FlowItem } from '../flow';
 import { BLOCK_GAP, LIST_INDENT, PAGE_MARGIN } from '../pageStyle';
 import { PAPER_DIMENSIONS } from '../paper';
 import { replaceXmlForbiddenCharacters } from '../textProperties';
 import type { ExportedFile, ExportOptions } from '../types';
+import { DocumentWriter } from './documentWriter';
 import { createRuns } from './runs';
-import { createListLevels, LIST_LEVEL_COUNT, RULE_BORDER, STYLES, toTwips } from './styles';
-import { createTables } from './tables';
-
-/** Gives each numbered list an instance of its own, since Word continues the numbers within one instance. */
-class ListNumbering {
-  private readonly instances = new Map<ListBlock, number>();
-  private readonly startNumbers = new Set<number | null>();
-
-  getNumbering(list: ListBlock, listDepth: number): IParagraphOptions['numbering'] {
-    const instance = list.startNumber === null ? 0 : (this.instances.get(list) ?? this.instances.size);
-    this.instances.set(list, instance);
-    this.startNumbers.add(list.startNumber);
-    return {
-      reference: `list${list.startNumber}`,
-      instance,
-      level: Math.min(listDepth, LIST_LEVEL_COUNT) - 1,
-    };
-  }
-
-  getConfig(): { reference: string; levels: ReturnType<typeof createListLevels> }[] {
-    return Array.from(this.startNumbers, (start) => ({
-      reference: `list${start}`,
-      levels: createListLevels(start),
-    }));
-  }
-}
+import { RULE_BORDER, STYLES, toTwips } from './styles';
+import { writeTable } from './tables';
 
 function getStyleId({ block, quoteIndents, listDepth }: FlowItem): string | undefined {
   if (block.kind === 'heading') return `Heading${block.level}`;
@@ -40,15 +17,16 @@ function getStyleId({ block, quoteIndents, listDepth }: FlowItem): string | unde
   return listDepth > 0 ? 'ListParagraph' : undefined;
 }
 
-function createParagraph(item: FlowItem, nextItem: FlowItem | undefined, lists: ListNumbering): Paragraph {
+function createParagraph(item: FlowItem, nextItem: FlowItem | undefined, writer: DocumentWriter): Paragraph {
   const { block, marker, indent, listDepth } = item;
   const spans = 'spans' in block ? block.spans : block.kind === 'code' ? [createPlainSpan(block.text)] : [];
   const isIndentedByNumbering = marker !== null && indent === listDepth * LIST_INDENT;
   const hanging = marker ? toTwips(LIST_INDENT + (indent % LIST_INDENT)) : undefined;
   const endsList = listDepth > 0 && nextItem?.listDepth === 0;
+  writer.addCost(spans);
   return new Paragraph({
     style: getStyleId(item),
-    numbering: marker ? lists.getNumbering(marker.list, listDepth) : undefined,
+    numbering: marker ? writer.numbering.getNumbering(marker.list, listDepth) : undefined,
     indent: indent === 0 || isIndentedByNumbering ? undefined : { left: toTwips(indent), hanging },
     spacing: endsList ? { after: toTwips(BLOCK_GAP) } : undefined,
     border: block.kind === 'rule' ? { bottom: RULE_BORDER } : undefined,
@@ -57,35 +35,34 @@ function createParagraph(item: FlowItem, nextItem: FlowItem | undefined, lists: 
   });
 }
 
-export async function writeDocx(blocks: Block[], options: ExportOptions): Promise<ExportedFile> {
-  const { progress } = options;
-  const { width, height } = PAPER_DIMENSIONS[options.paperSize];
-  const items = flattenBlocks(blocks);
-  const lists = new ListNumbering();
-  const children: (Paragraph | Table)[] = [];
-  progress.startPhase(0.6, countSteps(items));
-  for (const [index, item] of items.entries()) {
-    if (item.block.kind === 'table') {
-      children.push(
-        ...(await createTables(item.block, item.indent, width - 2 * PAGE_MARGIN - item.indent, progress)),
-      );
-    } else {
-      children.push(createParagraph(item, items[index + 1], lists));
-    }
-    await progress.advance();
-  }
-
-  await progress.yieldToEventLoop();
+function createEmptyDocument({ title, paperSize }: ExportOptions): Document {
+  const { width, height } = PAPER_DIMENSIONS[paperSize];
   const margin = toTwips(PAGE_MARGIN);
   const page = {
     size: { width: toTwips(width), height: toTwips(height) },
     margin: { top: margin, right: margin, bottom: margin, left: margin },
   };
-  const document = new Document({
-    title: replaceXmlForbiddenCharacters(options.title),
+  return new Document({
+    title: replaceXmlForbiddenCharacters(title),
+    // Word would show the library's default, "Un-named", as the author.
+    creator: '',
+    lastModifiedBy: '',
     styles: STYLES,
-    numbering: { config: lists.getConfig() },
-    sections: [{ properties: { page }, children }],
+    sections: [{ properties: { page }, children: [] }],
   });
-  return { content: await Packer.pack(document, 'uint8array'), missingCharacters: [] };
+}
+
+export async function writeDocx(blocks: Block[], options: ExportOptions): Promise<ExportedFile> {
+  const { progress } = options;
+  const contentWidth = PAPER_DIMENSIONS[options.paperSize].width - 2 * PAGE_MARGIN;
+  const writer = await DocumentWriter.create(createEmptyDocument(options), progress);
+  const items = await flattenBlocks(blocks, progress);
+  progress.startPhase(1, countSteps(items));
+  for (const [index, item] of items.entries()) {
+    const { block, indent } = item;
+    if (block.kind === 'table') await writeTable(writer, block, indent, contentWidth - indent, progress);
+    else await writer.addChild(createParagraph(item, items[index + 1], writer));
+    await progress.advance();
+  }
+  return { content: await writer.finish(), missingCharacters: [] };
 }

@@ -37,7 +37,7 @@ export async function writePdf(blocks: Block[], options: ExportOptions): Promise
   const watermarkLines = breakLines(watermarkSpans, Infinity, shaper);
   const page = new PageWriter(document, options.paperSize, (writer) => drawWatermark(writer, watermarkLines));
 
-  const items = flattenBlocks(blocks);
+  const items = await flattenBlocks(blocks, progress);
   progress.startPhase(0.95, countSteps(items));
   for (const [index, item] of items.entries()) {
     await drawItem(item, items.slice(index + 1, index + 1 + LOOKAHEAD_ITEM_COUNT), {

@@ -1,4 +1,10 @@
-import { parseAmounts } from './amounts';
+import { AmountColumn } from './amounts';
+
+function parseAmounts(texts) {
+  const column = new AmountColumn();
+  for (const text of texts) column.addText(text);
+  return texts.map((text) => column.parseAmount(text));
+}
 
 test.each([
   ['12', 12, '0'],

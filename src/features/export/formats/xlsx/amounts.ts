@@ -50,19 +50,30 @@ function parseWithSeparator(text: string, separator: DecimalSeparator): Amount |
 }
 
 /**
- * Returns the amount that each text of one column stands for, or null where it must stay text.
- * "1,234" reads as two different values, so it counts only where the column shows its decimal separator.
+ * Reads the amounts of one column. "1,234" reads as two different values, so it counts only where the
+ * column shows its decimal separator. Add all texts before parsing one.
  */
-export function parseAmounts(texts: string[]): (Amount | null)[] {
-  const readings = texts.map((text) => ({
-    dot: parseWithSeparator(text, '.'),
-    comma: parseWithSeparator(text, ','),
-  }));
-  const usesDot = readings.some(({ dot, comma }) => dot && !comma);
-  const usesComma = readings.some(({ dot, comma }) => comma && !dot);
-  return readings.map(({ dot, comma }) => {
+export class AmountColumn {
+  hasAmounts = false;
+  private usesDot = false;
+  private usesComma = false;
+
+  addText(text: string): void {
+    const dot = parseWithSeparator(text, '.');
+    const comma = parseWithSeparator(text, ',');
+    this.usesDot ||= dot !== null && comma === null;
+    this.usesComma ||= comma !== null && dot === null;
+    this.hasAmounts ||= this.selectReading(dot, comma) !== null;
+  }
+
+  /** Returns null where `text` must stay text. */
+  parseAmount(text: string): Amount | null {
+    return this.selectReading(parseWithSeparator(text, '.'), parseWithSeparator(text, ','));
+  }
+
+  private selectReading(dot: Amount | null, comma: Amount | null): Amount | null {
     if (!dot || !comma || dot.value === comma.value) return dot ?? comma;
-    if (usesDot === usesComma) return null;
-    return usesDot ? dot : comma;
-  });
+    if (this.usesDot === this.usesComma) return null;
+    return this.usesDot ? dot : comma;
+  }
 }

@@ -63,3 +63,51 @@ test('the header row is frozen', async () => {
 test('an empty header row is left out', async () => {
   expect((await exportSheets('| | |\n|---|---|\n| a | 1 |'))[0].data).toEqual([['a', 1]]);
 });
+
+test('an empty document is one empty sheet', async () => {
+  expect((await exportSheets('')).map(({ data }) => data)).toEqual([[]]);
+});
+
+describe('a workbook of several chunks', () => {
+  const createNumbers = (length) => Array.from({ length }, (_, index) => index + 1);
+  const formatTable = (rows) =>
+    `| A | B |\n|---|---|\n${rows.map((row) => `| ${row.join(' | ')} |\n`).join('')}`;
+
+  test('keeps the rows of a table that spans chunks in one sheet', async () => {
+    const rows = createNumbers(2000).map((number) => (number % 3 ? [`é ${number}`, number] : [null, null]));
+    expect(await exportSheets(formatTable(rows))).toEqual([
+      { sheet: 'Table 1', data: [['A', 'B'], ...rows] },
+    ]);
+  });
+
+  test('keeps the name and the cells of each sheet', async () => {
+    const numbers = createNumbers(100);
+    const markdown = numbers.map(
+      (number) => `## R&D $& ${number}\n\n${formatTable([[`a${number}`, number]])}`,
+    );
+    expect(await exportSheets(markdown.join('\n'))).toEqual(
+      numbers.map((number) => ({
+        sheet: `R&D $& ${number}`,
+        data: [
+          ['A', 'B'],
+          [`a${number}`, number],
+        ],
+      })),
+    );
+  });
+
+  test('keeps the number format of a cell in the first and in the last chunk', async () => {
+    const content = await exportXlsx(
+      formatTable([['5%', 'a'], ...Array(2000).fill(['b', 'c']), ['d', '1.50']]),
+    );
+    const cellFormats = readZipEntry(content, 'xl/styles.xml')
+      .split('<cellXfs')[1]
+      .match(/<xf numFmtId="\d+"/g);
+    const getCellFormat = (address) =>
+      cellFormats[
+        new RegExp(`r="${address}" s="(\\d+)"`).exec(readZipEntry(content, 'xl/worksheets/sheet1.xml'))[1]
+      ];
+    // SpreadsheetML's built-in format 9 is "0%", and 2 is "0.00".
+    expect(['A2', 'B2003'].map(getCellFormat)).toEqual(['<xf numFmtId="9"', '<xf numFmtId="2"']);
+  });
+});

@@ -17,8 +17,16 @@ const BUILD_TOOL_PATTERN =
 interface Component {
   name: string;
   licence: string;
-  directory: string;
+  /** Where its licence files are. */
+  directory?: string;
 }
+
+/** Linked by the local modules' Gradle files. */
+const ANDROID_LIBRARIES: Component[] = [
+  { name: 'JNA (Android)', licence: 'Apache-2.0' },
+  { name: 'ML Kit text recognition (Android)', licence: 'ML Kit Terms of Service' },
+  { name: 'Google Play Billing Library (Android)', licence: 'Android Software Development Kit License' },
+];
 
 interface PackageManifest {
   license?: string;
@@ -95,6 +103,7 @@ function readLicenceTexts(directory: string): string[] {
 }
 
 const componentsByName = new Map([
+  ...ANDROID_LIBRARIES.map((library) => [library.name, library] as const),
   ...collectPackages(PROJECT_DIRECTORY),
   ...listCrates().map((crate) => [`${crate.name} (Rust)`, crate] as const),
 ]);
@@ -104,7 +113,7 @@ const components = [...componentsByName]
   .map(([name, { licence, directory }]) => ({
     name,
     licence,
-    paragraphIndexes: readLicenceTexts(directory).map((paragraph) => {
+    paragraphIndexes: (directory ? readLicenceTexts(directory) : []).map((paragraph) => {
       if (!paragraphIndexes.has(paragraph)) paragraphIndexes.set(paragraph, paragraphIndexes.size);
       return paragraphIndexes.get(paragraph) ?? 0;
     }),

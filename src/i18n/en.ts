@@ -1,8 +1,6 @@
 import type { ExtractionErrorCode } from '@/domain/extractionError';
 import type { ExportFormat, OcrDpi } from '@/domain/model';
-import { editor } from './parts/editor';
-import { exportMessages } from './parts/export';
-import { createCountMessage } from './plural';
+import { createCountMessage, formatCount, joinList } from './format';
 
 export const en = {
   common: {
@@ -333,8 +331,109 @@ export const en = {
       ],
     },
   },
-  editor,
-  export: exportMessages,
+  editor: {
+    title: 'Title',
+    mode: 'Editing mode',
+    modes: { markdown: 'Markdown', rich: 'Rich text' },
+    original: 'Original',
+    wordCount: createCountMessage('word', 'words'),
+    saveStatus: { saved: 'Saved', pending: 'Saving', failed: 'Not saved yet' },
+    saveFailed: 'Could not save. Your edit is kept while Plainleaf is open, and saving is tried again.',
+    copyAll: 'Copy all',
+    copied: { markdown: 'Copied as Markdown', rich: 'Copied as text' },
+    copyFailed: 'Could not copy. Try exporting instead.',
+    export: 'Export',
+    exportNeedsSave: 'Could not save your edit for export. Free up some space, or use Copy all.',
+    goBack: 'Go back',
+    // react-native-webview embeds these in a script, so they must hold no straight double quote, backtick or backslash.
+    surface: {
+      document: 'Document text',
+      placeholder: 'Start typing',
+      section: 'Section',
+      previousSection: 'Previous section',
+      nextSection: 'Next section',
+    },
+    toolbar: {
+      label: 'Formatting',
+      bold: 'Bold',
+      italic: 'Italic',
+      heading: 'Heading',
+      bulletList: 'Bullet list',
+      orderedList: 'Numbered list',
+      undo: 'Undo',
+      redo: 'Redo',
+      hideKeyboard: 'Hide keyboard',
+    },
+    table: {
+      label: 'Table',
+      row: 'Row',
+      column: 'Column',
+      addRow: 'Add row',
+      deleteRow: 'Remove row',
+      addColumn: 'Add column',
+      deleteColumn: 'Remove column',
+      deleteTable: 'Remove table',
+    },
+    find: {
+      open: 'Find and replace',
+      close: 'Close find and replace',
+      query: 'Find',
+      replacement: 'Replace with',
+      previous: 'Previous match',
+      next: 'Next match',
+      replace: 'Replace',
+      all: 'All',
+      replaceAll: 'Replace all',
+      noMatches: 'No matches',
+      position: (matchNumber: number, matchCount: number) =>
+        `${formatCount(matchNumber)} of ${formatCount(matchCount)}`,
+      replaced: createCountMessage('match replaced', 'matches replaced'),
+    },
+    notices: {
+      noText: 'No text was found. Type it here, or try a sharper, well-lit picture.',
+      lowConfidence: (pageNumbers: number[], otherPageCount: number) => {
+        const pages = joinList([...pageNumbers, otherPageCount > 0 && `${otherPageCount} more`], 'and');
+        return pageNumbers.length === 1
+          ? `Page ${pages} was hard to read.`
+          : `Pages ${pages} were hard to read.`;
+      },
+      check: 'Check',
+      dismiss: 'Dismiss',
+    },
+    unavailable: {
+      missing: { title: 'This extraction is gone', message: 'It was deleted from History.' },
+      damaged: {
+        title: 'This extraction is damaged',
+        message:
+          'Its saved file cannot be read. Your other extractions are safe. Extract the document again.',
+      },
+      failed: { title: 'Could not open this extraction', message: 'It is still saved. Try again.' },
+    },
+  },
+  export: {
+    title: 'Export',
+    formats: 'Format',
+    withWatermark: 'With watermark',
+    tableCount: createCountMessage('table', 'tables'),
+    fileName: 'File name',
+    share: 'Share',
+    saveToFiles: 'Save to Files',
+    saveToPhotos: 'Save to Photos',
+    preparing: 'Preparing your file',
+    savedToFiles: 'Saved to Files',
+    savedToPhotos: 'Saved to Photos',
+    failed: 'The export did not finish. Check that this phone has free space, then try again.',
+    photosDenied: 'Plainleaf needs your permission to add images to Photos.',
+    openSettings: 'Open settings',
+    recordFailed: 'The file was exported, but History could not be updated.',
+    missingCharacters: (examples: string) =>
+      `The PDF cannot show some characters, such as ${examples}. They will look like a question mark. Text and Word keep them all.`,
+    exportAnyway: 'Export anyway',
+    unavailableTitle: 'This document is not available',
+    unavailableMessage: 'It was deleted or could not be read.',
+    watermark: 'Created with the app',
+    sheetName: (tableNumber: number) => `Table ${tableNumber}`,
+  },
 };
 
 export type Messages = typeof en;

@@ -1,13 +1,14 @@
 import { useLocales } from 'expo-localization';
-import { en, type Messages } from './en';
+import { selectLanguage } from './catalogs';
+import type { Messages } from './en';
 
 export type { Messages };
 
 export function useMessages(): Messages {
-  return en;
+  return selectLanguage(useLocales()).messages;
 }
 
-/** Returns the BCP 47 tag for formatting dates and numbers. */
+/** Returns the BCP 47 tag for dates and letter case, in the language of the messages. */
 export function useLocaleTag(): string {
-  return useLocales()[0].languageTag;
+  return selectLanguage(useLocales()).localeTag;
 }

@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, test, type Page } from '@playwright/test';
 import { PAGE_SETUP_SCRIPT } from '@/features/editor/webViewPolicy';
-import { editor as messages } from '@/i18n/parts/editor';
+import { en } from '@/i18n/en';
 
 const SURFACE_FILE = pathToFileURL(resolve(__dirname, '../../src/features/editor/surface/EditorSurface.tsx'));
 const MARKDOWN = 'A paragraph of the lease.\n\n'.repeat(1000);
@@ -22,7 +22,7 @@ async function openSurface(page: Page, mode: string) {
   });
   const initialProps = {
     names: ['loadMarkdown', 'onChanges', 'onStateChange'],
-    props: { mode, query: '', colors: {}, fontScale: 1.5, labels: messages.surface },
+    props: { mode, query: '', colors: {}, fontScale: 1.5, labels: en.editor.surface },
   };
   const injectedJson = JSON.stringify({ EXPO_DOM_HOST_OS: 'ios', initialProps });
   await page.addInitScript(

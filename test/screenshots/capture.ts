@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Messages } from '@/i18n';
-import { en } from '@/i18n/en';
+import { CATALOGS } from '@/i18n/catalogs';
 import { test as appTest } from '../browser/support/previewApp';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
@@ -13,7 +13,7 @@ const SETTLE_MS = 450;
 
 /** `capture(name)` saves the current state at both widths, in light and dark. */
 export const test = appTest.extend<{ messages: Messages; capture: (name: string) => Promise<void> }>({
-  messages: async ({ locale }, provide) => provide(locale?.startsWith('de') ? en : en),
+  messages: async ({ locale }, provide) => provide(CATALOGS[locale!.slice(0, 2)]!),
   capture: async ({ page }, provide, { project }) =>
     provide(async (name) => {
       for (const viewport of VIEWPORTS) {

@@ -1,27 +1,12 @@
-import { FileDocIcon } from 'phosphor-react-native/src/icons/FileDoc';
-import { FileJpgIcon } from 'phosphor-react-native/src/icons/FileJpg';
-import { FileMdIcon } from 'phosphor-react-native/src/icons/FileMd';
-import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
-import { FileTxtIcon } from 'phosphor-react-native/src/icons/FileTxt';
-import { FileXlsIcon } from 'phosphor-react-native/src/icons/FileXls';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DividedList } from '@/design/DividedList';
-import type { IconGlyph } from '@/design/Icon';
+import { FORMAT_ICONS } from '@/design/formatIcons';
 import { ListRow } from '@/design/ListRow';
 import { ProBadge } from '@/design/ProBadge';
 import { EXPORT_FORMATS, type ExportFormat } from '@/domain/model';
 import type { Plan } from '@/domain/plan';
 import { useMessages } from '@/i18n';
-
-const FORMAT_ICONS: Record<ExportFormat, IconGlyph> = {
-  pdf: FilePdfIcon,
-  txt: FileTxtIcon,
-  docx: FileDocIcon,
-  xlsx: FileXlsIcon,
-  md: FileMdIcon,
-  jpg: FileJpgIcon,
-};
 
 interface FormatListProps {
   plan: Plan;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { FORMAT_ICONS } from '@/design/formatIcons';
 import { EXPORT_FORMATS } from '@/domain/model';
 import { getDefaultExportFormat } from '@/domain/plan';
 import { usePlan } from '@/features/upgrade/usePlan';
@@ -15,6 +16,7 @@ export function DefaultExportSheet(): ReactElement {
       title={messages.settings.defaultExport}
       choices={EXPORT_FORMATS.map((format) => ({
         value: format,
+        icon: FORMAT_ICONS[format],
         title: messages.common.formatNames[format],
         subtitle: `.${format}`,
         upgradeReason: plan.exportFormats.includes(format) ? undefined : 'format',

@@ -45,6 +45,9 @@ test('a double tap on a row opens one Editor', async ({ app }) => {
 test('only the rows near the screen are rendered', async ({ app }) => {
   for (let index = 0; index < 200; index++) await app.seedExtraction();
   await app.open('/history');
-  await app.getButton(/^Lease/).first().waitFor();
+  await app
+    .getButton(/^Lease/)
+    .first()
+    .waitFor();
   expect(await app.getButton(/^Lease/).count()).toBeLessThan(40);
 });

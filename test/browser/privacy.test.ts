@@ -35,7 +35,8 @@ test('no source makes a request beyond the preview’s own servers', async ({ ap
 
 test('no export makes a request beyond the preview’s own servers', async ({ app }) => {
   const outsideRequests = recordOutsideRequests(app);
-  const markdown = '![Logo](https://example.com/logo.png)\n\n<img src="https://example.com/a.png">\n\nДоговор';
+  const markdown =
+    '![Logo](https://example.com/logo.png)\n\n<img src="https://example.com/a.png">\n\nДоговор';
   await app.openAsPro(`/editor/${await app.seedExtraction({ markdown })}`);
   await app.page.getByRole('radio', { name: 'Rich text' }).click();
 

@@ -35,13 +35,17 @@ test('low confidence and a failed save', async ({ app, page, capture, messages: 
   await capture('original-doubtful');
   await app.getButton(common.back).click();
   await app.setControls({ areWritesFailing: true });
-  await page.getByRole('textbox', { name: editor.title, exact: true }).fill('Lease for the flat on Harbour Road');
+  await page
+    .getByRole('textbox', { name: editor.title, exact: true })
+    .fill('Lease for the flat on Harbour Road');
   await app.getText(editor.saveFailed).waitFor();
   await capture('editor-save-failed');
 });
 
 test('an empty document, and Pro export', async ({ app, page, capture, messages }) => {
-  await app.openAsPro(`/editor/${await app.seedExtraction({ markdown: '', sourceType: 'image', ocrPageCount: 1 })}`);
+  await app.openAsPro(
+    `/editor/${await app.seedExtraction({ markdown: '', sourceType: 'image', ocrPageCount: 1 })}`,
+  );
   await app.getText(messages.editor.notices.noText).waitFor();
   await capture('editor-no-text');
   await app.getButton(messages.editor.export).click();

@@ -10,10 +10,18 @@ use crate::to_corrupt;
 use crate::xml::{XmlEvent, get_attribute, visit_part};
 
 const MEBIBYTE: u64 = 1024 * 1024;
-/// The limit for markup that anydoc parses into trees, which take about ten times the markup's size.
-pub(crate) const MAX_TREE_BYTES: u64 = 40 * MEBIBYTE;
-/// The limit for markup that is streamed. It bounds time; the cell limits bound memory.
-pub(crate) const MAX_STREAMED_BYTES: u64 = 160 * MEBIBYTE;
+
+/// Limits on inflated markup, in bytes.
+pub(crate) struct SizeLimits {
+    part: u64,
+    total: u64,
+}
+
+/// anydoc parses one part at a time into a tree, which takes up to 14 times the part's size.
+pub(crate) const TREE_LIMITS: SizeLimits = SizeLimits { part: 24 * MEBIBYTE, total: 96 * MEBIBYTE };
+/// These bound the time to stream a workbook. The cell limits bound its memory.
+pub(crate) const STREAM_LIMITS: SizeLimits = SizeLimits { part: 160 * MEBIBYTE, total: 160 * MEBIBYTE };
+
 const MAX_ENTRY_COUNT: usize = 20_000;
 
 const MEDIA_EXTENSIONS: &[&str] = &[
@@ -55,10 +63,10 @@ impl<'a> Archive<'a> {
         Ok(Self { zip, entries })
     }
 
-    pub fn check_inflated_size(&self, max_bytes: u64) -> Result<()> {
-        let markup_entries = self.entries.iter().filter(|entry| !entry.is_media);
-        let total_bytes = markup_entries.fold(0_u64, |sum, entry| sum.saturating_add(entry.size));
-        if total_bytes > max_bytes { Err(EngineError::TooLarge) } else { Ok(()) }
+    pub fn check_inflated_size(&self, limits: &SizeLimits) -> Result<()> {
+        let sizes = || self.entries.iter().filter(|entry| !entry.is_media).map(|entry| entry.size);
+        let is_exceeded = sizes().any(|size| size > limits.part) || sizes().sum::<u64>() > limits.total;
+        if is_exceeded { Err(EngineError::TooLarge) } else { Ok(()) }
     }
 
     pub fn has_part(&self, name: &str) -> bool {

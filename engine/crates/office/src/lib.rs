@@ -62,10 +62,10 @@ pub fn read_office(bytes: &[u8], job: &Job) -> Result<Document> {
 fn read_package(bytes: &[u8], job: &Job) -> Result<PageBlocks> {
     let mut archive = Archive::open(bytes)?;
     if workbook::can_stream(&archive) {
-        archive.check_inflated_size(archive::MAX_STREAMED_BYTES)?;
+        archive.check_inflated_size(&archive::STREAM_LIMITS)?;
         return workbook::read_workbook(&mut archive, job);
     }
-    archive.check_inflated_size(archive::MAX_TREE_BYTES)?;
+    archive.check_inflated_size(&archive::TREE_LIMITS)?;
     let format = Format::from_bytes(bytes).ok_or(EngineError::Corrupt)?;
     if format == Format::Epub && archive.has_drm()? {
         return Err(EngineError::DrmProtected);

@@ -4,7 +4,7 @@ use plainleaf_model::Rect;
 
 use crate::GrayImage;
 use crate::ink::{Ink, MIN_INK_CONTRAST, measure_ink};
-use crate::text_runs::TextRun;
+use crate::text_runs::{TextRun, remove_words};
 
 /// In font sizes. A full stop is smaller, and a lowercase letter is about as large as the largest bullet.
 const BULLET_SIZES: std::ops::RangeInclusive<f32> = 0.19..=0.6;
@@ -57,11 +57,8 @@ pub(crate) fn find_bullets(image: &GrayImage, runs: &mut Vec<TextRun>) {
         run.bullet = marks.find(|mark| is_bullet_of(mark, run)).map(|mark| mark.bounds);
         bullets.extend(run.bullet);
     }
-    runs.retain_mut(|run| {
-        run.words.retain(|word| {
-            word.source.count_chars() > MAX_MISREAD_CHAR_COUNT
-                || !bullets.iter().any(|bullet| bullet.contains_center_of(&word.bounds))
-        });
-        !run.words.is_empty()
+    remove_words(runs, |word| {
+        word.source.count_chars() <= MAX_MISREAD_CHAR_COUNT
+            && bullets.iter().any(|bullet| bullet.contains_center_of(&word.bounds))
     });
 }

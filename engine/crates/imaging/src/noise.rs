@@ -1,8 +1,8 @@
-//! Removes what a recognizer read into graphics. Only words that it is unsure of are ever removed.
+//! Removes what a recognizer read into graphics. Letters and digits are removed only where it is unsure of them.
 
-use plainleaf_model::{Shape, ShapeKind};
+use plainleaf_model::{Rect, Shape, ShapeKind};
 
-use crate::text_runs::{ScannedWord, TextRun};
+use crate::text_runs::{ScannedWord, TextRun, remove_words};
 use crate::typography::find_median_stroke_width;
 
 /// In body font sizes. The smallest footnote letters are taller.
@@ -29,9 +29,14 @@ pub(crate) fn remove_misread_marks(runs: &mut Vec<TextRun>, body_font_size: f32)
         ink.bounds.height() <= MAX_LEADER_HEIGHT * body_font_size
             || ink.stroke_width > max_stroke_width.max(MAX_STROKE_TO_HEIGHT * ink.bounds.height())
     };
-    runs.retain_mut(|run| {
-        run.words.retain(|word| !is_misread(word));
-        !run.words.is_empty()
+    remove_words(runs, is_misread);
+}
+
+/// Removes the bars and underscores that were read from the edges of table cells.
+pub(crate) fn remove_misread_rules(runs: &mut Vec<TextRun>, rules: &[Rect]) {
+    remove_words(runs, |word| {
+        word.source.text.chars().all(|character| matches!(character, '|' | '¦' | '_' | '[' | ']'))
+            && rules.iter().any(|rule| rule.intersects(&word.bounds))
     });
 }
 

@@ -4,7 +4,9 @@ use plainleaf_model::{PageContent, PageMethod, Rect, Rule, Shape, TextStyle, Wor
 
 use crate::bullets::find_bullets;
 use crate::gray_image::scale_rect;
-use crate::noise::{is_picture_noise, is_suspect, remove_misread_marks, reset_unreliable_sizes};
+use crate::noise::{
+    is_picture_noise, is_suspect, remove_misread_marks, remove_misread_rules, reset_unreliable_sizes,
+};
 use crate::orientation::Orientation;
 use crate::recognition::assess_quality;
 use crate::render::POINTS_PER_INCH;
@@ -84,6 +86,7 @@ pub fn analyze_scan(image: GrayImage, lines: &[RecognizedLine], dpi: Option<f32>
     find_bullets(&image, &mut runs);
     let word_bounds: Vec<Rect> = runs.iter().flat_map(|run| &run.words).map(|word| word.bounds).collect();
     let rules = find_rules(&image, body_font_size, &word_bounds);
+    remove_misread_rules(&mut runs, &rules);
     erase_words(&mut image, &runs, body_font_size);
     let mut shapes = find_shapes(&image, body_font_size);
     // Where a blurred word tints its own background, erasing it leaves a rectangle.

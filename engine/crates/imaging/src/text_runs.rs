@@ -84,9 +84,12 @@ impl<'a> TextRun<'a> {
     }
 }
 
-/// Recognizers read the edges of table cells as characters.
-fn is_misread_rule(word: &RecognizedWord) -> bool {
-    word.text.chars().all(|character| matches!(character, '|' | '¦' | '_'))
+/// Also removes the runs that become empty.
+pub(crate) fn remove_words(runs: &mut Vec<TextRun>, is_removed: impl Fn(&ScannedWord) -> bool) {
+    runs.retain_mut(|run| {
+        run.words.retain(|word| !is_removed(word));
+        !run.words.is_empty()
+    });
 }
 
 fn is_continuation(previous: &Rect, next: &Rect) -> bool {
@@ -104,8 +107,7 @@ pub(crate) fn build_text_runs<'a>(
         let Some(longest_word) = line.words.iter().max_by_key(|word| word.count_chars()) else { continue };
         let (_, quarter_turns) = orientation.locate_word(longest_word);
         let mut words: Vec<ScannedWord> = Vec::new();
-        for source in line.words.iter().filter(|word| !word.text.trim().is_empty() && !is_misread_rule(word))
-        {
+        for source in line.words.iter().filter(|word| !word.text.trim().is_empty()) {
             let (reported_bounds, _) = orientation.locate_word(source);
             let ink = (quarter_turns == 0).then(|| measure_ink(image, &reported_bounds)).flatten();
             let bounds = ink.map_or(reported_bounds, |ink| ink.bounds);

@@ -211,6 +211,16 @@ fn keeps_doubtful_letters_that_look_like_text() {
 }
 
 #[test]
+fn drops_a_bar_only_where_it_lies_on_a_rule() {
+    let operators = draw_text("Regular", 11.0, 60.0, 200.0, "Home | Contact")
+        + &draw_text("Regular", 11.0, 200.0, 200.0, "|");
+
+    let content = analyze_page(&(operators + "0.5 w 201.5 150 m 201.5 250 l S"), 0.0);
+
+    assert_eq!(list_words(&content, |word| word.baseline > 150.0), ["Home", "|", "Contact"]);
+}
+
+#[test]
 fn marks_a_doubtful_word_where_the_image_shows_it() {
     let (image, mut lines) = scan_page(&draw_body(), 180.0);
     lines[0].words[0].confidence = 0.2;

@@ -63,8 +63,7 @@ pub(crate) fn is_picture_noise(run: &TextRun, shapes: &[Shape]) -> bool {
     // Large handwriting is a picture of its own, which is no reason to remove it.
     let is_part_of =
         |shape: &Shape| shape.bounds.contains_center_of(&bounds) && shape.bounds.area() > 2.0 * bounds.area();
-    is_doubtful(run)
-        && run.count_chars() <= MAX_NOISE_CHAR_COUNT
+    (!run.has_alphanumeric() || (is_doubtful(run) && run.count_chars() <= MAX_NOISE_CHAR_COUNT))
         && shapes
             .iter()
             .any(|shape| matches!(shape.kind, ShapeKind::Image | ShapeKind::Path) && is_part_of(shape))

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { createWorker, OEM, PSM, type Word as TesseractWord, type Worker } from 'tesseract.js';
 import type { Point, Recognition, TextRecognizer } from '@/services/textRecognizer';
-import { eraseBoxes, eraseRules, flattenBackground } from './tesseract/cleanImage';
+import { eraseBoxes, eraseFaintPixels, eraseRules, flattenBackground } from './tesseract/cleanImage';
 import { openGrayImage, readGrayImage, type GrayImage } from './tesseract/grayImage';
 import { findLeaders } from './tesseract/leaders';
 import { measureSkew } from './tesseract/skew';
@@ -17,6 +17,7 @@ const MIN_SURE_CONFIDENCE = 70;
 const CONCLUSIVE_CHAR_COUNT = 30;
 /** The height of the strip on which each orientation is tried. */
 const PROBE_HEIGHT_PIXELS = 150;
+const MIN_LETTER_HEIGHT_PIXELS = 8;
 const QUARTER_TURN_DEGREES = [0, 90, 270, 180];
 
 type Word = Pick<TesseractWord, 'text' | 'confidence' | 'bbox'>;
@@ -59,8 +60,12 @@ async function readPage(worker: Worker, page: GrayImage): Promise<Word[][]> {
     image,
     lines.flat().map(({ bbox }) => bbox),
   );
-  const extraLines = (await readLines(worker, remainder, PSM.SINGLE_BLOCK)).map((words) =>
-    words.filter(({ text, confidence }) => confidence >= MIN_SURE_CONFIDENCE && /[\p{L}\p{N}]/u.test(text)),
+  const isSure = ({ text, confidence, bbox }: Word): boolean =>
+    confidence >= MIN_SURE_CONFIDENCE &&
+    bbox.y1 - bbox.y0 >= MIN_LETTER_HEIGHT_PIXELS &&
+    /[\p{L}\p{N}]/u.test(text);
+  const extraLines = (await readLines(worker, eraseFaintPixels(remainder), PSM.SINGLE_BLOCK)).map((words) =>
+    words.filter(isSure),
   );
   const leaderLines = leaders.map(({ bbox, dotCount }) => [
     { text: '.'.repeat(dotCount), confidence: 100, bbox },

@@ -13,8 +13,11 @@ const CONTRAST_GAIN = 1.3;
 const MAX_RULE_LEVEL = 200;
 /** Covers the blurred edge of a word. */
 const BOX_MARGIN_PIXELS = 3;
-/** As a fraction of the shorter side: a rule is longer than any letter. */
-const MIN_RULE_LENGTH = 0.035;
+/** As fractions of the shorter side: longer than the bars and the stems of a large title's letters. */
+const MIN_HORIZONTAL_RULE_LENGTH = 0.04;
+const MIN_VERTICAL_RULE_LENGTH = 0.055;
+/** Lighter pixels are compression noise and the blur around letters. */
+const MAX_MARK_LEVEL = 190;
 
 /**
  * Returns dark text on white. Tesseract applies one threshold to the whole image, so it loses text in shadows,
@@ -43,9 +46,10 @@ export async function flattenBackground(image: GrayImage): Promise<GrayImage> {
 /** Whitens long horizontal and vertical lines. Tesseract takes a ruled table for a picture and skips it. */
 export function eraseRules({ pixels: source, width, height }: GrayImage): GrayImage {
   const pixels = Uint8Array.from(source);
-  const minLength = MIN_RULE_LENGTH * Math.min(width, height);
 
   function eraseRuns(firstIndex: number, length: number, step: number, sideStep: number): void {
+    const minLength =
+      (step === 1 ? MIN_HORIZONTAL_RULE_LENGTH : MIN_VERTICAL_RULE_LENGTH) * Math.min(width, height);
     let runStart = 0;
     for (let offset = 0; offset <= length; offset++) {
       if (offset < length && source[firstIndex + offset * step]! <= MAX_RULE_LEVEL) continue;
@@ -60,6 +64,11 @@ export function eraseRules({ pixels: source, width, height }: GrayImage): GrayIm
   for (let y = 0; y < height; y++) eraseRuns(y * width, width, 1, width);
   for (let x = 0; x < width; x++) eraseRuns(x, height, width, 1);
   return { pixels, width, height };
+}
+
+/** On an almost blank image, Tesseract's automatic threshold would turn faint noise into letters. */
+export function eraseFaintPixels(image: GrayImage): GrayImage {
+  return { ...image, pixels: image.pixels.map((level) => (level > MAX_MARK_LEVEL ? WHITE : level)) };
 }
 
 export function eraseBoxes({ pixels: source, width, height }: GrayImage, boxes: Bbox[]): GrayImage {

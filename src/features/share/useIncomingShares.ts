@@ -14,6 +14,7 @@ export function useIncomingShares(): void {
   const { launch, launchFiles } = useExtractionLauncher();
 
   const receiveShare = useEffectEvent(async (share: IncomingShare) => {
+    if (share.kind === 'unreadable') return showToast('error', messages.errors.CORRUPT.title);
     // An edit that cannot be written stays in memory and is retried, so the share can go ahead.
     await savePendingEdits();
     if (share.kind === 'files') return launchFiles(share.files);

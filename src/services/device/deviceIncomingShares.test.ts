@@ -24,6 +24,7 @@ jest.mock('../../../modules/document-files', () => ({ DocumentFiles: { describeC
 const SHARE_URL = 'plainleaf://expo-sharing';
 const EXTENSION_DIRECTORY = 'file:///group/expo-sharing/';
 const PRIVATE_URI = 'file:///app/Documents/index.json';
+const UNREADABLE_SHARE = { kind: 'unreadable' };
 
 const flushPromises = () => new Promise(setImmediate);
 
@@ -70,11 +71,17 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     `plainleaf://expo-sharing?file=${PRIVATE_URI}`,
     'plainleaf://extract?url=https://example.com',
     'plainleaf:///app/Documents/Inbox/Scan.pdf',
+  ])('delivers nothing for the link %s', async (url) => {
+    expect(await launchApp(url)).toEqual([]);
+    expect(await fileSystem.readText(PRIVATE_URI)).toBe('private');
+  });
+
+  test.each([
     PRIVATE_URI,
     'file:///app/Documents/Inbox/../index.json',
     'file:///app/Documents/Inbox/..%2Findex.json',
-  ])('delivers nothing for the link %s', async (url) => {
-    expect(await launchApp(url)).toEqual([]);
+  ])('reports the private file %s as unreadable', async (url) => {
+    expect(await launchApp(url)).toEqual([UNREADABLE_SHARE]);
     expect(await fileSystem.readText(PRIVATE_URI)).toBe('private');
   });
 
@@ -100,6 +107,12 @@ describe('on iOS', () => {
     expect(await Promise.all(files.map((file) => fileSystem.readText(file.uri)))).toEqual(uris);
   });
 
+  test('reports a shared file whose copy is missing as unreadable', async () => {
+    const payloads = [{ shareType: 'file', value: `${EXTENSION_DIRECTORY}Missing.pdf` }];
+
+    expect(await launchApp(SHARE_URL, payloads)).toEqual([UNREADABLE_SHARE]);
+  });
+
   test('delivers an opened file under its decoded name', async () => {
     const uri = 'file:///private/app/Documents/Inbox/S%C3%B6zle%C5%9Fme%201.pdf';
     await fileSystem.write(uri, 'content');
@@ -123,6 +136,10 @@ describe('on Android', () => {
     expect(await launchApp('content://mail/1')).toEqual([csvShare]);
   });
 
+  test('reports an opened file without a read permission as unreadable', async () => {
+    expect(await launchApp('content://mail/revoked')).toEqual([UNREADABLE_SHARE]);
+  });
+
   test('does not deliver the file of the launch to a later subscriber', async () => {
     await launchApp('content://mail/1');
 
@@ -136,11 +153,11 @@ describe('on Android', () => {
   });
 
   test.each([PRIVATE_URI, 'content://app.plainleaf.exports/index.json', 'content://mail/revoked'])(
-    'leaves %s out of a set',
+    'reports %s as unreadable and delivers the rest of the set',
     async (uri) => {
       const payloads = [uri, 'content://mail/1'].map((value) => ({ shareType: 'file', value }));
 
-      expect(await launchApp(SHARE_URL, payloads)).toEqual([csvShare]);
+      expect(await launchApp(SHARE_URL, payloads)).toEqual([csvShare, UNREADABLE_SHARE]);
     },
   );
 });

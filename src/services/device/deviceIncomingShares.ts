@@ -10,6 +10,10 @@ import { moveIncomingFile } from './transferFiles';
 /** "Open in" on iOS delivers a copy in `Documents/Inbox` or in `tmp/BUNDLE_ID-Inbox`. */
 const INBOX_FILE_PATTERN = /^file:\/\/.*\/(Documents\/|tmp\/[^/]+-)Inbox\/(?!.*%2f)[^/]+$/i;
 
+const FILE_SCHEME_PATTERN = /^(file|content):/;
+
+const UNREADABLE_SHARE: IncomingShare = { kind: 'unreadable' };
+
 const FALLBACK_FILE_NAME = 'document';
 
 /**
@@ -28,11 +32,11 @@ async function takeFile(uri: string): Promise<SourceFile | null> {
   return Platform.OS === 'ios' ? moveIncomingFile(uri, getFileName(uri)) : takeAndroidFile(uri);
 }
 
-/** A file that is refused or no longer readable is left out. */
-async function takeFiles(uris: string[]): Promise<IncomingShare | null> {
+async function takeFiles(uris: string[]): Promise<IncomingShare[]> {
   const results = await Promise.all(uris.map((uri) => takeFile(uri).catch(() => null)));
   const files = results.filter((file) => file !== null);
-  return files.length > 0 ? { kind: 'files', files } : null;
+  const shares: IncomingShare[] = files.length > 0 ? [{ kind: 'files', files }] : [];
+  return files.length < uris.length ? [...shares, UNREADABLE_SHARE] : shares;
 }
 
 /** Android gives files with a `text/` MIME type, such as CSV and RTF, the share type `text`. */
@@ -41,40 +45,40 @@ function isFilePayload({ shareType, value }: SharePayload): boolean {
   return Platform.OS === 'android' && value.startsWith('content://');
 }
 
-async function takeSharedPayloads(): Promise<IncomingShare | null> {
+async function takeSharedPayloads(): Promise<IncomingShare[]> {
   const payloads = getSharedPayloads();
-  if (payloads.length === 0) return null;
+  if (payloads.length === 0) return [];
   const fileUris = payloads.filter(isFilePayload).map((payload) => payload.value);
-  const share = fileUris.length > 0 ? takeFiles(fileUris) : null;
+  const fileShares = fileUris.length > 0 ? takeFiles(fileUris) : null;
   // On iOS this deletes the extension's copies, so it follows the moves that `takeFiles` makes synchronously.
   clearSharedPayloads();
-  return share ?? { kind: 'text', text: payloads.map((payload) => payload.value).join('\n') };
+  return fileShares ?? [{ kind: 'text', text: payloads.map((payload) => payload.value).join('\n') }];
 }
 
 /** A link with the app's own scheme carries nothing: it only brings the app to the foreground. */
-async function takeOpenedFile(url: string | null): Promise<IncomingShare | null> {
+async function takeOpenedFile(url: string | null): Promise<IncomingShare[]> {
   clearInitialURL();
-  if (url === null || (Platform.OS === 'ios' && !INBOX_FILE_PATTERN.test(url))) return null;
+  if (url === null || !FILE_SCHEME_PATTERN.test(url)) return [];
+  if (Platform.OS === 'ios' && !INBOX_FILE_PATTERN.test(url)) return [UNREADABLE_SHARE];
   return takeFiles([url]);
 }
 
 export const deviceIncomingShares: IncomingShares = {
   subscribe(listener) {
-    async function deliverShare(pendingShare: Promise<IncomingShare | null>): Promise<void> {
-      const share = await pendingShare;
-      if (share) listener(share);
+    async function deliverShares(pendingShares: Promise<IncomingShare[]>): Promise<void> {
+      for (const share of await pendingShares) listener(share);
     }
 
     function handleUrl(url: string | null): void {
-      void deliverShare(takeOpenedFile(url));
-      void deliverShare(takeSharedPayloads());
+      void deliverShares(takeOpenedFile(url));
+      void deliverShares(takeSharedPayloads());
     }
 
     const subscriptions = [
       addEventListener('url', ({ url }) => handleUrl(url)),
       // iOS may refuse to let the share extension open the app. The share then waits for the user to return.
       AppState.addEventListener('change', (state) => {
-        if (state === 'active') void deliverShare(takeSharedPayloads());
+        if (state === 'active') void deliverShares(takeSharedPayloads());
       }),
     ];
     handleUrl(getLinkingURL());

@@ -9,8 +9,8 @@ import documentTypes from '../src/services/device/documentTypes.json';
 
 const MIME_TYPES = documentTypes.flatMap((type) => type.mimeTypes);
 
-/** Mail apps often give an attachment the generic type. */
-const SHARED_FILE_MIME_TYPES = [...MIME_TYPES, 'application/octet-stream'];
+/** Mail apps often give an attachment a generic type. `text/plain` is also the type of a shared link. */
+const SHARED_MIME_TYPES = [...MIME_TYPES, 'application/octet-stream', 'text/plain'];
 
 /** Above the batch limit, so that the app can explain the limit instead of missing from the share sheet. */
 const MAX_SHARED_ITEM_COUNT = 200;
@@ -33,8 +33,8 @@ const withShareTargets: ConfigPlugin = (config) =>
         },
         android: {
           enabled: true,
-          singleShareMimeTypes: [...SHARED_FILE_MIME_TYPES, 'text/plain'],
-          multipleShareMimeTypes: SHARED_FILE_MIME_TYPES,
+          singleShareMimeTypes: SHARED_MIME_TYPES,
+          multipleShareMimeTypes: SHARED_MIME_TYPES,
         },
       },
     ],
@@ -70,24 +70,57 @@ const withAndroidViewIntent: ConfigPlugin = (config) => {
 };
 
 /** Android restores an activity with the intent that first started it, which would repeat an old share. */
-const withoutRepeatedIntent: ConfigPlugin = (config) =>
+const ON_CREATE_STATEMENTS = `\
+    val isFromHistory = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (savedInstanceState != null || isFromHistory) intent = android.content.Intent.makeMainActivity(componentName)
+    normalizeShareType(intent)`;
+
+/**
+ * expo-sharing reads only `EXTRA_TEXT` when the type is `text/plain`, and only `EXTRA_STREAM` otherwise. It would
+ * drop a CSV file shared as `text/plain`, so the type is set from the extra that is present.
+ */
+const ACTIVITY_METHODS = `\
+  override fun onNewIntent(intent: android.content.Intent) {
+    normalizeShareType(intent)
+    super.onNewIntent(intent)
+  }
+
+  private fun normalizeShareType(intent: android.content.Intent) {
+    if (intent.action != android.content.Intent.ACTION_SEND) return
+    val hasFile = intent.hasExtra(android.content.Intent.EXTRA_STREAM)
+    intent.setType(if (hasFile) "application/octet-stream" else "text/plain")
+  }`;
+
+function insertKotlin(src: string, tag: string, anchor: RegExp, newSrc: string): string {
+  return CodeGenerator.mergeContents({ tag, src, newSrc, anchor, offset: 1, comment: '//' }).contents;
+}
+
+/** Changes each intent in `MainActivity`, which receives it before any module does. */
+const withIntentNormalization: ConfigPlugin = (config) =>
   withMainActivity(config, (modConfig) => {
-    modConfig.modResults.contents = CodeGenerator.mergeContents({
-      tag: 'plainleaf-repeated-intent',
-      src: modConfig.modResults.contents,
-      newSrc: [
-        '    val isFromHistory = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0',
-        '    if (savedInstanceState != null || isFromHistory) intent = android.content.Intent.makeMainActivity(componentName)',
-      ].join('\n'),
-      anchor: /override fun onCreate\(/,
-      offset: 1,
-      comment: '//',
-    }).contents;
+    const activity = modConfig.modResults;
+    activity.contents = insertKotlin(
+      activity.contents,
+      'plainleaf-launch-intent',
+      /override fun onCreate\(/,
+      ON_CREATE_STATEMENTS,
+    );
+    activity.contents = insertKotlin(
+      activity.contents,
+      'plainleaf-new-intent',
+      /class MainActivity\b/,
+      ACTIVITY_METHODS,
+    );
     return modConfig;
   });
 
 /** Lets other apps hand over links and every type of file that the app reads. */
 const withIncomingDocuments: ConfigPlugin = (config) =>
-  withPlugins(config, [withShareTargets, withIosDocumentTypes, withAndroidViewIntent, withoutRepeatedIntent]);
+  withPlugins(config, [
+    withShareTargets,
+    withIosDocumentTypes,
+    withAndroidViewIntent,
+    withIntentNormalization,
+  ]);
 
 export default withIncomingDocuments;

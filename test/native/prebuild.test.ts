@@ -139,6 +139,15 @@ describe('the Android project', () => {
     );
   });
 
+  test.each(['onCreate', 'onNewIntent'])(
+    '%s normalizes the share type before any module reads it',
+    (name) => {
+      expect(readText('android/app/src/main/java/app/plainleaf/MainActivity.kt')).toMatch(
+        new RegExp(`override fun ${name}\\([^}]*normalizeShareType\\(intent\\)[^}]*super\\.${name}\\(`),
+      );
+    },
+  );
+
   test('targets the ABIs and the API level that the engine is built for', () => {
     const properties = readText('android/gradle.properties');
     const buildScript = readFileSync('scripts/native/build-engine.sh', 'utf8');

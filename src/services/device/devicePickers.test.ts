@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { deviceFileSystem as fileSystem } from './deviceFileSystem';
 import { devicePickers } from './devicePickers';
 
+jest.mock('../../../modules/document-files', () => ({}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -20,6 +22,17 @@ function pickDocuments(assets) {
 
 test('a cancelled file picker returns no file', async () => {
   expect(await pickDocuments(null)).toEqual([]);
+});
+
+test.each([
+  ['android', true],
+  ['ios', false],
+])('on %s, whether the picker offers files of the generic type is %s', async (platform, isOffered) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  await pickDocuments(null);
+
+  expect(getDocumentAsync.mock.lastCall[0].type.includes('application/octet-stream')).toBe(isOffered);
 });
 
 test('a file of an Android provider is not copied', async () => {

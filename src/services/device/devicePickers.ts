@@ -7,6 +7,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { SourceFile } from '@/domain/source';
 import type { Pickers } from '../pickers';
 import { deviceFileSystem, removeEntry } from './deviceFileSystem';
@@ -24,6 +25,15 @@ const PHOTO_OPTIONS: ImagePickerOptions = {
 /** expo-image-picker writes here, also for a cancelled capture. */
 const IMAGE_PICKER_DIRECTORY = `${deviceFileSystem.cacheDirectory}ImagePicker/`;
 
+/**
+ * Android filters by the type that a provider reports, which can be the generic one for a download. iOS filters by
+ * extension, and the generic type would match every file.
+ */
+function listPickerMimeTypes(): string[] {
+  const mimeTypes = documentTypes.flatMap((type) => type.mimeTypes);
+  return Platform.OS === 'android' ? [...mimeTypes, 'application/octet-stream'] : mimeTypes;
+}
+
 /** Android returns the provider's own file, and iOS a copy in the app's temporary directory. */
 function takeDocument({ uri, name, size, mimeType }: DocumentPickerAsset): SourceFile {
   if (!uri.startsWith('content:')) return moveIncomingFile(uri, name);
@@ -40,7 +50,7 @@ function takePhoto(result: ImagePickerResult): SourceFile | null {
 export const devicePickers: Pickers = {
   async pickFiles({ allowsMultiple }) {
     const result = await getDocumentAsync({
-      type: documentTypes.flatMap((type) => type.mimeTypes),
+      type: listPickerMimeTypes(),
       multiple: allowsMultiple,
       // Copying would come before the size check, and one unreadable file would fail the whole selection.
       copyToCacheDirectory: false,

@@ -1,4 +1,7 @@
+import { DocumentFiles } from '../../../modules/document-files';
 import { deviceFileSystem as fileSystem } from './deviceFileSystem';
+
+jest.mock('../../../modules/document-files', () => ({ DocumentFiles: { copyContent: jest.fn() } }));
 
 const DIRECTORY = `${fileSystem.documentDirectory}test/`;
 
@@ -17,6 +20,12 @@ test.each(['copy', 'move'])('%s replaces the target', async (operation) => {
   await fileSystem[operation](`${DIRECTORY}source`, `${DIRECTORY}target`);
 
   expect(await fileSystem.readText(`${DIRECTORY}target`)).toBe('new');
+});
+
+test('streams the file of an Android provider through the native module', async () => {
+  await fileSystem.copy('content://mail/1', `${DIRECTORY}target`);
+
+  expect(DocumentFiles.copyContent).toHaveBeenCalledWith('content://mail/1', `${DIRECTORY}target`);
 });
 
 test('removes a directory that is named without a trailing slash', async () => {

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { DocumentFiles } from '../../../modules/document-files';
 import type { FileSystem } from '../fileSystem';
 
 function findEntry(uri: string): File | Directory | null {
@@ -23,14 +24,19 @@ export function removeEntry(uri: string): void {
   findEntry(uri)?.delete();
 }
 
+async function copyFile(sourceUri: string, targetUri: string): Promise<void> {
+  const target = prepareTarget(targetUri);
+  if (sourceUri.startsWith('content:')) await DocumentFiles.copyContent(sourceUri, target.uri);
+  else await new File(sourceUri).copy(target, { overwrite: true });
+}
+
 export const deviceFileSystem: FileSystem = {
   documentDirectory: Paths.document.uri,
   cacheDirectory: Paths.cache.uri,
   readText: async (uri) => new File(uri).text(),
   readBytes: async (uri) => new File(uri).bytes(),
   write: async (uri, content) => prepareTarget(uri).write(content),
-  copy: async (sourceUri, targetUri) =>
-    new File(sourceUri).copy(prepareTarget(targetUri), { overwrite: true }),
+  copy: copyFile,
   move: async (sourceUri, targetUri) =>
     new File(sourceUri).move(prepareTarget(targetUri), { overwrite: true }),
   remove: async (uri) => removeEntry(uri),

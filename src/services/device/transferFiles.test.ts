@@ -1,6 +1,7 @@
 import { deviceFileSystem as fileSystem } from './deviceFileSystem';
 import { copyOutgoingFiles, moveIncomingFile, removeTransferFiles } from './transferFiles';
 
+jest.mock('../../../modules/document-files', () => ({}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const FILE_URI = `${fileSystem.documentDirectory}S%C3%B6z%20%231.pdf`;

@@ -19,6 +19,14 @@ test('a name with nothing usable gives the fallback name', () => {
   expect(getBaseName(' /?. ', 'pdf', 'Untitled')).toBe('Untitled');
 });
 
+test('a name of invisible characters gives the fallback name', () => {
+  expect(getBaseName('\u200B \u200E', 'pdf', 'Untitled')).toBe('Untitled');
+});
+
+test('a typed extension is not doubled when a full stop follows it', () => {
+  expect(getBaseName('Lease.pdf. ', 'pdf', 'Untitled')).toBe('Lease');
+});
+
 test('image names sort in page order', () => {
   expect([0, 9].map((index) => getImageName('Lease', index, 10))).toEqual(['Lease-01.jpg', 'Lease-10.jpg']);
 });

@@ -6,6 +6,7 @@ const MAX_NAME_BYTE_COUNT = 200;
 const UNSAFE_CHARACTERS = /[/\\:*?"<>|\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/gu;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
 const OUTER_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
+const VISIBLE_CHARACTER = /[^\p{Cf} ]/u;
 
 function truncateToByteCount(text: string, maxByteCount: number): string {
   const encoder = new TextEncoder();
@@ -22,6 +23,7 @@ function truncateToByteCount(text: string, maxByteCount: number): string {
 /** Returns `title` as a name that every common file system accepts. It is empty if nothing usable is left. */
 export function sanitizeFileName(title: string): string {
   const name = title.replace(UNSAFE_CHARACTERS, ' ').replace(/\s+/g, ' ').replace(OUTER_DOTS_AND_SPACES, '');
+  if (!VISIBLE_CHARACTER.test(name)) return '';
   return truncateToByteCount(name, MAX_NAME_BYTE_COUNT)
     .replace(OUTER_DOTS_AND_SPACES, '')
     .replace(WINDOWS_DEVICE_NAME, '$1_');
@@ -29,7 +31,7 @@ export function sanitizeFileName(title: string): string {
 
 /** Returns the safe name without an extension, since the user may have typed that of `format`. */
 export function getBaseName(typedName: string, format: ExportFormat, fallbackName: string): string {
-  return sanitizeFileName(typedName.trim().replace(new RegExp(`\\.${format}$`, 'i'), '')) || fallbackName;
+  return sanitizeFileName(typedName.replace(new RegExp(`\\.${format}[.\\s]*$`, 'i'), '')) || fallbackName;
 }
 
 /** Pads the page number, so that the images sort in page order. */

@@ -101,6 +101,17 @@ describe('findTables', () => {
     expect(findTables('```\n\n| a |\n|---|\n\n```')).toEqual([]);
   });
 
+  test('an unchanged row follows an edit of the link reference definitions', () => {
+    const table = '| A |\n|---|\n| [x] |';
+    const versions = [table, `${table}\n\n[x]: /url`, table];
+    expect(versions.map((markdown) => findTables(markdown)[0][1])).toEqual([['[x]'], ['x'], ['[x]']]);
+  });
+
+  test('an unchanged row follows an edit of the column count', () => {
+    findTables('| A |\n|---|\n| *a* | *b* |');
+    expect(findTables('| A | B |\n|---|---|\n| *a* | *b* |')[0][1]).toEqual(['a', 'b']);
+  });
+
   test('agrees with a whole parse', () => {
     fc.assert(
       fc.property(fc.oneof(createMarkdownArbitrary(FRAGMENTS), tableDocumentArbitrary), (markdown) => {

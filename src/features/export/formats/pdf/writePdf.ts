@@ -53,12 +53,14 @@ export async function writePdf(blocks: Block[], options: ExportOptions): Promise
   const fontRefs: Dictionary = {};
   progress.startPhase(1, usedFonts.length);
   for (const font of usedFonts) {
+    await progress.yieldToEventLoop();
     fontRefs[font.resourceName] = font.embed(context);
     await progress.advance();
   }
   const outlineRefs = Object.fromEntries(usedFonts.flatMap((font) => font.embedOutlines(context)));
   context.assign(page.resourcesRef, context.obj({ Font: fontRefs, XObject: outlineRefs }));
 
+  await progress.yieldToEventLoop();
   const content = await document.save({
     addDefaultPage: false,
     useObjectStreams: false,

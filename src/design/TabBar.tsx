@@ -38,6 +38,7 @@ export function TabBar({ items }: { items: TabItem[] }): ReactElement {
               role="tab"
               aria-selected={isSelected}
               onPress={onPress}
+              isStretched
               containerStyle={styles.cell}
               style={styles.item}
             >

@@ -11,6 +11,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   style?: StyleProp<ViewStyle>;
   /** How the control sits in its parent, such as `flex`. */
   containerStyle?: StyleProp<ViewStyle>;
+  /** Fills the height of the row that holds it. In a column, Yoga would give it all the free height. */
+  isStretched?: boolean;
   children: ReactNode;
 }
 
@@ -19,11 +21,13 @@ export function Touchable({
   onPress,
   style,
   containerStyle,
+  isStretched = false,
   children,
   ...props
 }: TouchableProps): ReactElement {
   const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ flexGrow: 1, transform: [{ scale: scale.get() }] }));
+  const flexGrow = isStretched ? 1 : 0;
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   function handlePress(): void {
     // Haptics are decoration, so a phone without them is not an error.
@@ -41,8 +45,8 @@ export function Touchable({
       {...props}
     >
       {({ pressed }) => (
-        <Animated.View style={scaleStyle}>
-          <View style={[styles.surface, style, pressed && styles.pressed]}>{children}</View>
+        <Animated.View style={[{ flexGrow }, scaleStyle]}>
+          <View style={[isStretched && styles.stretched, style, pressed && styles.pressed]}>{children}</View>
         </Animated.View>
       )}
     </Pressable>
@@ -50,6 +54,6 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  surface: { flexGrow: 1 },
+  stretched: { flexGrow: 1 },
   pressed: { opacity: 0.85 },
 });

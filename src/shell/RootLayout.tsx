@@ -6,19 +6,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUnistyles } from 'react-native-unistyles';
 import { ToastHost } from '@/design/toast';
 import { BatchQueueProvider } from '@/features/batch/BatchQueueProvider';
-import { useCaptureRecovery } from '@/features/camera/recoveredPhotos';
+import { useCaptureRecovery } from '@/features/camera/useCaptureRecovery';
 import { useIncomingShares } from '@/features/share/useIncomingShares';
 import { useEntitlementRefresh } from '@/features/upgrade/useEntitlementRefresh';
+import { FULL_SCREEN_MODAL_ROUTES, SHEET_ROUTES, useModalDismissal } from './modalRoutes';
 import { StorageProvider } from './StorageProvider';
-
-const SHEET_ROUTES = [
-  'export/[id]',
-  'web-url',
-  'ocr-quality',
-  'ocr-language',
-  'default-export',
-  'clear-history',
-];
 
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
@@ -28,7 +20,7 @@ const SHEET_OPTIONS = {
 
 function Routes(): ReactElement {
   useEntitlementRefresh();
-  useIncomingShares();
+  useIncomingShares(useModalDismissal());
   useCaptureRecovery();
   return (
     <Stack screenOptions={{ headerShown: false }}>
@@ -36,8 +28,9 @@ function Routes(): ReactElement {
       {SHEET_ROUTES.map((name) => (
         <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
       ))}
-      <Stack.Screen name="upgrade" options={{ presentation: 'fullScreenModal' }} />
-      <Stack.Screen name="legal/[document]" options={{ presentation: 'fullScreenModal' }} />
+      {FULL_SCREEN_MODAL_ROUTES.map((name) => (
+        <Stack.Screen key={name} name={name} options={{ presentation: 'fullScreenModal' }} />
+      ))}
     </Stack>
   );
 }

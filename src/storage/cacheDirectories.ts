@@ -1,9 +1,9 @@
 import type { FileSystem } from '@/services/fileSystem';
 
-const WORKING_CACHES = ['work', 'exports', 'camera', 'pages'] as const;
+const WORKING_CACHES = ['work', 'exports', 'pages'] as const;
 
-/** Copies of picked and shared files. The device services clear them at launch, before a share can arrive. */
-const TRANSFER_CACHES = ['incoming', 'outgoing'] as const;
+/** These may hold an interrupted capture or a new share at launch, so their owners clear them. */
+const TRANSFER_CACHES = ['camera', 'incoming', 'outgoing'] as const;
 
 type CacheName = (typeof WORKING_CACHES)[number] | (typeof TRANSFER_CACHES)[number];
 

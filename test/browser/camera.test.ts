@@ -83,3 +83,12 @@ test('a photo without text saves an empty extraction and says so', async ({ app 
   await expect(app.getText(/^No text was found/)).toBeVisible();
   expect((await app.readExtractionFile(await app.waitForEditor())).extraction.markdown).toBe('');
 });
+
+test('the pages survive a kill while the system camera is open', async ({ app, page }) => {
+  await capturePage(app);
+  await Promise.all([page.waitForEvent('filechooser'), app.getButton('Add page').click()]);
+
+  await page.goto('/');
+
+  await expect(app.getText('Page 1 of 1')).toBeVisible();
+});

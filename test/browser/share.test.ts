@@ -58,3 +58,24 @@ test('an open edit is saved before a share is extracted', async ({ app, page }) 
 
   expect((await app.readExtractionFile(id)).extraction.title).toBe('Renamed');
 });
+
+test('shared files are extracted after buying Pro for them', async ({ app }) => {
+  await app.open();
+  await app.shareFiles('headings.pdf', 'title-row.csv');
+
+  await app.getButton(/^Buy for/).click();
+
+  await expect(app.getText('2 of 2 finished')).toBeVisible();
+});
+
+test('a share closes the sheet that was open', async ({ app }) => {
+  await app.open();
+  await app.getButton('Web URL').click();
+  await app.getButton('Extract article').waitFor();
+
+  await app.shareText('https://example.com/bridges');
+  await app.waitForEditor();
+  await app.getButton('Back').click();
+
+  await expect(app.page).toHaveURL('/');
+});

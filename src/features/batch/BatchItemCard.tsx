@@ -6,8 +6,10 @@ import { DocumentCard } from '@/design/DocumentCard';
 import { IconButton } from '@/design/IconButton';
 import { getFileIcon } from '@/design/sourceIcons';
 import { StatusMark } from '@/design/StatusMark';
-import { useExtractionLauncher } from '@/features/extract/useExtractionLauncher';
+import { getPlan } from '@/domain/plan';
+import { openUpgrade } from '@/features/upgrade/openUpgrade';
 import { useMessages, type Messages } from '@/i18n';
+import { useServices } from '@/services/services';
 import type { ExtractionSummary } from '@/storage/fileFormats';
 import { useStorage } from '@/storage/storage';
 import type { BatchItem } from './batchQueue';
@@ -36,15 +38,17 @@ export function BatchItemCard({ item }: { item: BatchItem }): ReactElement {
   const { id, sourceName, status } = item;
   const messages = useMessages();
   const queue = useBatchQueue();
-  const { checkQuota } = useExtractionLauncher();
-  const summary = useStore(useStorage().extractions.list, ({ summaries }) =>
+  const { clock } = useServices();
+  const { entitlement, extractions } = useStorage();
+  const summary = useStore(extractions.list, ({ summaries }) =>
     status === 'done' ? summaries.find((other) => other.id === id) : undefined,
   );
   const canRetry = item.file !== undefined && (status === 'failed' || status === 'cancelled');
 
   function retry(): void {
-    if (!checkQuota()) return;
-    if (item.errorCode === 'BAD_PASSWORD') router.navigate({ pathname: '/batch-password', params: { id } });
+    if (!getPlan(entitlement.get(), clock.getNow()).allowsBatch) openUpgrade('batch');
+    else if (item.errorCode === 'BAD_PASSWORD')
+      router.navigate({ pathname: '/batch-password', params: { id } });
     else queue.retry(id);
   }
 

@@ -8,7 +8,7 @@ import { fitSize, type Size } from '@/domain/size';
 import { useMessages } from '@/i18n';
 import type { PageCorners } from '@/services/documentEngine';
 import type { Corner } from '@/services/generated/engineProtocol';
-import type { CapturedPage } from './captureSession';
+import type { CapturedPage } from './savedPages';
 import { moveCorner, turnCorner, turnSize, WHOLE_PHOTO } from './cropGeometry';
 import { TurnedPhoto } from './TurnedPhoto';
 

@@ -7,7 +7,7 @@ import { Text } from '@/design/Text';
 import { Touchable } from '@/design/Touchable';
 import { MAX_CAMERA_PAGE_COUNT } from '@/domain/source';
 import { useMessages } from '@/i18n';
-import type { CapturedPage } from './captureSession';
+import type { CapturedPage } from './savedPages';
 import { TurnedPhoto } from './TurnedPhoto';
 
 const THUMBNAIL_SIZE = { width: 52, height: 70 };
@@ -43,7 +43,7 @@ export function PageStrip({ pages, selectedIndex, onSelect, onAdd }: PageStripPr
           </Touchable>
         ))}
         {pages.length < MAX_CAMERA_PAGE_COUNT && (
-          <Touchable onPress={onAdd} style={styles.add}>
+          <Touchable isStretched onPress={onAdd} style={styles.add}>
             <Icon glyph={PlusIcon} size={18} />
             <Text variant="metaStrong">{camera.addPage}</Text>
           </Touchable>

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Size } from '@/domain/size';
-import type { CapturedPage } from './captureSession';
+import type { CapturedPage } from './savedPages';
 import { turnSize } from './cropGeometry';
 
 /** The photo of `page` as the user has turned it, filling `size`. */

@@ -54,3 +54,11 @@ test('no photo stays once the session’s files are removed', async () => {
   await session.removeFiles();
   expect([...fileSystem.files]).toEqual([]);
 });
+
+test('Retake replaces the page that was selected when it began', async () => {
+  const { session, listNames, createPickedFile } = await capturePages('a', 'b');
+  const retake = session.replaceSelectedPage(createPickedFile('c'));
+  session.selectPage(0);
+  await retake;
+  expect(listNames()).toEqual(['a', 'c']);
+});

@@ -1,20 +1,13 @@
 import { createStore } from 'zustand';
 import { MAX_CAMERA_PAGE_COUNT, type SourceFile } from '@/domain/source';
 import { createDocumentEngine, type DocumentEngine, type PageCorners } from '@/services/documentEngine';
-import type { ImageFile } from '@/services/imageConverter';
 import type { Services } from '@/services/services';
 import { getCacheDirectory } from '@/storage/cacheDirectories';
 import { orderFromTopLeft, WHOLE_PHOTO } from './cropGeometry';
+import { readSavedPages, writeSavedPages, type CapturedPage } from './savedPages';
 
 /** 12 megapixels at 4:3, which leaves about 300 DPI for a page that fills most of the photo. */
 const MAX_PHOTO_SIDE_PIXELS = 4000;
-
-export interface CapturedPage {
-  photo: ImageFile;
-  corners: PageCorners;
-  /** Clockwise, from 0 to 3. */
-  quarterTurns: number;
-}
 
 interface CaptureState {
   pages: CapturedPage[];
@@ -31,8 +24,18 @@ export class CaptureSession {
   private readonly engine: DocumentEngine;
 
   constructor(private readonly services: CaptureServices) {
-    this.directory = `${getCacheDirectory(services.fileSystem, 'camera')}${services.createId()}/`;
+    this.directory = getCacheDirectory(services.fileSystem, 'camera');
     this.engine = createDocumentEngine(services.engineTransport, services.createId);
+  }
+
+  /** Writes the list of pages. Android may kill the app while the system camera is open. */
+  save(): Promise<void> {
+    return writeSavedPages(this.services.fileSystem, this.state.getState().pages);
+  }
+
+  async restore(): Promise<void> {
+    const pages = await readSavedPages(this.services.fileSystem);
+    this.state.setState({ pages, selectedIndex: Math.max(0, pages.length - 1) });
   }
 
   async addPage(file: SourceFile): Promise<void> {
@@ -43,8 +46,13 @@ export class CaptureSession {
   }
 
   async replaceSelectedPage(file: SourceFile): Promise<void> {
-    const page = await this.preparePage(file);
-    this.updateSelectedPage(() => page);
+    // The selection can change while the photo is prepared.
+    const { pages, selectedIndex } = this.state.getState();
+    const oldUri = pages[selectedIndex]?.photo.uri;
+    const newPage = await this.preparePage(file);
+    this.state.setState((state) => ({
+      pages: state.pages.map((page) => (page.photo.uri === oldUri ? newPage : page)),
+    }));
   }
 
   selectPage(selectedIndex: number): void {

@@ -6,7 +6,7 @@ import { useExtractionLauncher } from '@/features/extract/useExtractionLauncher'
 import { useLocaleTag, useMessages } from '@/i18n';
 import { useServices } from '@/services/services';
 import { CaptureSession } from './captureSession';
-import { recoveredPhotos } from './recoveredPhotos';
+import { recoveredPhotos } from './useCaptureRecovery';
 
 interface Capture {
   session: CaptureSession;
@@ -34,9 +34,18 @@ export function useCapture(): Capture {
     const isGranted = await services.permissions.request('camera');
     setIsPermissionDenied(!isGranted);
     if (!isGranted) return;
-    const photo = recoveredPhotos.pop() ?? (await services.pickers.capturePhoto());
+    await session.save();
+    const photo = await services.pickers.capturePhoto();
     if (photo) await session[action](photo);
     else onCancel?.();
+  }
+
+  /** Continues an interrupted capture, or takes the first photo. */
+  async function startSession(): Promise<void> {
+    await session.restore();
+    const recoveredPhoto = recoveredPhotos.pop();
+    if (recoveredPhoto) await session.addPage(recoveredPhoto);
+    if (session.state.getState().pages.length === 0) await capturePage('addPage', goBack);
   }
 
   async function extractPages(): Promise<void> {
@@ -47,10 +56,10 @@ export function useCapture(): Capture {
     launch({ source: { kind: 'camera', name: messages.documentName(time), imageUris } });
   }
 
-  const captureFirstPage = useEffectEvent(() => run(() => capturePage('addPage', goBack)));
+  const start = useEffectEvent(() => run(startSession));
 
   useEffect(() => {
-    captureFirstPage();
+    start();
     return () => void session.removeFiles();
   }, [session]);
 

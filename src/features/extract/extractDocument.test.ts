@@ -81,3 +81,19 @@ test('text that cannot be saved is WRITE_FAILED and does not count', async () =>
   await expect(extract()).rejects.toMatchObject({ code: 'WRITE_FAILED' });
   expect(storage.usage.get()).toBeNull();
 });
+
+test('the copy that a picker made is removed once the text is saved', async () => {
+  const { extract, fileSystem } = await setUp();
+  const file = { uri: 'file:///cache/incoming/Lease.pdf', name: 'Lease.pdf', byteCount: 3 };
+  await fileSystem.write(file.uri, 'PDF');
+
+  await extract({ source: { kind: 'file', file } });
+
+  expect(fileSystem.listUris(fileSystem.cacheDirectory)).toEqual([]);
+});
+
+test('the user’s own file is never removed', async () => {
+  const { extract, fileSystem } = await setUp();
+  await extract();
+  expect(fileSystem.listUris('file:///picked/')).toHaveLength(1);
+});

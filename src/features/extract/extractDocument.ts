@@ -4,6 +4,7 @@ import { getOcrDpi, getPlan } from '@/domain/plan';
 import { incrementUsage } from '@/domain/quota';
 import type { ExtractionSource } from '@/domain/source';
 import { getHostName } from '@/domain/webAddress';
+import type { FileSystem } from '@/services/fileSystem';
 import type { Services } from '@/services/services';
 import { getCacheDirectory } from '@/storage/cacheDirectories';
 import type { Storage } from '@/storage/storage';
@@ -69,6 +70,13 @@ async function keepOriginal(id: string, result: PipelineResult, storage: Storage
   );
 }
 
+/** The copy that a picker or a share made must not outlive the extraction. */
+async function removeIncomingCopy(source: ExtractionSource, fileSystem: FileSystem): Promise<void> {
+  if (source.kind !== 'file' || !source.file.uri.startsWith(getCacheDirectory(fileSystem, 'incoming')))
+    return;
+  await fileSystem.remove(source.file.uri);
+}
+
 /** Reads `job.source`, saves the extraction and counts it. Rejects with an `ExtractionError`, having saved nothing. */
 export async function extractDocument(
   job: ExtractionJob,
@@ -96,6 +104,7 @@ export async function extractDocument(
 
     const [original] = await Promise.allSettled([
       keepOriginal(job.id, result, storage),
+      removeIncomingCopy(job.source, fileSystem),
       !job.isSample && storage.usage.set(incrementUsage(storage.usage.get(), clock.getNow())),
     ]);
     return { isOriginalLost: original.status === 'rejected' };

@@ -13,7 +13,7 @@ import { runningExtractionIds, pendingRequests } from './pendingRequests';
 
 interface ExtractionLauncher {
   /** Returns whether another extraction is allowed now, and opens Upgrade when it is not. */
-  checkQuota(): boolean;
+  checkQuota(onUpgraded?: () => void): boolean;
   /** Opens the progress screen, or Upgrade at the daily limit. */
   launch(request: ExtractionRequest, navigation?: 'push' | 'replace'): void;
   /** Extracts one file, or sends several to the batch queue. */
@@ -28,15 +28,15 @@ export function useExtractionLauncher(): ExtractionLauncher {
   const messages = useMessages();
   const getCurrentPlan = (): Plan => getPlan(entitlement.get(), clock.getNow());
 
-  function checkQuota(): boolean {
+  function checkQuota(onUpgraded?: () => void): boolean {
     const remainingCount = getRemainingCount(getCurrentPlan(), usage.get(), clock.getNow());
     const isAllowed = remainingCount === null || remainingCount > runningExtractionIds.size;
-    if (!isAllowed) openUpgrade('limit');
+    if (!isAllowed) openUpgrade('limit', onUpgraded);
     return isAllowed;
   }
 
   function launch(request: ExtractionRequest, navigation: 'push' | 'replace' = 'push'): void {
-    if (!request.isSample && !checkQuota()) return;
+    if (!request.isSample && !checkQuota(() => launch(request, navigation))) return;
     const requestKey = createId();
     pendingRequests.set(requestKey, request);
     router[navigation]({ pathname: '/extract', params: { requestKey } });
@@ -46,7 +46,7 @@ export function useExtractionLauncher(): ExtractionLauncher {
     const [file, ...otherFiles] = files;
     if (!file) return;
     if (otherFiles.length === 0) launch({ source: { kind: 'file', file } });
-    else if (!getCurrentPlan().allowsBatch) openUpgrade('batch');
+    else if (!getCurrentPlan().allowsBatch) openUpgrade('batch', () => launchFiles(files));
     else if (batchQueue.addFiles(files)) router.navigate('/batch');
     else showToast('error', messages.batch.tooManyFiles(MAX_BATCH_FILE_COUNT));
   }

@@ -20,6 +20,7 @@ interface OriginalPageProps {
   source: PageSource;
   page: PageResult;
   size: Size;
+  isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
 }
 
@@ -33,14 +34,20 @@ function WordMark({ word, paperSize }: { word: DoubtfulWord; paperSize: Size }):
   return <View testID="doubtfulWord" style={[styles.mark, frame]} />;
 }
 
-export function OriginalPage({ source, page, size, onZoomChange }: OriginalPageProps): ReactElement {
+export function OriginalPage({
+  source,
+  page,
+  size,
+  isZoomed,
+  onZoomChange,
+}: OriginalPageProps): ReactElement {
   const messages = useMessages();
   const image = usePageImage(source, page.index);
   const [imageSize, setImageSize] = useState<Size>(A4_SIZE);
   const paperSize = fitSize(imageSize, size, spacing.md);
 
   return (
-    <ZoomableView size={size} contentSize={paperSize} onZoomChange={onZoomChange}>
+    <ZoomableView size={size} contentSize={paperSize} isZoomed={isZoomed} onZoomChange={onZoomChange}>
       <View style={[styles.paper, paperSize]}>
         {image.status === 'loading' && <Spinner label={messages.common.loading} />}
         {image.status === 'failed' && (

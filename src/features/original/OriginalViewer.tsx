@@ -40,6 +40,7 @@ export function OriginalViewer({
 
   function showPage(index: number): void {
     setPageIndex(clampIndex(index));
+    setZoomedIndex(null);
     list.current?.scrollToIndex({ index: clampIndex(index), animated: false });
   }
 
@@ -75,6 +76,7 @@ export function OriginalViewer({
             }
             renderItem={({ item }) => (
               <OriginalPage
+                isZoomed={zoomedIndex === item.index}
                 source={source}
                 page={item}
                 size={size}

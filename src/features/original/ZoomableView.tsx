@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -7,24 +7,31 @@ import type { Size } from '@/domain/size';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const NO_ZOOM = { scale: 1, x: 0, y: 0 };
 
 interface ZoomableViewProps {
   size: Size;
   /** The size of `children`, which are centred. */
   contentSize: Size;
+  /** Setting it to false resets the zoom. */
+  isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
   children: ReactNode;
 }
 
 /** Zooms by pinch or double tap, and pans while zoomed. */
-export function ZoomableView({ size, contentSize, onZoomChange, children }: ZoomableViewProps): ReactElement {
-  const [isZoomed, setIsZoomed] = useState(false);
-  const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
+export function ZoomableView({
+  size,
+  contentSize,
+  isZoomed,
+  onZoomChange,
+  children,
+}: ZoomableViewProps): ReactElement {
+  const transform = useSharedValue(NO_ZOOM);
 
-  function reportZoom(scale: number): void {
-    setIsZoomed(scale > 1);
-    onZoomChange(scale > 1);
-  }
+  useEffect(() => {
+    if (!isZoomed) transform.set(withTiming(NO_ZOOM, { duration: motion.normalMs }));
+  }, [isZoomed, transform]);
 
   /** Keeps the content's edges from moving into view. */
   function constrain(scale: number, x: number, y: number): { scale: number; x: number; y: number } {
@@ -52,7 +59,7 @@ export function ZoomableView({ size, contentSize, onZoomChange, children }: Zoom
     .onChange(({ scaleChange, focalX, focalY }) =>
       transform.set(zoomAround(clamp(transform.get().scale * scaleChange, 1, MAX_SCALE), focalX, focalY)),
     )
-    .onEnd(() => scheduleOnRN(reportZoom, transform.get().scale));
+    .onEnd(() => scheduleOnRN(onZoomChange, transform.get().scale > 1));
   const pan = Gesture.Pan()
     .enabled(isZoomed)
     .onChange(({ changeX, changeY }) => {
@@ -65,7 +72,7 @@ export function ZoomableView({ size, contentSize, onZoomChange, children }: Zoom
     .onEnd(({ x, y }) => {
       const scale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
       transform.set(withTiming(zoomAround(scale, x, y), { duration: motion.normalMs }));
-      scheduleOnRN(reportZoom, scale);
+      scheduleOnRN(onZoomChange, scale > 1);
     });
 
   const zoomStyle = useAnimatedStyle(() => {

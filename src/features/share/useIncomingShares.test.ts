@@ -10,7 +10,7 @@ jest.mock('@/features/extract/useExtractionLauncher', () => ({ useExtractionLaun
 jest.mock('@/services/services', () => ({ useServices: () => mockServices }));
 
 test('an unreadable share shows an error', () => {
-  renderHook(useIncomingShares);
+  renderHook(() => useIncomingShares(jest.fn()));
   const [listener] = mockServices.incomingShares.subscribe.mock.lastCall;
 
   listener({ kind: 'unreadable' });

@@ -8,7 +8,7 @@ import type { IncomingShare } from '@/services/incomingShares';
 import { useServices } from '@/services/services';
 
 /** Starts an extraction for whatever another app shares with Plainleaf. */
-export function useIncomingShares(): void {
+export function useIncomingShares(dismissModals: () => void): void {
   const { incomingShares } = useServices();
   const messages = useMessages();
   const { launch, launchFiles } = useExtractionLauncher();
@@ -17,6 +17,7 @@ export function useIncomingShares(): void {
     if (share.kind === 'unreadable') return showToast('error', messages.errors.CORRUPT.title);
     // An edit that cannot be written stays in memory and is retried, so the share can go ahead.
     await savePendingEdits();
+    dismissModals();
     if (share.kind === 'files') return launchFiles(share.files);
     const url = findWebAddress(share.text);
     if (url === null) showToast('info', messages.share.noLink);

@@ -34,6 +34,7 @@ export function PlanCards({ products, selectedProduct, onSelect }: PlanCardsProp
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(product)}
+            isStretched
             containerStyle={styles.cell}
             style={[styles.plan, isSelected && styles.selectedPlan]}
           >

@@ -5,7 +5,6 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/design/Button';
-import { goBack } from '@/design/navigation';
 import { Notice } from '@/design/Notice';
 import { ScreenFooter, ScrollColumn } from '@/design/Screen';
 import { Spinner } from '@/design/Spinner';
@@ -17,7 +16,7 @@ import { useMessages } from '@/i18n';
 import type { Billing, Product } from '@/services/billing';
 import { useServices } from '@/services/services';
 import { BenefitList } from './BenefitList';
-import type { UpgradeReason } from './openUpgrade';
+import { closeUpgradeWithPro, type UpgradeReason } from './openUpgrade';
 import { PlanCards } from './PlanCards';
 import { UpgradeHeader } from './UpgradeHeader';
 import { usePlan } from './usePlan';
@@ -42,7 +41,7 @@ export function UpgradeScreen(): ReactElement {
 
   useFocusEffect(
     useCallback(() => {
-      if (isPro) goBack();
+      if (isPro) closeUpgradeWithPro();
     }, [isPro]),
   );
 

@@ -37,7 +37,13 @@ export function SourceCards({ actions }: { actions: SourceActions }): ReactEleme
       </TouchableCard>
       <View style={styles.tiles}>
         {tiles.map(({ label, icon, onPress }) => (
-          <TouchableCard key={label} onPress={onPress} containerStyle={styles.tileCell} style={styles.tile}>
+          <TouchableCard
+            key={label}
+            onPress={onPress}
+            isStretched
+            containerStyle={styles.tileCell}
+            style={styles.tile}
+          >
             <IconTile glyph={icon} />
             <Text variant="metaStrong" isCentered maxFontSizeMultiplier={1.5}>
               {label}

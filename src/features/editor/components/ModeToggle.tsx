@@ -9,6 +9,7 @@ import { useMessages } from '@/i18n';
 const MODES: EditorMode[] = ['markdown', 'rich'];
 /** The track is drawn this far inside the touch targets. */
 const TRACK_INSET = 4;
+const SEGMENT_INSET = TRACK_INSET + 3;
 
 interface ModeToggleProps {
   mode: EditorMode;
@@ -57,8 +58,9 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderColor: theme.colors.outline,
     backgroundColor: theme.colors.surfaceMuted,
   },
-  target: { flexShrink: 1, minHeight: theme.sizes.touchTarget, paddingVertical: TRACK_INSET + 3 },
+  target: { flexShrink: 1, paddingVertical: SEGMENT_INSET },
   segment: {
+    minHeight: theme.sizes.touchTarget - 2 * SEGMENT_INSET,
     justifyContent: 'center',
     paddingHorizontal: runtime.screen.width < 360 ? 6 : 11,
     borderRadius: 9,

@@ -5,6 +5,9 @@ import { Text } from '@/design/Text';
 import { TONES, type Tone } from '@/design/tokens';
 import { Touchable } from '@/design/Touchable';
 
+/** The pill is drawn this far inside its touch target. */
+const VERTICAL_INSET = 7;
+
 interface PillButtonProps {
   label: string;
   /** For a `label` that relies on its icon. */
@@ -42,8 +45,9 @@ export function PillButton({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  target: { minWidth: theme.sizes.touchTarget, minHeight: theme.sizes.touchTarget, paddingVertical: 7 },
+  target: { minWidth: theme.sizes.touchTarget, paddingVertical: VERTICAL_INSET },
   pill: (tone: Tone) => ({
+    minHeight: theme.sizes.touchTarget - 2 * VERTICAL_INSET,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

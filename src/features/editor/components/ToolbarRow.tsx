@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+/** A `ScrollView` has `flexGrow: 1` by default, with which Yoga can give it all the free height. */
+const SCROLL_STYLE = { flexGrow: 0 } as const;
 const CONTENT_STYLE = { flexGrow: 1, justifyContent: 'center' } as const;
 
 /** Spreads its buttons over the width, and scrolls where they do not fit. Taps leave the keyboard open. */
@@ -11,6 +13,7 @@ export function ToolbarRow({ label, children }: { label: string; children: React
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
+      style={SCROLL_STYLE}
       contentContainerStyle={CONTENT_STYLE}
     >
       <View role="toolbar" aria-label={label} style={styles.row}>

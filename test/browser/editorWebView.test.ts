@@ -3,7 +3,7 @@
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { expect, test, type Page } from '@playwright/test';
-import { PAGE_SETUP_SCRIPT } from '@/features/editor/webViewPolicy';
+import { NAVIGATION_GUARD_SCRIPT, PAGE_SETUP_SCRIPT } from '@/features/editor/webViewPolicy';
 import { en } from '@/i18n/en';
 
 const SURFACE_FILE = pathToFileURL(resolve(__dirname, '../../src/features/editor/surface/EditorSurface.tsx'));
@@ -43,6 +43,15 @@ for (const mode of ['markdown', 'rich']) {
       .poll(() => calls.filter((call) => call.actionId === 'onChanges').map((call) => call.args))
       .toEqual([[[[0, 'Z'], MARKDOWN.length]]]);
   });
+
+  test(`the surface reports focus and blur in ${mode} mode`, async ({ page }) => {
+    const calls = await openSurface(page, mode);
+    const getLastState = () => calls.filter((call) => call.actionId === 'onStateChange').at(-1)?.args[0];
+    await page.getByRole('textbox').focus();
+    await expect.poll(getLastState).toMatchObject({ hasFocus: true });
+    await page.getByRole('textbox').blur();
+    await expect.poll(getLastState).toMatchObject({ hasFocus: false });
+  });
 }
 
 test('the surface fills the WebView', async ({ page }) => {
@@ -65,4 +74,13 @@ test('the content security policy blocks requests', async ({ page }) => {
       ),
     ),
   ).toBe('blocked');
+});
+
+test('the navigation guard cancels navigation away from the page', async ({ page }) => {
+  await openSurface(page, 'markdown');
+  await page.evaluate(NAVIGATION_GUARD_SCRIPT);
+  const errorName = await page.evaluate(
+    "navigation.navigate('/status').committed.catch((error) => error.name)",
+  );
+  expect(errorName).toBe('AbortError');
 });

@@ -1,3 +1,4 @@
+import { CATALOGS } from '@/i18n/catalogs';
 import { isSurfacePage } from './webViewPolicy';
 
 test.each([
@@ -17,4 +18,10 @@ test.each([
   ['mailto:someone@example.com', undefined],
 ])('refuses navigation to %s', (url, bundlerHost) => {
   expect(isSurfacePage(url, bundlerHost)).toBe(false);
+});
+
+// react-native-webview embeds the JSON of the initial props in a template literal without escaping it.
+test.each(Object.entries(CATALOGS))('the %s surface labels need no escaping', (_language, catalog) => {
+  const labels = Object.values(catalog.editor.surface);
+  expect(labels.filter((label) => /["\\`\n]|\$\{/.test(label))).toEqual([]);
 });

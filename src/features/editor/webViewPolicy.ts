@@ -10,6 +10,11 @@ export const PAGE_SETUP_SCRIPT = `document.head.append(Object.assign(document.cr
   content: ${JSON.stringify(CONTENT_SECURITY_POLICY)},
 }));`;
 
+/** Stands in for `onShouldStartLoadWithRequest`, which `@expo/dom-webview` lacks. Needs Chromium 102. */
+export const NAVIGATION_GUARD_SCRIPT = `window.navigation?.addEventListener('navigate', (event) => {
+  if (event.navigationType !== 'reload') event.preventDefault();
+});`;
+
 /** Tells whether `url` is the surface's own page. `bundlerHost` is undefined in a release build. */
 export function isSurfacePage(url: string, bundlerHost: string | undefined): boolean {
   if (/^file:\/\/\/[^?#]*\/www\.bundle\/[\w-]+\.html$/.test(url)) return true;
@@ -18,13 +23,22 @@ export function isSurfacePage(url: string, bundlerHost: string | undefined): boo
   );
 }
 
-export function createWebViewProps(bundlerHost: string | undefined): DOMProps {
+/**
+ * Selects `@expo/dom-webview`. On Android, react-native-webview defines `injectedObjectJson()` only after
+ * Expo's page has called it, so the page would fail to start.
+ */
+export const ANDROID_WEB_VIEW_PROPS: DOMProps = {
+  useExpoDOMWebView: true,
+  style: { flex: 1 },
+  injectedJavaScript: PAGE_SETUP_SCRIPT + NAVIGATION_GUARD_SCRIPT,
+};
+
+export function createIosWebViewProps(bundlerHost: string | undefined): DOMProps {
   return {
     useExpoDOMWebView: false,
     style: { flex: 1 },
     injectedJavaScript: PAGE_SETUP_SCRIPT,
     onShouldStartLoadWithRequest: ({ url }) => isSurfacePage(url, bundlerHost),
-    setSupportMultipleWindows: false,
     allowsLinkPreview: false,
     dataDetectorTypes: ['none'],
     // The page scrolls inside itself, and the screen keeps it clear of the keyboard and the safe areas.
@@ -32,7 +46,5 @@ export function createWebViewProps(bundlerHost: string | undefined): DOMProps {
     contentInsetAdjustmentBehavior: 'never',
     hideKeyboardAccessoryView: true,
     keyboardDisplayRequiresUserAction: false,
-    // The surface applies the system text size itself, on both platforms.
-    textZoom: 100,
   };
 }

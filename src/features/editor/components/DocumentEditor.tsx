@@ -55,8 +55,11 @@ export function DocumentEditor({ document }: { document: EditorDocument }): Reac
   }
 
   const onOpenOriginal = document.hasOriginal ? openOriginal : undefined;
+  // The keyboard alone does not tell: iOS shows it before the title reports focus, and hides it after the blur.
+  // The surface reports its blur asynchronously, so the title's focus takes precedence.
+  const isEditingText = isKeyboardVisible && surfaceState?.hasFocus === true && !isTitleFocused;
   // While the text is being typed or searched, it takes the title's space.
-  const isTitleShown = !isFinding && (isTitleFocused || !isKeyboardVisible);
+  const isTitleShown = !isFinding && !isEditingText;
   const wordCount = surfaceState?.wordCount ?? null;
 
   return (

@@ -1,20 +1,20 @@
 import Constants from 'expo-constants';
 import { useFocusEffect } from 'expo-router';
-import { memo, useCallback, useRef, useState, type ReactElement, type Ref } from 'react';
-import { AppState, useWindowDimensions } from 'react-native';
+import { memo, useCallback, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { AppState, Platform, useWindowDimensions } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 import type { EditorMode } from '@/domain/model';
 import { useMessages } from '@/i18n';
 import type { EditSession } from '../editSession';
 import EditorSurface from '../surface/EditorSurface';
 import type { SerializedChanges, SurfaceControl, SurfaceState } from '../surface/protocol';
-import { createWebViewProps } from '../webViewPolicy';
+import { ANDROID_WEB_VIEW_PROPS, createIosWebViewProps } from '../webViewPolicy';
 
 const MAX_FONT_SCALE = 2.5;
-const WEB_VIEW_PROPS = createWebViewProps(Constants.expoConfig?.hostUri);
+const IOS_WEB_VIEW_PROPS = createIosWebViewProps(Constants.expoConfig?.hostUri);
 
 interface SurfaceHostProps {
-  controlRef: Ref<SurfaceControl>;
+  controlRef: RefObject<SurfaceControl | null>;
   session: EditSession;
   mode: EditorMode;
   query: string;
@@ -33,6 +33,7 @@ export const SurfaceHost = memo(function SurfaceHost({
   const { fontScale } = useWindowDimensions();
   const messages = useMessages();
   const [loadCount, setLoadCount] = useState(0);
+  const [surfaceKey, setSurfaceKey] = useState(0);
   const revisionAtBlur = useRef<number | null>(null);
 
   useFocusEffect(
@@ -53,14 +54,28 @@ export const SurfaceHost = memo(function SurfaceHost({
     if (AppState.currentState === 'background') void session.save();
   }
 
+  /** An Android WebView cannot be reused after its render process has ended. */
+  function remountSurface(): void {
+    // Expo assigns the ref only while it is null, and the old value is bound to the old WebView.
+    controlRef.current = null;
+    setSurfaceKey((key) => key + 1);
+  }
+
+  const isAndroid = Platform.OS === 'android';
+  // Android's WebView applies the system text size itself.
+  const surfaceFontScale = isAndroid ? 1 : Math.min(fontScale, MAX_FONT_SCALE);
+
   return (
     <EditorSurface
+      key={surfaceKey}
       ref={controlRef}
-      dom={WEB_VIEW_PROPS}
+      dom={
+        isAndroid ? { ...ANDROID_WEB_VIEW_PROPS, onRenderProcessGone: remountSurface } : IOS_WEB_VIEW_PROPS
+      }
       loadCount={loadCount}
       mode={mode}
       query={query}
-      fontScale={Math.min(fontScale, MAX_FONT_SCALE)}
+      fontScale={surfaceFontScale}
       labels={messages.editor.surface}
       colors={{
         surface: colors.surface,

@@ -18,6 +18,8 @@ export type SurfaceCommand =
   | { type: 'replaceAllMatches'; replacement: string };
 
 export interface SurfaceState {
+  /** True while the text has the input focus. */
+  hasFocus: boolean;
   activeFormats: Format[];
   isInTable: boolean;
   canUndo: boolean;
@@ -43,7 +45,10 @@ export type SurfaceColors = Record<
   string
 >;
 
-/** Expo sends all of these again on each render, so none of them holds the document. */
+/**
+ * Expo sends all of these again on each render, so none of them holds the document. On iOS, the values of the
+ * first render are embedded unescaped in a template literal, so they must hold no user text.
+ */
 export interface SurfaceProps {
   /** A new value makes the surface load the Markdown again, with an empty undo history. */
   loadCount: number;

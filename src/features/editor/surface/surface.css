@@ -9,8 +9,14 @@
   color: var(--text);
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   line-height: 1.55;
-  -webkit-text-size-adjust: none;
   -webkit-tap-highlight-color: transparent;
+}
+
+/* iOS only, since Android's WebView has to apply the system text size. */
+@supports (-webkit-touch-callout: none) {
+  .editor-surface {
+    -webkit-text-size-adjust: none;
+  }
 }
 .editor-surface [hidden] {
   display: none !important;

@@ -10,6 +10,7 @@ import { countWords, getWordCountDelta } from './wordCount';
 
 const UNDO_STEP_COUNT = 100;
 const WORD_COUNT_DELAY_MS = 50;
+const FOCUS_EVENTS = ['focus', 'blur'];
 
 export interface SurfaceOptions {
   container: HTMLElement;
@@ -48,6 +49,7 @@ export class SurfaceController implements PaneHost {
       ],
     });
     this.pane = this.createPane(0);
+    for (const type of FOCUS_EVENTS) options.container.addEventListener(type, this.schedulePublish, true);
     this.publishState();
     this.wordCountTimer = setTimeout(() => {
       this.wordCount = countWords(this.state.doc);
@@ -79,6 +81,7 @@ export class SurfaceController implements PaneHost {
 
   publishState(): void {
     const state: SurfaceState = {
+      hasFocus: this.hasFocus(),
       activeFormats: this.pane.getActiveFormats(),
       isInTable: this.pane.isInTable(),
       canUndo: undoDepth(this.state) > 0,
@@ -129,7 +132,17 @@ export class SurfaceController implements PaneHost {
 
   destroy(): void {
     clearTimeout(this.wordCountTimer);
+    for (const type of FOCUS_EVENTS)
+      this.options.container.removeEventListener(type, this.schedulePublish, true);
     this.pane.destroy();
+  }
+
+  /** Deferred, because focus events also fire while a pane is being updated or replaced. */
+  private schedulePublish = (): void => queueMicrotask(() => this.publishState());
+
+  private hasFocus(): boolean {
+    const editable = document.activeElement?.closest('[contenteditable="true"]') ?? null;
+    return document.hasFocus() && this.options.container.contains(editable);
   }
 
   private createPane(scrollOffset: number): Pane {

@@ -5,6 +5,8 @@ import type { ColorName } from './tokens';
 
 export type IconGlyph = PhosphorIcon;
 
+const FIXED_SIZE = { flexShrink: 0 };
+
 interface IconProps {
   glyph: IconGlyph;
   size?: number;
@@ -14,5 +16,5 @@ interface IconProps {
 
 export function Icon({ glyph: Glyph, size = 22, color = 'onSurface', weight }: IconProps): ReactElement {
   const { theme } = useUnistyles();
-  return <Glyph size={size} color={theme.colors[color]} weight={weight} />;
+  return <Glyph size={size} color={theme.colors[color]} weight={weight} style={FIXED_SIZE} />;
 }

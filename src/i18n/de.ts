@@ -250,7 +250,7 @@ export const de: Messages = {
     title: 'Plainleaf Pro',
     reasons: {
       general: 'Alle Formate, ohne Tageslimit.',
-      limit: 'Dein kostenloses Tageslimit ist erreicht. Pro hat keines.',
+      limit: 'Dein Tageslimit ist erreicht. Mit Pro liest du unbegrenzt weiter.',
       format: 'Dieses Exportformat gehört zu Pro.',
       batch: 'Mehrere Dateien auf einmal gehören zu Pro.',
       ocr: 'OCR in hoher Qualität gehört zu Pro.',
@@ -267,7 +267,7 @@ export const de: Messages = {
     buy: { year: (price) => `Für ${price} im Jahr kaufen`, month: (price) => `Für ${price} im Monat kaufen` },
     saving: (percent) => `${percent} % sparen`,
     restore: 'Wiederherstellen',
-    renewal: 'Verlängert sich automatisch, bis du in deinem Store-Konto kündigst.',
+    renewal: 'Verlängert sich, bis du im Store kündigst.',
     loadingPlans: 'Abos werden geladen',
     storeUnavailable: 'Der Store ist gerade nicht erreichbar. Prüfe deine Verbindung.',
     storeFailed: 'Der Store konnte das nicht abschließen. Versuche es später erneut.',
@@ -277,7 +277,7 @@ export const de: Messages = {
   },
   legal: {
     terms: {
-      title: 'Bedingungen',
+      title: 'AGB',
       sections: [
         {
           heading: 'Plainleaf nutzen',

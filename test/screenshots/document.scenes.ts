@@ -1,4 +1,9 @@
+import type { Page } from '@playwright/test';
 import { test } from './capture';
+
+function waitForImage(page: Page, name: string) {
+  return page.getByRole('img', { name }).evaluate((image: HTMLImageElement) => image.decode());
+}
 
 test('editor and export', async ({ app, page, capture, messages: { home, editor, common } }) => {
   await app.open();
@@ -17,12 +22,11 @@ test('editor and export', async ({ app, page, capture, messages: { home, editor,
   await capture('export');
   await app.getButton(common.close).click();
   await app.getButton(editor.original).click();
-  await page.getByRole('img', { name: common.page(1) }).waitFor();
-  await capture('original');
+  await capture('original', () => waitForImage(page, common.page(1)));
 });
 
 test('low confidence and a failed save', async ({ app, page, capture, messages: { editor, common } }) => {
-  const doubtfulWords = [{ left: 0.385, top: 0.105, width: 0.2, height: 0.035 }];
+  const doubtfulWords = [{ left: 0.325, top: 0.095, width: 0.16, height: 0.03 }];
   const id = await app.seedExtraction({ ocrPageCount: 1 }, [
     { index: 0, method: 'ocr', charCount: 30, confidence: 0.5, doubtfulWords },
   ]);
@@ -31,8 +35,7 @@ test('low confidence and a failed save', async ({ app, page, capture, messages: 
   await app.getButton(editor.notices.check).waitFor();
   await capture('editor-low-confidence');
   await app.getButton(editor.notices.check).click();
-  await page.getByRole('img', { name: common.page(1) }).waitFor();
-  await capture('original-doubtful');
+  await capture('original-doubtful', () => waitForImage(page, common.page(1)));
   await app.getButton(common.back).click();
   await app.setControls({ areWritesFailing: true });
   await page

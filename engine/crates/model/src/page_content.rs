@@ -10,6 +10,8 @@ pub struct PageContent {
     pub height: f32,
     /// With [`PageMethod::Ocr`], font sizes are estimates and the order of `words` is the recognizer's.
     pub method: PageMethod,
+    /// The text is the invisible layer of a scan, whose font sizes and baselines are a recognizer's estimates.
+    pub is_text_invisible: bool,
     /// The storage that [`Word::text_range`] indexes.
     pub text: String,
     /// In drawing order.
@@ -50,6 +52,8 @@ pub struct Word {
     /// No space separates this word from the previous entry of [`PageContent::words`], which it touches:
     /// only the style, size or baseline changed, as at a superscript.
     pub is_attached: bool,
+    /// The text layer has a space character before this word, which can be at the end of the previous line.
+    pub follows_space: bool,
     /// Clockwise quarter turns of the writing direction, 0 to 3. Upright text has 0.
     pub quarter_turns: u8,
     pub link_index: Option<u16>,

@@ -99,6 +99,7 @@ impl<'a> PageReader<'a> {
         turn_page_upright(&mut content, counts.by_quarter_turns);
         mark_struck_words(&mut content);
         let method = route_page(&mut content, &self.page_glyphs, &counts);
+        content.is_text_invisible = 2 * counts.invisible > counts.total;
         let has_images = content.shapes.iter().any(|shape| shape.kind == ShapeKind::Image);
         if damage.has_broken_content && method == PageMethod::Ocr && !has_images {
             return Err(EngineError::Corrupt);

@@ -5,6 +5,7 @@ mod color;
 mod graphics;
 mod marked_content;
 mod operators;
+mod overflow;
 mod path;
 mod state;
 mod text;

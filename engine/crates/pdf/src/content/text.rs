@@ -2,6 +2,7 @@
 
 use plainleaf_model::{Rect, Result, TextStyle};
 
+use super::overflow::fit_to_clip;
 use super::{Scope, Walker};
 use crate::font::{Font, GlyphText, push_normalized};
 use crate::glyph::{Frame, Glyph, Run};
@@ -180,6 +181,12 @@ impl<'a> Walker<'a, '_> {
         }
         if !self.is_visible(&self.page_glyphs.glyphs[first_glyph_index..], &pen.run) {
             self.page_glyphs.glyphs.truncate(first_glyph_index);
+        } else if self.state.clip.right < self.page_bounds.right && pen.run.frame == Frame::UPRIGHT {
+            fit_to_clip(
+                &mut self.page_glyphs.glyphs[first_glyph_index..],
+                self.state.clip.right,
+                pen.run.font_size,
+            );
         }
         Ok(())
     }

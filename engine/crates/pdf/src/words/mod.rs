@@ -137,6 +137,7 @@ impl WordWriter<'_> {
             color: run.color,
             style: run.style,
             is_attached: is_attached && self.content.words.last().is_some_and(touches_previous),
+            follows_space: glyphs[0].follows_space,
             quarter_turns,
             link_index,
             tag: run.tag,

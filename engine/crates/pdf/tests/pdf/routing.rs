@@ -63,6 +63,13 @@ fn a_scan_with_a_short_invisible_layer_is_a_text_page() {
 }
 
 #[test]
+fn an_invisible_layer_is_marked() {
+    let is_marked =
+        |mode: u8| route_content(&format!("{mode} Tr {}", show_text(SENTENCE))).content.is_text_invisible;
+    assert_eq!([0, 3].map(is_marked), [false, true]);
+}
+
+#[test]
 fn glyph_identifiers_without_unicode_values_need_ocr() {
     let mut builder = PdfBuilder::default();
     builder.set_font("/Subtype /Type0 /Encoding /Identity-H /DescendantFonts [<< /Subtype /CIDFontType2 >>]");

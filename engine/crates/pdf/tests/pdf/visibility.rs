@@ -77,6 +77,12 @@ fn a_partly_clipped_string_is_kept_whole() {
 }
 
 #[test]
+fn a_partly_clipped_string_ends_at_its_clip() {
+    let content = read_content(&format!("100 690 80 30 re W n {}", show_text(SENTENCE)));
+    assert!(content.words.last().is_some_and(|word| word.bounds.right < 180.1));
+}
+
+#[test]
 fn a_form_is_drawn_with_its_matrix_and_restores_the_state() {
     let mut builder = PdfBuilder::default();
     let form = builder.add_form("/Matrix [1 0 0 1 50 -100]", &format!("Q q {}", show_text("form")));

@@ -89,10 +89,12 @@ fn merge_cells(layout: &Layout, rows: &mut [Row], separators: &[&Separator], col
         // A column without any ruling has one entry in each row.
         let is_unruled =
             span.len() > MIN_RULED_ROW_COUNT && rows[span.clone()].iter().all(|row| !row[column].is_empty());
+        // A merged cell of a frame has a ruling along its top.
+        let is_boxed = layout.is_framed && (span.start == 0 || separators[span.start].is_present());
         let mut top = span.start;
         for index in span.skip(1) {
             let Some(below) = rows[index][column].first() else { continue };
-            let is_same_cell = rows[top][column].last().map_or(layout.is_framed || column == 0, |above| {
+            let is_same_cell = rows[top][column].last().map_or(is_boxed || column == 0, |above| {
                 let pitch_em = (below.phrase.baseline - above.phrase.baseline) / above.phrase.font_size;
                 layout.is_framed
                     && !is_unruled

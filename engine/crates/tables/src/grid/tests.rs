@@ -200,3 +200,37 @@ fn dot_leaders_are_reported_as_filler() {
         ";
     assert_eq!(find_tables(&TestPage::new(picture).content)[0].filler_words, [1, 5, 9]);
 }
+
+#[test]
+fn the_longer_of_two_field_lists_keeps_a_row_for_each_field() {
+    let picture = "
+        Name    Ada Byron    Make       Jeep
+        Town    Leeds        Year       2022
+        Email   None         Model      Wrangler
+                             Color      White
+                             Odometer   Unknown
+        ";
+    let page = TestPage::new(picture);
+    let words = &page.content.words;
+    let label_lefts = [words[0].bounds.left, words[3].bounds.left];
+    let page = page.with_words(|word| word.style.is_bold = label_lefts.contains(&word.bounds.left));
+    assert_eq!(
+        page.read_tables()[0][2..],
+        ["Email|None|Model|Wrangler", "||Color|White", "||Odometer|Unknown"]
+    );
+}
+
+#[test]
+fn a_value_does_not_move_into_an_empty_cell_that_has_no_top_ruling() {
+    let picture = "
+        +---------------------------------+
+        | Item      Count    Price        |
+        +---------------------------------+
+        | Tiles     12       120.00       |
+        | Nails              8.00         |
+        +--------         ----------------+
+        | Glue      3        6.00         |
+        +---------------------------------+
+        ";
+    assert_table(picture, &["Item|Count|Price", "Tiles|12|120.00", "Nails||8.00", "Glue|3|6.00"]);
+}

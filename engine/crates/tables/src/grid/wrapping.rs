@@ -110,6 +110,19 @@ impl OpenRow<'_> {
         line.fragments.iter().any(is_amount) && self.cells.iter().flatten().any(|cell| is_amount(cell.last))
     }
 
+    /// Whether `line` is a bold label and its plain value under another such pair, and neither of them wraps.
+    /// Of two lists of fields side by side, the longer one goes on without text in the first column.
+    fn is_next_field(&self, line: &GridLine) -> bool {
+        let [label, value] = &line.fragments[..] else { return false };
+        let starts_cell = |fragment: &Fragment, is_bold: bool| {
+            self.page.is_bold(&fragment.phrase) == is_bold
+                && self.cells[fragment.first_column]
+                    .is_some_and(|cell| self.page.is_bold(&cell.last.phrase) == is_bold)
+                && self.weigh(fragment) <= Some(Continuation::Unlikely)
+        };
+        !line.has_stub() && starts_cell(label, true) && starts_cell(value, false)
+    }
+
     fn classify_break(&self, line: &GridLine, pitch_em: f32, next_line: Option<&GridLine>) -> RowBreak {
         let is_spaced = pitch_em > self.spacing.max_leading_em;
         let is_labeled = line.is_labeled();
@@ -124,7 +137,8 @@ impl OpenRow<'_> {
                 return RowBreak::Weak;
             }
         }
-        if has_new_label && pitch_em > MAX_OVERLAP_PITCH_EM && self.has_second_amount(line) {
+        let starts_record = (has_new_label && self.has_second_amount(line)) || self.is_next_field(line);
+        if starts_record && pitch_em > MAX_OVERLAP_PITCH_EM {
             RowBreak::Record
         } else if !is_spaced && self.is_continued_by(line, pitch_em, next_line) {
             RowBreak::None

@@ -11,6 +11,8 @@ use crate::marker::starts_with_caption_label;
 const MIN_WIDTH_RATIO: f32 = 0.8;
 /// A table that the page break divides ends above the bottom margin by a tall row and a footnote at most.
 const MIN_PAGE_END_FRACTION: f32 = 0.7;
+/// Its next part starts below the top margin and a running head at most.
+const MAX_PAGE_START_FRACTION: f32 = 0.25;
 
 /// Where an element stands relative to the one that it may continue.
 pub struct Transition {
@@ -107,6 +109,7 @@ fn try_append(
         return false;
     }
     let page_height = pages[open.last_page_index].height;
+    let starts_page = next.bounds.top <= MAX_PAGE_START_FRACTION * pages[page_index].height;
     let target = &mut pages[open.page_index].elements[open.element_index];
     let is_next_page = page_index > open.last_page_index;
     let transition = measure_transition(target, next, is_next_page, is_interrupted);
@@ -123,8 +126,8 @@ fn try_append(
             Content::Table { table, column_edges },
             Content::Table { table: next_table, column_edges: next_edges },
         ) => {
-            let reaches_page_end = target.bounds.bottom >= MIN_PAGE_END_FRACTION * page_height;
-            is_next_page && try_append_table(table, column_edges, next_table, next_edges, reaches_page_end)
+            let is_at_page_break = starts_page && target.bounds.bottom >= MIN_PAGE_END_FRACTION * page_height;
+            is_next_page && try_append_table(table, column_edges, next_table, next_edges, is_at_page_break)
         }
         _ => false,
     };

@@ -83,6 +83,18 @@ impl<'a> Candidate<'a> {
         })
     }
 
+    /// Whether the paragraph stands beside a one-line label, as the value of a form's field does.
+    pub fn follows_label(&self) -> bool {
+        self.previous.is_some_and(|previous| {
+            previous.bounds.vertical_overlap(&self.element.bounds) > 0.0
+                && previous.bounds.right < self.element.bounds.left
+                && previous.zone == Zone::Body
+                && previous
+                    .as_paragraph()
+                    .is_some_and(|label| label.line_count == 1 && has_heading_form(label))
+        })
+    }
+
     /// Whether body text follows directly below.
     pub fn introduces_text(&self) -> bool {
         let is_text = self.get_next_paragraph().is_some_and(|next| {
@@ -119,7 +131,11 @@ impl<'a> Candidate<'a> {
         let is_subordinate =
             font.is_larger_than(&paragraph.font) || (font.is_bold && !paragraph.font.is_larger_than(font));
         let is_below = next.bounds.top > self.element.bounds.top;
-        is_below
+        let is_side_heading = is_larger
+            && paragraph.is_prose()
+            && next.bounds.left > self.element.bounds.right
+            && (next.bounds.top - self.element.bounds.top).abs() < font.size;
+        (is_below || is_side_heading)
             && (is_subordinate || (font.is_bold && is_section_text))
             && (font.is_bold || self.is_set_apart())
             && !paragraph.text.text.contains('@')

@@ -4,8 +4,8 @@ use plainleaf_model::{RichText, StructureRole};
 
 use super::heading_candidate::{Candidate, MAX_SPACE_BELOW_EM};
 use super::heading_wording::{
-    MAX_LINE_COUNT, ends_clause, get_section_depth, has_heading_form, has_real_words, is_caption, is_phrase,
-    is_title_case,
+    MAX_LINE_COUNT, ends_clause, get_section_depth, has_heading_form, has_real_words, is_address, is_caption,
+    is_phrase, is_title_case,
 };
 use crate::characters::{is_all_uppercase, starts_lowercase};
 use crate::element::{Element, Font, Paragraph, Zone};
@@ -108,11 +108,13 @@ impl Candidate<'_> {
             && !starts_lowercase(text)
             && (!paragraph.has_tab_gap || self.is_numbered())
             && element.get_indent() <= element.column.width() / 2.0
+            && !self.follows_label()
             && self.is_large_enough()
     }
 
     fn has_other_role(&self) -> bool {
         is_caption(self.paragraph)
+            || is_address(&self.paragraph.text.text)
             || self.continues_caption()
             || self.is_bullet_item()
             || self.is_among_contents_entries()

@@ -15,8 +15,14 @@ const MAX_PLAIN_WORD_COUNT: usize = 6;
 const MAX_MINOR_WORD_LENGTH: usize = 4;
 /// OCR reads marks in pictures as words of up to three letters.
 const MIN_REAL_WORD_LENGTH: usize = 4;
+/// A telephone number has at least this many digits, and a date or a range of years fewer.
+const MIN_TELEPHONE_DIGIT_COUNT: usize = 9;
+/// A postal code is longer than a year.
+const MIN_POSTAL_CODE_LENGTH: usize = 5;
 /// Words that start a note under a table or figure.
 const NOTE_LABELS: [&str; 4] = ["source:", "sources:", "note:", "notes:"];
+/// Symbols that start a note.
+const NOTE_SYMBOLS: [char; 3] = ['*', '†', '‡'];
 
 pub fn has_heading_form(paragraph: &Paragraph) -> bool {
     let text = &paragraph.text.text;
@@ -39,7 +45,18 @@ pub fn ends_clause(text: &str) -> bool {
 pub fn is_caption(paragraph: &Paragraph) -> bool {
     starts_with_caption_label(&paragraph.text.text)
         || paragraph.role == Some(StructureRole::Caption)
+        || (paragraph.text.text.starts_with(NOTE_SYMBOLS) && ends_clause(&paragraph.text.text))
         || NOTE_LABELS.iter().any(|label| paragraph.get_first_word().eq_ignore_ascii_case(label))
+}
+
+/// Whether `text` is a block of lines with a postal code or a telephone number, as under a letterhead.
+pub fn is_address(text: &str) -> bool {
+    let is_postal_code =
+        |word: &str| word.len() >= MIN_POSTAL_CODE_LENGTH && word.bytes().all(|byte| byte.is_ascii_digit());
+    let has_telephone_number =
+        |line: &str| line.bytes().filter(u8::is_ascii_digit).count() >= MIN_TELEPHONE_DIGIT_COUNT;
+    text.contains('\n')
+        && (text.split([' ', '\n', ',']).any(is_postal_code) || text.lines().any(has_telephone_number))
 }
 
 /// Whether `text` is mostly words, unlike a formula, a row of figures or an address on the web.

@@ -152,7 +152,10 @@ impl<'a> BrokenWord<'a> {
         let has_compound_head =
             COMPOUND_HEADS.iter().any(|word| word.eq_ignore_ascii_case(head)) && !SUFFIXES.contains(&tail);
         let has_compound_tail = COMPOUND_TAILS.contains(&tail) && head.len() >= MIN_COMPOUND_PART_LENGTH;
+        // Hyphenation leaves at least two letters on each line, unlike "e-mail".
+        let has_single_letter = [head, tail].iter().any(|part| part.chars().nth(1).is_none());
         changes_case
+            || has_single_letter
             || has_other_hyphen
             || has_compound_head
             || has_compound_tail

@@ -11,13 +11,13 @@ const EDGE_TOLERANCE_FRACTION: f32 = 0.06;
 const MIN_MATCHED_COLUMN_COUNT: usize = 3;
 
 /// Moves the rows of `next`, without its repeated header, to the end of `table` if their columns agree.
-/// Without a repeated header, `table` must also have run out of room, as `reaches_page_end` states.
+/// Without a repeated header, `table` must also end its page and `next` start one, as `is_at_page_break` states.
 pub fn try_append_table(
     table: &mut Table,
     column_edges: &[f32],
     next: &mut Table,
     next_edges: &[f32],
-    reaches_page_end: bool,
+    is_at_page_break: bool,
 ) -> bool {
     if column_edges.len() != next_edges.len()
         && !try_insert_empty_columns(table, column_edges, next, next_edges)
@@ -31,7 +31,7 @@ pub fn try_append_table(
         return false;
     }
     let is_aligned = column_edges.len() != next_edges.len() || have_same_columns(column_edges, next_edges);
-    if header_row_count == 0 && (!is_aligned || !reaches_page_end || has_own_header(table, next)) {
+    if header_row_count == 0 && (!is_aligned || !is_at_page_break || has_own_header(table, next)) {
         return false;
     }
     let mut rows = next.rows.drain(..).skip(header_row_count).peekable();

@@ -64,7 +64,20 @@ pub fn classify_breaks(stack: &StackLines) -> Vec<Break> {
         breaks.push(kind);
     }
     keep_longest_lines(stack, &mut breaks);
+    separate_sentence_lines(stack, &mut breaks);
     breaks
+}
+
+/// Where every line is a sentence and most leave room, the longest lines are not wrapped either.
+fn separate_sentence_lines(stack: &StackLines, breaks: &mut [Break]) {
+    let wrap_count = breaks.iter().filter(|&&kind| kind == Break::Wrap).count();
+    let is_sentence =
+        |line: &&Line| line.marker.is_none() && ends_sentence(stack.page_lines.get_last_text(line));
+    if 3 * wrap_count < breaks.len() && stack.lines.iter().all(is_sentence) {
+        for kind in breaks.iter_mut().filter(|kind| **kind == Break::Wrap) {
+            *kind = Break::Paragraph;
+        }
+    }
 }
 
 /// Among lines that mostly end on purpose, the longest ones do too, although they leave no room.

@@ -24,7 +24,7 @@ pub fn measure_font(page: &PageContent, word_indexes: &[u32]) -> Font {
         uniform += get_weight_if(word.font_id == dominant.font_id && word.color == dominant.color);
     }
     let threshold = MIN_DOMINANT_SHARE * total;
-    let is_estimated = page.method == PageMethod::Ocr;
+    let is_estimated = page.method == PageMethod::Ocr || page.is_text_invisible;
     Font {
         size: if is_estimated { size_sum / total } else { dominant.font_size },
         id: dominant.font_id,

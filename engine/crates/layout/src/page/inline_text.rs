@@ -3,6 +3,7 @@
 use plainleaf_model::{PageContent, PageMethod, RichText, TextStyle, Word};
 
 use super::fragments::MAX_SCRIPT_SIZE_RATIO;
+use super::korean::continues_korean_word;
 use crate::characters::{convert_to_superscript, is_cjk};
 use crate::text_edits::prepare_wrap;
 
@@ -51,8 +52,10 @@ impl<'a> TextBuilder<'a> {
             let is_superscript = self.is_superscript(word_indexes, position);
             if let Some(previous) = self.previous {
                 let needs_space = if position == 0 {
-                    !self.continues_link(previous, word) && prepare_wrap(&mut self.text, text)
-                } else if is_superscript && previous.font_size > word.font_size {
+                    !self.continues_link(previous, word)
+                        && !continues_korean_word(self.page, index as usize)
+                        && prepare_wrap(&mut self.text, text)
+                } else if is_superscript && previous.baseline > word.baseline {
                     word.bounds.left - previous.bounds.right
                         >= MIN_SPACE_BEFORE_SUPERSCRIPT_EM * previous.font_size
                 } else {
@@ -126,6 +129,7 @@ impl<'a> TextBuilder<'a> {
         (get_word(position.wrapping_sub(1)).is_some_and(is_raised_over)
             || get_word(position + 1).is_some_and(is_raised_over))
             && self.page.method == PageMethod::Text
+            && !self.page.is_text_invisible
             && word.quarter_turns == 0
             && self
                 .page

@@ -10,6 +10,7 @@ mod font;
 mod fragments;
 mod gutters;
 mod inline_text;
+mod korean;
 mod line_starts;
 mod lines;
 mod margins;

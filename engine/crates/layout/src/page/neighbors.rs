@@ -4,8 +4,10 @@ use std::cmp::Ordering;
 
 use plainleaf_model::{PageContent, Rect};
 
+use super::font::measure_font;
 use super::fragments::{Fragment, MAX_SCRIPT_SIZE_RATIO, MAX_SIZE_RATIO, MAX_WORD_GAP_EM};
 use super::gutters::{ALIGNMENT_TOLERANCE_EM, Gap, MIN_ALIGNED_LINE_COUNT, find_gutters};
+use super::stack_lines::MIN_PROSE_WIDTH_EM;
 use crate::characters::{is_checkbox, parse_page_number};
 use crate::marker::{parse_marker, parse_section_depth};
 
@@ -21,6 +23,8 @@ const MAX_DETACHED_LABEL_GAP_EM: f32 = 1.9;
 const MAX_FIELD_GAP_EM: f32 = 10.0;
 /// A label or value is a few words, and a line of the next column more.
 const MAX_FIELD_WORD_COUNT: usize = 5;
+/// A side heading stands further from its text than a run-in heading, which takes an em space at most.
+const MIN_SIDE_HEADING_GAP_EM: f32 = 1.2;
 /// Bounds the neighbor search, which keeps a page of any density linear in time.
 const MAX_CANDIDATE_COUNT: usize = 400;
 
@@ -51,7 +55,9 @@ pub fn link_fragments(page: &PageContent, fragments: &[Fragment]) -> Vec<Option<
         };
         if width_em <= MAX_WORD_GAP_EM
             || is_label()
-            || ((is_drawn_in_sequence || is_field_value()) && !is_gutter())
+            || ((is_drawn_in_sequence || is_field_value())
+                && !is_gutter()
+                && !follows_side_heading(page, fragments, gap))
         {
             next_indexes[gap.left_index] = Some(gap.right_index);
             has_previous[gap.right_index] = true;
@@ -59,6 +65,26 @@ pub fn link_fragments(page: &PageContent, fragments: &[Fragment]) -> Vec<Option<
     }
     link_page_numbers(page, fragments, &gaps, &mut next_indexes);
     next_indexes
+}
+
+/// Whether `gap` divides a short, bold or larger phrase from the first line of a paragraph beside it.
+fn follows_side_heading(page: &PageContent, fragments: &[Fragment], gap: &Gap) -> bool {
+    let (heading, text) = (&fragments[gap.left_index], &fragments[gap.right_index]);
+    if gap.bounds.width() < MIN_SIDE_HEADING_GAP_EM * gap.em
+        || text.bounds.width() < MIN_PROSE_WIDTH_EM * gap.em
+        || heading.words.len() > MAX_FIELD_WORD_COUNT
+        || get_last_text(page, heading).ends_with([':', '：'])
+    {
+        return false;
+    }
+    let measure = |fragment: &Fragment| measure_font(page, &fragment.words.clone().collect::<Vec<u32>>());
+    let (heading_font, text_font) = (measure(heading), measure(text));
+    let is_second_line = |other: &Fragment| {
+        other.words.start == text.words.end
+            && (other.bounds.left - text.bounds.left).abs() < ALIGNMENT_TOLERANCE_EM * gap.em
+    };
+    ((heading_font.is_bold && !text_font.is_bold) || heading_font.is_larger_than(&text_font))
+        && fragments[gap.right_index..].iter().take(MAX_CANDIDATE_COUNT).any(is_second_line)
 }
 
 fn find_gaps(fragments: &[Fragment]) -> Vec<Gap> {

@@ -2,12 +2,22 @@
 
 use plainleaf_model::Rect;
 
+use super::stacks::find_median;
+
 /// Columns are at least this far apart.
 const MIN_GUTTER_EM: f32 = 0.5;
 /// Paragraph breaks in two columns can line up by chance. A gap this tall across all columns ends a section.
 const MIN_SECTION_GAP_EM: f32 = 2.2;
 /// Boxes of tightly set lines overlap by this much without standing side by side.
 const MAX_ROW_OVERLAP_EM: f32 = 0.3;
+/// A label has two lines at most.
+const MAX_LABEL_HEIGHT_EM: f32 = 2.8;
+/// Text columns share one measure. Labels are this much wider or narrower than their entries.
+const MIN_LABEL_WIDTH_RATIO: f32 = 2.5;
+/// A form can leave some of its fields empty.
+const MIN_PAIRED_LABEL_SHARE: f32 = 0.7;
+/// Bounds the pairing of labels, which keeps a page of any density linear in time.
+const MAX_PAIRED_REGION_COUNT: usize = 200;
 /// Real layouts nest a few levels deep. The limit bounds time and stack use on any other geometry.
 const MAX_DEPTH: usize = 24;
 
@@ -61,6 +71,9 @@ impl ReadingOrder {
         if regions.len() > 1 && depth < MAX_DEPTH {
             let sections = self.find_sections(regions);
             match sections.as_slice() {
+                [section] if section.x_ranges.len() > 1 && self.has_labelled_rows(regions, section) => {
+                    return self.sort_rows(regions, column, depth);
+                }
                 [section] if section.x_ranges.len() > 1 => {
                     return self.sort_columns(regions, &section.x_ranges, depth);
                 }
@@ -83,6 +96,45 @@ impl ReadingOrder {
         regions.sort_by_key(|region| region.first_draw_index);
         for region in regions {
             region.column = column;
+        }
+    }
+
+    /// Whether the first column of `section` holds only labels, each level with its entry, like
+    /// side headings, the fields of a form or the bars of a chart.
+    fn has_labelled_rows(&self, regions: &[Region], section: &Section) -> bool {
+        let is_label = |region: &&Region| region.bounds.left <= section.x_ranges[0].1;
+        let labels = || regions.iter().filter(is_label).map(|region| region.bounds);
+        if regions.len() > MAX_PAIRED_REGION_COUNT
+            || labels().any(|label| label.height() > MAX_LABEL_HEIGHT_EM * self.em)
+        {
+            return false;
+        }
+        let measure_width_ratio = |label: Rect| {
+            let entry = regions
+                .iter()
+                .filter(|region| !is_label(region))
+                .map(|region| region.bounds)
+                .find(|entry| label.vertical_overlap(entry) > MAX_ROW_OVERLAP_EM * self.em)?;
+            Some(label.width().max(entry.width()) / label.width().min(entry.width()))
+        };
+        let mut ratios: Vec<f32> = labels().filter_map(measure_width_ratio).collect();
+        ratios.len() > 1
+            && ratios.len() as f32 >= MIN_PAIRED_LABEL_SHARE * labels().count() as f32
+            && find_median(&mut ratios).is_some_and(|ratio| ratio >= MIN_LABEL_WIDTH_RATIO)
+    }
+
+    /// `regions` is sorted from top to bottom.
+    fn sort_rows(&self, regions: &mut [Region], column: Rect, depth: usize) {
+        let mut remaining = regions;
+        while !remaining.is_empty() {
+            let band = self.read_band(remaining);
+            let (row, rest) = remaining.split_at_mut(band.region_count);
+            if band.x_ranges.len() > 1 {
+                self.sort_columns(row, &band.x_ranges, depth);
+            } else {
+                self.sort_recursively(row, column, depth + 1);
+            }
+            remaining = rest;
         }
     }
 

@@ -43,12 +43,18 @@ fn build_cell(
     let mut previous: Option<&Word> = None;
     let is_same_line =
         |&first: &u32, &second: &u32| get_pitch_em(get_word(first), get_word(second)) < MIN_LINE_PITCH_EM;
+    // One dash can start a wrapped line. Several are the labels of a list.
+    let starts_with_dash =
+        |line: &[u32]| line.len() > 1 && matches!(page.get_word_text(get_word(line[0])), "-" | "–" | "—");
+    let has_dashed_list =
+        word_indexes.chunk_by(is_same_line).filter(|line| starts_with_dash(line)).count() > 1;
     for line in word_indexes.chunk_by_mut(is_same_line) {
         sort_logically(page, line, direction);
         let first = get_word(line[0]);
         if previous.is_some_and(|previous| {
             get_pitch_em(previous, first) >= MIN_PARAGRAPH_PITCH_EM
                 || page.get_word_text(first).starts_with(is_bullet_glyph)
+                || (has_dashed_list && starts_with_dash(line))
         }) {
             builder.push_hard_break();
         }

@@ -1,6 +1,8 @@
 use plainleaf_model::{OutlineEntry, StructureRole, StructureTag, TextStyle};
 
-use crate::test_page::{LEFT, TestPage, assemble_pages, convert_to_markdown, format_markdown};
+use crate::test_page::{
+    LEFT, PROSE_LINES, TestPage, assemble_pages, convert_to_markdown, format_markdown, get_prose,
+};
 
 /// A page of bold headings, given as size and text, with a paragraph under each.
 fn create_page(headings: &[(f32, &str)]) -> TestPage {
@@ -135,4 +137,35 @@ fn a_centered_title_over_a_table_is_not_a_heading() {
     let page = TestPage::new().draw_prose(200.0).with_bold_font(10.0).draw_text(200.0, 252.0, "Price list");
     let page = page.with_regular_font().draw_table(260.0, &[&["Item", "Price"], &["Tiles", "120"]]);
     assert!(list_headings(&page.into_markdown()).is_empty());
+}
+
+#[test]
+fn large_address_lines_under_a_letterhead_are_no_heading() {
+    let page = TestPage::new()
+        .with_bold_font(22.0)
+        .draw_text(LEFT, 130.0, "Harbor Joinery and Sons Limited")
+        .with_size(14.0)
+        .draw_lines(LEFT, 160.0, &["12 Mill Lane", "Salem, OR 97301"])
+        .draw_prose(220.0);
+    assert!(page.into_markdown().contains("\n\n12 Mill Lane\\\nSalem, OR 97301\n\n"));
+}
+
+#[test]
+fn a_large_note_with_an_asterisk_is_no_heading() {
+    let page =
+        TestPage::new().draw_prose(200.0).with_size(14.0).draw_text(LEFT, 270.0, "** Orders were cancelled.");
+    assert!(!page.draw_prose(300.0).into_markdown().contains('#'));
+}
+
+#[test]
+fn a_side_heading_stands_apart_from_its_paragraph() {
+    let draw_section = |page: TestPage, baseline: f32, heading: &str| {
+        page.with_bold_font(12.0).draw_text(LEFT, baseline, heading).with_regular_font().draw_lines(
+            180.0,
+            baseline,
+            &PROSE_LINES,
+        )
+    };
+    let page = draw_section(draw_section(TestPage::new(), 200.0, "Budget"), 260.0, "Timetable");
+    assert_eq!(page.into_markdown(), format!("## Budget\n\n{0}\n\n## Timetable\n\n{0}", get_prose()));
 }

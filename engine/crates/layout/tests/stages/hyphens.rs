@@ -50,3 +50,9 @@ fn a_compound_on_a_distant_page_keeps_its_hyphen() {
     let markdown = convert_to_markdown([first].into_iter().chain(others).chain([last]));
     assert!(markdown.starts_with("The committee has now reviewed the by-laws."));
 }
+
+#[test]
+fn a_hyphen_beside_a_single_letter_stays() {
+    let lines = ["The committee reviewed the cost of the main-", "d’œuvre before the spring meeting."];
+    assert!(TestPage::new().draw_lines(LEFT, 200.0, &lines).into_markdown().contains("main-d’œuvre"));
+}

@@ -109,3 +109,15 @@ fn drawn_checkboxes_show_their_state() {
         "☐ Yes ☒ No"
     );
 }
+
+#[test]
+fn a_superscript_directly_follows_a_subscript() {
+    let page = TestPage::new()
+        .draw_text(LEFT, 200.0, "HCO")
+        .with_size(6.0)
+        .attach_text(-2.0, "3")
+        .draw_text(LEFT + 18.0, 196.0, "-")
+        .with_regular_font()
+        .draw_text(LEFT + 24.0, 200.0, "falls");
+    assert_eq!(page.into_markdown(), "HCO3⁻ falls");
+}

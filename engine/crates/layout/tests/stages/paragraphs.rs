@@ -63,3 +63,52 @@ fn hanging_indents_separate_bibliography_entries() {
     });
     assert_eq!(page.into_markdown(), format!("{0}\n\n{0}", entry.join(" ")));
 }
+
+/// Draws two lines that break inside a word, then a line that starts a word.
+fn draw_korean_paragraph(has_line_end_space: bool) -> TestPage {
+    TestPage::new()
+        .draw_lines(
+            LEFT,
+            200.0,
+            &[
+                "지난 총회의 결정에 따라 열두 명의 위원으로 올해 새로 구성된 위원회는 봄 회의 전에 연간 예산과 수정된 일정을 검",
+                "토하였고 여러 부서의 의견을 차례로 듣고 이어진 오랜 논의 끝에 두 안건을 모두 원안대로 승인하기로 하고",
+            ],
+        )
+        .with_attributes(|word| word.follows_space = has_line_end_space)
+        .draw_text(LEFT, 224.0, "회의를 마쳤다.")
+}
+
+#[test]
+fn a_korean_word_is_rejoined_where_other_lines_end_in_a_space() {
+    let markdown = draw_korean_paragraph(true).into_markdown();
+    assert!(markdown.contains("검토하였고") && markdown.contains("하고 회의를"), "{markdown}");
+}
+
+#[test]
+fn korean_lines_join_with_a_space_where_no_line_ends_in_one() {
+    assert!(draw_korean_paragraph(false).into_markdown().contains("하고 회의를"));
+}
+
+#[test]
+fn the_longest_of_many_one_line_sentences_does_not_wrap() {
+    let lines = [
+        "Open the valve.",
+        "Wait for the pressure to fall.",
+        "Check that the gauge on the left reads zero before going on.",
+        "Remove the cover.",
+        "Clean the filter.",
+        "Close the valve.",
+    ];
+    assert_eq!(TestPage::new().draw_lines(LEFT, 200.0, &lines).into_markdown(), lines.join("\n\n"));
+}
+
+#[test]
+fn lines_of_an_invisible_layer_join_despite_their_estimated_sizes() {
+    let mut page = TestPage::new()
+        .draw_text(LEFT, 200.0, "The committee reviewed the annual budget of the")
+        .with_size(11.0)
+        .draw_text(LEFT, 214.0, "Northern Region.");
+    page.content.is_text_invisible = true;
+    assert_eq!(page.into_markdown(), "The committee reviewed the annual budget of the Northern Region.");
+}

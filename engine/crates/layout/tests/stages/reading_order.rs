@@ -137,3 +137,16 @@ fn wide_spaces_that_line_up_in_justified_text_are_not_a_gutter() {
     );
     assert_eq!(page.into_markdown(), ["harbour offices postpone further storage reviews"; 4].join(" "));
 }
+
+#[test]
+fn values_drawn_after_all_labels_follow_their_labels() {
+    let page = TestPage::new()
+        .draw_text(LEFT, 200.0, "Given name of the applicant")
+        .draw_text(LEFT, 240.0, "Town or city of birth")
+        .draw_text(LEFT, 280.0, "Current occupation or trade")
+        .with_size(11.0)
+        .draw_text(RIGHT_COLUMN_LEFT, 200.0, "Ada")
+        .draw_text(RIGHT_COLUMN_LEFT, 240.0, "Leeds")
+        .draw_text(RIGHT_COLUMN_LEFT, 280.0, "Baker");
+    assert!(page.into_markdown().contains("Ada\n\nTown or city of birth\n\nLeeds\n\nCurrent"));
+}

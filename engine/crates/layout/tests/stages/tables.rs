@@ -50,3 +50,16 @@ fn the_header_row_has_no_bold_markup() {
     let markdown = TestPage::new().with_bold_font(10.0).draw_table(260.0, &FIRST_ROWS).into_markdown();
     assert!(markdown.starts_with("| Item | Price |"));
 }
+
+#[test]
+fn a_table_that_starts_in_mid_page_continues_no_other_without_its_header() {
+    let second = TestPage::new().draw_table(300.0, &[&["Paint", "45"], &["Glue", "6"]]);
+    let markdown = convert_to_markdown([TestPage::new().draw_table(600.0, &FIRST_ROWS), second]);
+    assert!(markdown.starts_with(&format!("{FIRST_MARKDOWN}\n\n")));
+}
+
+#[test]
+fn dashed_items_in_a_cell_keep_their_lines() {
+    let page = TestPage::new().draw_table(260.0, &[HEADER, &["– Tiles\n– Slates", "120"], &["Nails", "8"]]);
+    assert!(page.into_markdown().contains("| – Tiles<br>– Slates | 120 |"));
+}

@@ -223,14 +223,14 @@ fn the_longer_of_two_field_lists_keeps_a_row_for_each_field() {
 #[test]
 fn a_value_does_not_move_into_an_empty_cell_that_has_no_top_ruling() {
     let picture = "
-        +---------------------------------+
-        | Item      Count    Price        |
-        +---------------------------------+
-        | Tiles     12       120.00       |
-        | Nails              8.00         |
-        +--------         ----------------+
-        | Glue      3        6.00         |
-        +---------------------------------+
+        +---------+--------+--------------+
+        | Item    | Count  | Price        |
+        +---------+--------+--------------+
+        | Tiles   | 12     | 120.00       |
+        | Nails   |        | 8.00         |
+        +---------+        +--------------+
+        | Glue    | 3      | 6.00         |
+        +---------+--------+--------------+
         ";
     assert_table(picture, &["Item|Count|Price", "Tiles|12|120.00", "Nails||8.00", "Glue|3|6.00"]);
 }

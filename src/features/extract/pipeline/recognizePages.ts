@@ -47,23 +47,20 @@ export async function recognizePages(task: OcrTask, context: PipelineContext): P
   const { engine, fileSystem, textRecognizer, ocrDpi, ocrLanguage, signal } = context;
   const qualities: PageQualities = new Map();
 
-  async function readPage(pageIndex: number, { uri, dpi, isTemporary }: PageImage): Promise<void> {
+  let nextImage: Promise<PageImage> | null = null;
+  for (const [index, pageIndex] of pageIndexes.entries()) {
+    const { uri, dpi, isTemporary } = await (nextImage ?? task.createImage(pageIndex));
+    const nextPageIndex = pageIndexes[index + 1];
+    nextImage = nextPageIndex === undefined ? null : task.createImage(nextPageIndex);
     context.onProgress({ pageIndex, pageCount, method: 'ocr', state: 'running' });
-    const { lines } = await rejectOnAbort(textRecognizer.recognize(uri, ocrDpi, ocrLanguage), signal);
-    const page = { pageIndex, imageUri: uri, dpi, lines };
+    const recognition = rejectOnAbort(textRecognizer.recognize(uri, ocrDpi, ocrLanguage), signal);
+    // Waiting for both keeps one image at a time in the engine's memory, and after a failure nothing is left
+    // writing to the work directory.
+    await Promise.allSettled([recognition, nextImage]);
+    const page = { pageIndex, imageUri: uri, dpi, lines: (await recognition).lines };
     qualities.set(pageIndex, await engine.addRecognizedPage(sessionId, page, { signal }));
     if (isTemporary) await fileSystem.remove(uri);
     context.onProgress({ pageIndex, pageCount, method: 'ocr', state: 'done' });
-  }
-
-  let nextImage: Promise<PageImage> | null = null;
-  for (const [index, pageIndex] of pageIndexes.entries()) {
-    const image = await (nextImage ?? task.createImage(pageIndex));
-    const nextPageIndex = pageIndexes[index + 1];
-    nextImage = nextPageIndex === undefined ? null : task.createImage(nextPageIndex);
-    // Both settle before a failure is reported, so nothing writes to the work directory after the run.
-    const [reading] = await Promise.allSettled([readPage(pageIndex, image), nextImage]);
-    if (reading.status === 'rejected') throw reading.reason;
   }
   return qualities;
 }

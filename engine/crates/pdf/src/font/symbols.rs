@@ -15,13 +15,19 @@ const SYMBOL_HIGH_CHARACTERS: &str =
 pub enum SymbolFont {
     Symbol,
     Wingdings,
-    /// Webdings, Wingdings 2 and 3, and icon fonts. In documents their glyphs mark list items.
+    Wingdings2,
+    Wingdings3,
+    /// Webdings. In documents its glyphs mark list items.
     Pictures,
 }
 
 impl SymbolFont {
     pub fn from_name(name: &FontName) -> Option<Self> {
-        if name.contains_any(&["wingdings2", "wingdings3", "wingdings-2", "wingdings-3", "webdings"]) {
+        if name.contains_any(&["wingdings2", "wingdings-2"]) {
+            Some(Self::Wingdings2)
+        } else if name.contains_any(&["wingdings3", "wingdings-3"]) {
+            Some(Self::Wingdings3)
+        } else if name.contains_any(&["webdings"]) {
             Some(Self::Pictures)
         } else if name.contains_any(&["wingdings"]) {
             Some(Self::Wingdings)
@@ -37,6 +43,8 @@ impl SymbolFont {
             (Self::Symbol, ..0xA0) => SYMBOL_LOW_CHARACTERS.chars().nth(usize::from(byte - b' ')),
             (Self::Symbol, _) => SYMBOL_HIGH_CHARACTERS.chars().nth(usize::from(byte - 0xA0)),
             (Self::Wingdings, _) => Some(decode_wingdings(byte)),
+            (Self::Wingdings2, _) => Some(decode_wingdings_2(byte)),
+            (Self::Wingdings3, _) => Some(decode_wingdings_3(byte)),
             (Self::Pictures, _) => Some('•'),
         }
     }
@@ -95,5 +103,44 @@ fn decode_wingdings(byte: u8) -> char {
         0xFC => '✓',
         0xFE => '☑',
         _ => '•',
+    }
+}
+
+/// Check marks and boxes carry an answer. The other glyphs mark list items.
+fn decode_wingdings_2(byte: u8) -> char {
+    match byte {
+        0x4F => '✗',
+        0x50 => '✓',
+        0x52 => '☑',
+        0x51 | 0x53 | 0x54 => '☒',
+        0xA3 => '☐',
+        _ => '•',
+    }
+}
+
+/// Arrows that point up, down or left carry a direction. Those that point right mark list items.
+fn decode_wingdings_3(byte: u8) -> char {
+    match byte {
+        0x21 | 0x66 | 0xC5 => '←',
+        0x23 | 0x68 | 0xC7 => '↑',
+        0x24 | 0x69 | 0xC8 => '↓',
+        0x70 => '▲',
+        0x71 => '▼',
+        _ => '•',
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn wingdings_2_tells_a_check_mark_from_a_cross() {
+        assert_eq!(['P', 'O'].map(|letter| convert_symbol(Some(SymbolFont::Wingdings2), letter)), ['✓', '✗']);
+    }
+
+    #[test]
+    fn wingdings_3_tells_up_from_down() {
+        assert_eq!(['h', 'i'].map(|letter| convert_symbol(Some(SymbolFont::Wingdings3), letter)), ['↑', '↓']);
     }
 }

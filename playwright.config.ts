@@ -17,6 +17,7 @@ export default defineConfig({
   outputDir: '.cache/playwright',
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },

@@ -164,7 +164,7 @@ export const en = {
     go: 'Go',
     doubtfulWords: (count: number) => (count === 1 ? '1 word to check' : `${count} words to check`),
     readAgain: 'Read again with OCR',
-    readAgainHint: 'Makes a new extraction. This one and your edits are kept.',
+    readAgainHint: 'Makes a new extraction and keeps this one.',
     pageFailed: 'Could not show this page',
     missingTitle: 'The original is not kept',
     missingMessage: 'It was removed, or Keep originals was off in Settings. Your text is unchanged.',

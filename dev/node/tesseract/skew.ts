@@ -4,8 +4,8 @@ const MAX_SKEW_DEGREES = 12;
 const COARSE_STEP_DEGREES = 0.5;
 const FINE_STEP_DEGREES = 0.1;
 const MAX_INK_LEVEL = 128;
-/** A prime, so that the sample has no pattern along rows or columns. */
-const SAMPLE_STEP_PIXELS = 7;
+/** A fixed step would line up in columns when it divides the width, and those would outscore the text lines. */
+const MAX_SAMPLE_STEP_PIXELS = 13;
 
 /** Returns how sharply the ink separates into rows, or into columns, when the page is turned by `degrees`. */
 function scoreAlignment({ width, height }: GrayImage, inkIndexes: number[], degrees: number): number {
@@ -27,7 +27,9 @@ function scoreAlignment({ width, height }: GrayImage, inkIndexes: number[], degr
 /** Returns the clockwise angle of the text lines in degrees, apart from whole quarter turns. */
 export function measureSkew(image: GrayImage): number {
   const inkIndexes: number[] = [];
-  for (let index = 0; index < image.pixels.length; index += SAMPLE_STEP_PIXELS) {
+  let randomState = 1;
+  for (let index = 0; index < image.pixels.length; index += 1 + (randomState % MAX_SAMPLE_STEP_PIXELS)) {
+    randomState = (randomState * 48_271) % 2_147_483_647;
     if (image.pixels[index]! <= MAX_INK_LEVEL) inkIndexes.push(index);
   }
 

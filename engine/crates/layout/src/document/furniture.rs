@@ -3,8 +3,10 @@
 use std::hash::BuildHasher;
 
 use plainleaf_model::StructureRole;
+use rayon::prelude::*;
 use rustc_hash::{FxBuildHasher, FxHashMap};
 
+use super::MIN_PARALLEL_PAGE_COUNT;
 use crate::characters::{ends_sentence, parse_page_number, starts_lowercase};
 use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
 
@@ -57,9 +59,10 @@ enum Key {
 
 pub fn remove_furniture(pages: &mut [PageLayout], body_font: &Font) {
     let candidates: Vec<Candidate> = pages
-        .iter()
+        .par_iter()
+        .with_min_len(MIN_PARALLEL_PAGE_COUNT)
         .enumerate()
-        .flat_map(|(page_index, page)| find_candidates(page, page_index, body_font))
+        .flat_map_iter(|(page_index, page)| find_candidates(page, page_index, body_font))
         .collect();
     let is_repeated = find_repeats(&candidates, pages.len());
     let mut repeated = candidates

@@ -1,5 +1,8 @@
 //! Joins the parts of a heading that are set too far apart, or in sizes too different, to form one paragraph.
 
+use rayon::prelude::*;
+
+use super::MIN_PARALLEL_PAGE_COUNT;
 use super::heading_rules::is_display_size;
 use crate::characters::{count_letters, ends_sentence, is_all_uppercase};
 use crate::element::{Content, Element, Font, PageLayout, Paragraph, Zone};
@@ -13,7 +16,7 @@ const MAX_LINE_GAP_EM: f32 = 1.0;
 const MAX_SOLID_GAP_EM: f32 = 0.15;
 
 pub fn join_heading_parts(pages: &mut [PageLayout], body_font: &Font) {
-    for page in pages {
+    pages.par_iter_mut().with_min_len(MIN_PARALLEL_PAGE_COUNT).for_each(|page| {
         page.elements.dedup_by(|next, element| {
             if !is_continued(element, next, body_font) {
                 return false;
@@ -28,7 +31,7 @@ pub fn join_heading_parts(pages: &mut [PageLayout], body_font: &Font) {
             (element.bounds, element.zone) = (element.bounds.union(&next.bounds), next.zone);
             true
         });
-    }
+    });
 }
 
 fn is_continued(element: &Element, next: &Element, body_font: &Font) -> bool {

@@ -1,7 +1,9 @@
 //! Collects the headings that typography, the outline and the structure tags show.
 
 use plainleaf_model::{OutlineEntry, StructureRole};
+use rayon::prelude::*;
 
+use super::MIN_PARALLEL_PAGE_COUNT;
 use super::heading_candidate::Candidate;
 use super::heading_rules::is_display_size;
 use super::heading_wording::{get_section_depth, has_heading_form, is_caption};
@@ -32,12 +34,17 @@ pub struct Heading {
 pub fn find_headings(pages: &[PageLayout], body_font: &Font, outline: &[OutlineEntry]) -> Vec<Heading> {
     let mut outline = OutlineIndex::new(outline, pages.len());
     let mut headings = Vec::new();
-    for (page_index, page) in pages.iter().enumerate() {
-        let candidates =
-            (0..page.elements.len()).filter_map(|index| Candidate::new(&page.elements, index, body_font));
-        headings
-            .extend(candidates.filter_map(|candidate| create_heading(&candidate, page_index, &mut outline)));
-        if page_index == 0 && pages.len() > 1 && is_cover(page) {
+    let page_candidates: Vec<_> = pages
+        .par_iter()
+        .with_min_len(MIN_PARALLEL_PAGE_COUNT)
+        .map(|page| select_candidates(page, body_font))
+        .collect();
+    // The outline is matched in page order.
+    for (page_index, candidates) in page_candidates.iter().enumerate() {
+        headings.extend(candidates.iter().filter_map(|(candidate, is_typographic)| {
+            create_heading(candidate, *is_typographic, page_index, &mut outline)
+        }));
+        if page_index == 0 && pages.len() > 1 && is_cover(&pages[0]) {
             keep_cover_title(&mut headings, body_font);
         }
     }
@@ -58,13 +65,27 @@ fn adopt_title_styles(headings: &mut [Heading], pages: &[PageLayout]) {
     }
 }
 
-fn create_heading(candidate: &Candidate, page_index: usize, outline: &mut OutlineIndex) -> Option<Heading> {
+/// Returns the paragraphs that can be headings, each with whether its typography alone makes it one.
+fn select_candidates<'a>(page: &'a PageLayout, body_font: &'a Font) -> Vec<(Candidate<'a>, bool)> {
+    (0..page.elements.len())
+        .filter_map(|index| {
+            let candidate = Candidate::new(&page.elements, index, body_font)?;
+            let is_typographic = candidate.is_heading();
+            let is_tagged_title = candidate.paragraph.role == Some(StructureRole::Title);
+            (is_typographic || is_tagged_title || candidate.is_distinct())
+                .then_some((candidate, is_typographic))
+        })
+        .collect()
+}
+
+fn create_heading(
+    candidate: &Candidate,
+    is_typographic: bool,
+    page_index: usize,
+    outline: &mut OutlineIndex,
+) -> Option<Heading> {
     let paragraph = candidate.paragraph;
-    let is_typographic = candidate.is_heading();
     let is_certain_title = paragraph.role == Some(StructureRole::Title);
-    if !is_typographic && !is_certain_title && !candidate.is_distinct() {
-        return None;
-    }
     let declared_depth = outline.take_depth(page_index, paragraph).or(match paragraph.role {
         Some(StructureRole::Heading(level)) if !is_caption(paragraph) && !paragraph.is_prose() => {
             Some(level.saturating_sub(1))

@@ -6,6 +6,7 @@ use plainleaf_model::RichText;
 use rayon::iter::{IntoParallelRefMutIterator, ParallelIterator};
 use rustc_hash::FxHashMap;
 
+use super::MIN_PARALLEL_PAGE_COUNT;
 use crate::characters::LINE_END_HYPHEN;
 use crate::element::{Content, PageLayout};
 use crate::text_edits::map_span_offsets;
@@ -23,8 +24,6 @@ const COMPOUND_TAILS: [&str; 10] =
 
 /// The table of 16 KB stays in the first-level cache.
 const FILTER_BIT_COUNT: u32 = 14;
-/// A shorter document takes less time than starting the worker threads.
-const MIN_PARALLEL_PAGE_COUNT: usize = 16;
 
 /// Whether each word of interest occurs unbroken in the document, by its hash.
 type Vocabulary = FxHashMap<u64, AtomicBool>;

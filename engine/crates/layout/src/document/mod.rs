@@ -19,6 +19,9 @@ use plainleaf_model::{Block, Document, OutlineEntry, Page, StructureRole};
 use crate::body_font::{DISPLAY_SIZE_QUANTILE, PROSE_SIZE_QUANTILE, find_body_font};
 use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
 
+/// A shorter document takes less time than starting the worker threads.
+const MIN_PARALLEL_PAGE_COUNT: usize = 16;
+
 /// Runs the stages that compare pages: page furniture, heading levels, and joins across pages.
 pub fn assemble_document(mut pages: Vec<PageLayout>, outline: &[OutlineEntry]) -> Document {
     let body_font = find_document_font(&pages);

@@ -3,13 +3,15 @@
 set -euo pipefail
 cd "$(dirname "$0")/../.."
 project_directory=$(mktemp -d)
-trap 'rm -rf "$project_directory"' EXIT
+# Metro caches the editor's entry with the project's path in it, so this copy needs a cache of its own.
+cache_directory=$(mktemp -d)
+trap 'rm -rf "$project_directory" "$cache_directory"' EXIT
 
 git ls-files -z -- . ':!dev' ':!test' ':!bench' | xargs -0 cp --parents --target-directory "$project_directory"
 cp --archive node_modules "$project_directory/"
 
 export_bundles() {
-  (cd "$project_directory" && npx expo export --platform ios --platform android "$@")
+  (cd "$project_directory" && TMPDIR="$cache_directory" npx expo export --platform ios --platform android "$@")
 }
 
 export_bundles --output-dir bytecode

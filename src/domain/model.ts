@@ -40,6 +40,8 @@ export const pageResultSchema = z.object({
   charCount: countSchema,
   confidence: z.number().min(0).max(1).nullable(),
   doubtfulWords: z.array(doubtfulWordSchema),
+  /** Set where the file is damaged, so that a part of the page's text may be missing or wrong. */
+  isDamaged: z.boolean().optional(),
 });
 
 export const tableSchema = z.object({

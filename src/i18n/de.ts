@@ -387,6 +387,10 @@ export const de: Messages = {
     },
     notices: {
       noText: 'Kein Text gefunden. Tippe ihn hier ein oder versuche ein schärferes, gut beleuchtetes Bild.',
+      damaged: (pageNumbers, otherPageCount) => {
+        const pages = joinList([...pageNumbers, otherPageCount > 0 && `${otherPageCount} weitere`], 'und');
+        return `${pageNumbers.length === 1 ? `Seite ${pages} ist` : `Die Seiten ${pages} sind`} beschädigt. Text kann fehlen.`;
+      },
       lowConfidence: (pageNumbers, otherPageCount) => {
         const pages = joinList([...pageNumbers, otherPageCount > 0 && `${otherPageCount} weitere`], 'und');
         return pageNumbers.length === 1

@@ -391,6 +391,10 @@ export const en = {
     },
     notices: {
       noText: 'No text was found. Type it here, or try a sharper, well-lit picture.',
+      damaged: (pageNumbers: number[], otherPageCount: number) => {
+        const pages = joinList([...pageNumbers, otherPageCount > 0 && `${otherPageCount} more`], 'and');
+        return `${pageNumbers.length === 1 ? `Page ${pages} is` : `Pages ${pages} are`} damaged. Some text may be missing.`;
+      },
       lowConfidence: (pageNumbers: number[], otherPageCount: number) => {
         const pages = joinList([...pageNumbers, otherPageCount > 0 && `${otherPageCount} more`], 'and');
         return pageNumbers.length === 1

@@ -388,6 +388,12 @@ export const es: Messages = {
     },
     notices: {
       noText: 'No se encontró texto. Escríbelo aquí o prueba con una imagen más nítida y bien iluminada.',
+      damaged: (pageNumbers, otherPageCount) => {
+        const pages = joinList([...pageNumbers, otherPageCount > 0 && `${otherPageCount} más`], 'y');
+        return pageNumbers.length === 1
+          ? `La página ${pages} está dañada. Puede faltar texto.`
+          : `Las páginas ${pages} están dañadas. Puede faltar texto.`;
+      },
       lowConfidence: (pageNumbers, otherPageCount) => {
         const pages = joinList([...pageNumbers, otherPageCount > 0 && `${otherPageCount} más`], 'y');
         return pageNumbers.length === 1

@@ -368,6 +368,10 @@ export const tr: Messages = {
     },
     notices: {
       noText: 'Metin bulunamadı. Buraya yazın veya daha net, iyi aydınlatılmış bir görsel deneyin.',
+      damaged: (pageNumbers, otherPageCount) => {
+        const pages = joinList([...pageNumbers, otherPageCount > 0 && `${otherPageCount} sayfa daha`], 've');
+        return `Hasarlı ${pageNumbers.length === 1 ? 'sayfa' : 'sayfalar'}: ${pages}. Metnin bir kısmı eksik olabilir.`;
+      },
       lowConfidence: (pageNumbers, otherPageCount) => {
         const pages = joinList([...pageNumbers, otherPageCount > 0 && `${otherPageCount} sayfa daha`], 've');
         return `Zor okunan ${pageNumbers.length === 1 ? 'sayfa' : 'sayfalar'}: ${pages}.`;

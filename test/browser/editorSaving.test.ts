@@ -96,3 +96,9 @@ test('the low confidence notice names its pages and opens the first', async ({ a
   await app.getButton('Check').click();
   await openedUrl;
 });
+
+test('the notice names a damaged page rather than one that was hard to read', async ({ app }) => {
+  const pages = [createOcrPage(0, 0.5), { ...createOcrPage(1, 0.97), isDamaged: true }];
+  await app.open(`/editor/${await app.seedExtraction({}, pages)}`);
+  await expect(app.getText('Page 2 is damaged. Some text may be missing.')).toBeVisible();
+});

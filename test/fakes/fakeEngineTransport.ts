@@ -14,6 +14,7 @@ export interface FakeEngineTransport extends EngineTransport {
   errorCodes: Partial<Record<EngineRequest['type'], ExtractionErrorCode>>;
   hasUnreadableImage: boolean;
   requests: EngineRequest[];
+  damagedPageIndexes: number[];
   /** The open OCR sessions, with each page's recognized text. */
   sessions: Map<string, string[]>;
 }
@@ -25,7 +26,7 @@ function buildDocument(pages: FakePage[], recognizedTexts: string[] = []): Docum
     return { method: page === null ? 'ocr' : 'text', charCount, text, markdown: text, tables: [] };
   }) satisfies DocumentResult['pages'];
   const markdown = outputs.flatMap(({ text }) => (text ? [`${text}\n`] : [])).join('\n');
-  return { title: null, markdown, pages: outputs };
+  return { title: null, markdown, pages: outputs, damagedPageIndexes: [] };
 }
 
 /** An engine that returns canned pages, and writes a placeholder to `fileSystem` for each page it renders. */
@@ -41,7 +42,7 @@ export function createFakeEngineTransport(fileSystem: Pick<FileSystem, 'write'>)
         for (const [pageIndex, { method }] of document.pages.entries()) {
           onEvent(JSON.stringify({ pageIndex, pageCount: engine.pages.length, method }));
         }
-        return document;
+        return { ...document, damagedPageIndexes: engine.damagedPageIndexes };
       }
       case 'extractOffice':
       case 'extractHtml':
@@ -77,6 +78,7 @@ export function createFakeEngineTransport(fileSystem: Pick<FileSystem, 'write'>)
     pages: ['## Scope of Work'],
     errorCodes: {},
     hasUnreadableImage: false,
+    damagedPageIndexes: [],
     requests: [],
     sessions: new Map(),
     async runJob(_jobId, requestJson, onEvent) {

@@ -13,7 +13,11 @@ export type PageEvent = { pageIndex: number, pageCount: number, method: PageMeth
 
 export type SourceFormat = "pdf" | "image" | "html" | "office" | "unsupported";
 
-export type DocumentResult = { title: string | null, markdown: string, pages: Array<PageOutput>, };
+export type DocumentResult = { title: string | null, markdown: string, pages: Array<PageOutput>, 
+/**
+ * The pages whose text may be partly missing or wrong, because the file is damaged there.
+ */
+damagedPageIndexes: Array<number>, };
 
 export type PageOutput = { method: PageMethod, 
 /**

@@ -42,7 +42,7 @@ pub fn start_image_session(session_id: String, page_count: usize) -> Result<()> 
         return Err(EngineError::TooLarge);
     }
     let pages = std::iter::repeat_with(create_empty_page).take(page_count).collect();
-    lock_sessions().insert(session_id, PdfAnalysis { pages, outline: Vec::new(), title: None });
+    lock_sessions().insert(session_id, PdfAnalysis { pages, ..PdfAnalysis::default() });
     Ok(())
 }
 

@@ -6,18 +6,19 @@ use std::sync::atomic::{AtomicUsize, Ordering};
 
 use plainleaf_layout::{PageLayout, analyze_page, assemble_document};
 use plainleaf_model::{EngineError, Job, OutlineEntry, PageMethod, PageProgress, Result};
-use plainleaf_pdf::{PageReader, PdfFile};
+use plainleaf_pdf::{PageReader, PdfFile, PdfPage};
 use rayon::iter::{IntoParallelIterator, ParallelIterator};
 
 use crate::DocumentResult;
 
 /// The result of the per-page stages for a whole document.
-#[derive(Clone)]
+#[derive(Clone, Default)]
 pub struct PdfAnalysis {
     pub pages: Vec<AnalyzedPage>,
     pub outline: Vec<OutlineEntry>,
     /// The title in the file's metadata.
     pub title: Option<String>,
+    pub damaged_page_indexes: Vec<usize>,
 }
 
 #[derive(Clone)]
@@ -29,6 +30,13 @@ pub struct AnalyzedPage {
     pub char_count: usize,
 }
 
+/// What a worker returns for each page that it took.
+struct IndexedPage {
+    page_index: usize,
+    page: AnalyzedPage,
+    is_damaged: bool,
+}
+
 impl PdfAnalysis {
     pub fn assemble(self) -> DocumentResult {
         let (layouts, methods): (Vec<_>, Vec<_>) =
@@ -38,7 +46,7 @@ impl PdfAnalysis {
             page.method = method;
         }
         document.title = document.title.or(self.title);
-        document.into()
+        DocumentResult { damaged_page_indexes: self.damaged_page_indexes, ..document.into() }
     }
 }
 
@@ -60,18 +68,20 @@ pub fn analyze_pdf(file: &PdfFile, force_ocr: bool, job: &Job) -> Result<PdfAnal
     let batches: Vec<_> = (0..worker_count).into_par_iter().map(run_worker).collect::<Result<_>>()?;
     job.check_cancelled()?;
     let mut indexed_pages: Vec<_> = batches.into_iter().flatten().collect();
-    indexed_pages.sort_by_key(|(page_index, _)| *page_index);
-    let pages = indexed_pages.into_iter().map(|(_, page)| page).collect();
-    Ok(PdfAnalysis { pages, outline: file.read_outline(), title: file.read_title() })
+    indexed_pages.sort_by_key(|entry| entry.page_index);
+    let damaged_page_indexes =
+        indexed_pages.iter().filter(|entry| entry.is_damaged).map(|entry| entry.page_index).collect();
+    let pages = indexed_pages.into_iter().map(|entry| entry.page).collect();
+    Ok(PdfAnalysis { pages, outline: file.read_outline(), title: file.read_title(), damaged_page_indexes })
 }
 
-/// Takes pages from `next_page_index` until none is left, and returns them with their indices.
+/// Takes pages from `next_page_index` until none is left.
 fn analyze_pending_pages(
     file: &PdfFile,
     next_page_index: &AtomicUsize,
     force_ocr: bool,
     job: &Job,
-) -> Result<Vec<(usize, AnalyzedPage)>> {
+) -> Result<Vec<IndexedPage>> {
     let page_count = file.get_page_count();
     let mut reader = PageReader::new(file, job);
     let mut pages = Vec::new();
@@ -80,10 +90,11 @@ fn analyze_pending_pages(
         if page_index >= page_count {
             return Ok(pages);
         }
-        let page = reader.read_page(page_index)?;
-        let method = if force_ocr { PageMethod::Ocr } else { page.method };
-        let char_count = page.content.text.chars().count();
-        pages.push((page_index, AnalyzedPage { layout: analyze_page(&page.content), method, char_count }));
+        let PdfPage { content, method, is_damaged } = reader.read_page(page_index)?;
+        let method = if force_ocr { PageMethod::Ocr } else { method };
+        let page =
+            AnalyzedPage { layout: analyze_page(&content), method, char_count: content.text.chars().count() };
+        pages.push(IndexedPage { page_index, page, is_damaged });
         job.report_progress(PageProgress { page_index, page_count, method });
     }
 }

@@ -13,6 +13,8 @@ pub struct DocumentResult {
     pub title: Option<String>,
     pub markdown: String,
     pub pages: Vec<PageOutput>,
+    /// The pages whose text may be partly missing or wrong, because the file is damaged there.
+    pub damaged_page_indexes: Vec<usize>,
 }
 
 #[derive(Debug, Serialize)]
@@ -50,6 +52,11 @@ impl From<Document> for DocumentResult {
             document.pages.into_par_iter().with_min_len(MIN_PAGES_PER_TASK).map(PageOutput::from).collect();
         let page_markdowns: Vec<&str> =
             pages.iter().map(|page| page.markdown.as_str()).filter(|markdown| !markdown.is_empty()).collect();
-        Self { title: document.title, markdown: page_markdowns.join("\n"), pages }
+        Self {
+            title: document.title,
+            markdown: page_markdowns.join("\n"),
+            pages,
+            damaged_page_indexes: Vec::new(),
+        }
     }
 }

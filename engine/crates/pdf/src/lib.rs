@@ -7,6 +7,7 @@
 mod annotations;
 mod content;
 mod file;
+mod filters;
 mod font;
 mod glyph;
 mod limits;

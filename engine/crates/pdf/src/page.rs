@@ -10,6 +10,7 @@ use crate::matrix::Matrix;
 use crate::orientation::turn_page_upright;
 use crate::preflight::{has_missing_element, is_truncated};
 use crate::routing::route_page;
+use crate::stream::Integrity;
 use crate::words::{build_words, mark_struck_words};
 
 /// The largest page side that PDF allows, in points.
@@ -21,6 +22,8 @@ pub struct PdfPage {
     pub content: PageContent,
     /// [`PageMethod::Ocr`] when the text layer does not hold the page's content.
     pub method: PageMethod,
+    /// The page's content is damaged, so a part of its text may be missing or wrong.
+    pub is_damaged: bool,
 }
 
 /// Reads pages on one thread, and keeps fonts and buffers from one page to the next.
@@ -77,10 +80,9 @@ impl<'a> PageReader<'a> {
             None => PageLinks::default(),
         };
         let (graphics, damage) = walker.finish();
+        let is_damaged = damage.integrity != Integrity::Intact;
         if self.is_file_truncated
-            && (damage.has_broken_content
-                || damage.has_missing_resource
-                || annotations.is_some_and(has_missing_element))
+            && (is_damaged || damage.has_missing_resource || annotations.is_some_and(has_missing_element))
         {
             return Err(EngineError::Corrupt);
         }
@@ -101,10 +103,10 @@ impl<'a> PageReader<'a> {
         let method = route_page(&mut content, &self.page_glyphs, &counts);
         content.is_text_invisible = 2 * counts.invisible > counts.total;
         let has_images = content.shapes.iter().any(|shape| shape.kind == ShapeKind::Image);
-        if damage.has_broken_content && method == PageMethod::Ocr && !has_images {
+        if damage.integrity == Integrity::Damaged && method == PageMethod::Ocr && !has_images {
             return Err(EngineError::Corrupt);
         }
-        Ok(PdfPage { content, method })
+        Ok(PdfPage { content, method, is_damaged })
     }
 }
 

@@ -6,9 +6,10 @@ use memchr::memmem;
 use plainleaf_model::{EngineError, Result};
 use rustc_hash::FxHashSet;
 
+use crate::filters::get_max_ratio;
 use crate::limits::{MAX_STREAM_BYTES, check_limit};
 use crate::source::Source;
-use crate::stream::{StreamDecoder, get_max_ratio};
+use crate::stream::StreamDecoder;
 
 /// The dictionary of an object stream is shorter than this, and so is the end of a file from `startxref` on.
 const MAX_DICTIONARY_BYTES: usize = 2048;

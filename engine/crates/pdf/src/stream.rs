@@ -1,11 +1,15 @@
 //! Stream decoding with a bound on the output, which `hayro_syntax` does not offer.
 
+use std::borrow::Cow;
+
 use hayro_syntax::Filter;
 use hayro_syntax::object::Stream;
 use hayro_syntax::object::dict::keys::DECODE_PARMS;
 use plainleaf_model::Result;
+use zlib_rs::adler32::adler32;
 use zlib_rs::{Inflate, InflateFlush, Status};
 
+use crate::filters::{apply_filter, expand_lzw, get_max_ratio};
 use crate::limits::{MAX_PAGE_DECODED_BYTES, MAX_STREAM_BYTES, check_limit};
 
 const WINDOW_BITS: u8 = 15;
@@ -13,9 +17,13 @@ const WINDOW_BITS: u8 = 15;
 const TYPICAL_INFLATION_RATIO: usize = 5;
 const MAX_OUTPUT_STEP_BYTES: usize = 4 << 20;
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+/// In order of severity.
+#[derive(Debug, Clone, Copy, Default, PartialEq, Eq, PartialOrd, Ord)]
 pub enum Integrity {
+    #[default]
     Intact,
+    /// The data ends early or differs from its checksum. Viewers show it, but a part may be missing or altered.
+    Suspect,
     /// Decoding stopped at invalid data. The bytes before it are in the output.
     Damaged,
 }
@@ -74,17 +82,26 @@ impl StreamDecoder {
         Ok(())
     }
 
-    /// Runs the leading Flate filters of `filters` under the limit, and returns the length of their output.
+    /// Runs `filters` under the limit, up to the first image filter, and returns the length of their output.
     pub fn measure_output(&mut self, input: &[u8], filters: &[Filter]) -> Result<usize> {
-        let [Filter::FlateDecode, later_filters @ ..] = filters else {
-            // The output of other filters cannot be measured. Real files have one that compresses.
-            check_limit(filters.chunks(1).filter(|filter| get_max_ratio(filter) > 1).count(), 1)?;
-            return Ok(input.len());
-        };
-        let mut output = Vec::new();
-        self.inflate(input, &mut output, MAX_STREAM_BYTES + 1);
-        check_limit(output.len(), MAX_STREAM_BYTES)?;
-        self.measure_output(&output, later_filters)
+        let mut data = Cow::Borrowed(input);
+        for filter in filters {
+            let mut output = Vec::new();
+            match filter {
+                Filter::FlateDecode => _ = self.inflate(&data, &mut output, MAX_STREAM_BYTES + 1),
+                Filter::LzwDecode => output = expand_lzw(&data, MAX_STREAM_BYTES + 1),
+                Filter::Ascii85Decode => output = apply_filter("ASCII85Decode", &data),
+                Filter::AsciiHexDecode => output = apply_filter("ASCIIHexDecode", &data),
+                Filter::RunLengthDecode => {
+                    check_limit(get_max_ratio(&[*filter]) * data.len(), MAX_STREAM_BYTES)?;
+                    output = apply_filter("RunLengthDecode", &data);
+                }
+                _ => break,
+            }
+            check_limit(output.len(), MAX_STREAM_BYTES)?;
+            data = Cow::Owned(output);
+        }
+        Ok(data.len())
     }
 
     /// Returns the number of bytes decoded since the last call.
@@ -94,7 +111,7 @@ impl StreamDecoder {
 
     /// Appends to `output` until the data ends or `output` has `max_length` bytes.
     fn inflate(&mut self, data: &[u8], output: &mut Vec<u8>, max_length: usize) -> Integrity {
-        // The checksum is skipped with the header, because producers write wrong ones and viewers ignore them.
+        // The inflater reads raw data, since a wrong header or checksum must not cost the output.
         let input = strip_zlib_header(data);
         let start = output.len();
         let step = (input.len() * TYPICAL_INFLATION_RATIO).clamp(1024, MAX_OUTPUT_STEP_BYTES);
@@ -110,25 +127,31 @@ impl StreamDecoder {
             match status {
                 Err(_) => return Integrity::Damaged,
                 Ok(Status::Ok | Status::BufError) if is_output_full && new_length < max_length => {}
-                Ok(_) => return Integrity::Intact,
+                Ok(Status::StreamEnd) => {
+                    return verify_checksum(&output[start..], &input[self.inflater.total_in() as usize..]);
+                }
+                Ok(_) if new_length == start || ends_with_flush(input) => return Integrity::Intact,
+                Ok(_) => return Integrity::Suspect,
             }
         }
     }
 }
 
-fn is_plain_flate(stream: &Stream) -> bool {
-    stream.filters()[..] == [Filter::FlateDecode] && !stream.dict().contains_key(DECODE_PARMS)
+/// Some producers leave the checksum out, or write zero.
+fn verify_checksum(output: &[u8], trailer: &[u8]) -> Integrity {
+    match trailer.first_chunk().copied().map(u32::from_be_bytes) {
+        Some(checksum) if checksum != 0 && checksum != adler32(1, output) => Integrity::Suspect,
+        _ => Integrity::Intact,
+    }
 }
 
-/// Returns the most output bytes that `filters` can produce from one input byte.
-pub fn get_max_ratio(filters: &[Filter]) -> usize {
-    let ratios = filters.iter().map(|filter| match filter {
-        Filter::FlateDecode => 1032,
-        Filter::LzwDecode => 2730,
-        Filter::RunLengthDecode => 64,
-        _ => 1,
-    });
-    ratios.fold(1, usize::saturating_mul)
+/// Some producers flush all their data but write no final block.
+fn ends_with_flush(input: &[u8]) -> bool {
+    input.trim_ascii_end().ends_with(&[0, 0, 0xFF, 0xFF])
+}
+
+fn is_plain_flate(stream: &Stream) -> bool {
+    stream.filters()[..] == [Filter::FlateDecode] && !stream.dict().contains_key(DECODE_PARMS)
 }
 
 fn strip_zlib_header(data: &[u8]) -> &[u8] {

@@ -8,7 +8,7 @@ import { IconButton } from '@/design/IconButton';
 import { Notice } from '@/design/Notice';
 import { ContentColumn } from '@/design/Screen';
 import { useMessages } from '@/i18n';
-import { findLowConfidencePages } from '../lowConfidencePages';
+import { findPagesToCheck } from '../pagesToCheck';
 import type { EditorDocument } from '../useEditorDocument';
 import { PillButton } from './PillButton';
 
@@ -21,7 +21,7 @@ interface DocumentNoticeProps {
   onOpenOriginal?: (pageIndex: number) => void;
 }
 
-/** Says that no text was found, or on which pages OCR is unsure. */
+/** Says that no text was found, which pages are damaged, or else on which pages OCR is unsure. */
 export function DocumentNotice({
   document,
   isHidden,
@@ -30,7 +30,7 @@ export function DocumentNotice({
 }: DocumentNoticeProps): ReactElement | null {
   const { notices } = useMessages().editor;
   const [isDismissed, setIsDismissed] = useState(false);
-  const pageIndexes = useMemo(() => findLowConfidencePages(document.pages), [document.pages]);
+  const { reason, pageIndexes } = useMemo(() => findPagesToCheck(document.pages), [document.pages]);
   const [firstPageIndex] = pageIndexes;
   const isEmpty = document.hasNoText && !wordCount;
   if (isHidden || isDismissed || (!isEmpty && firstPageIndex === undefined)) return null;
@@ -40,11 +40,9 @@ export function DocumentNotice({
     <ContentColumn>
       <View style={styles.spacing}>
         <Notice
-          icon={isEmpty ? InfoIcon : ScanIcon}
+          icon={isEmpty || reason === 'damaged' ? InfoIcon : ScanIcon}
           message={
-            isEmpty
-              ? notices.noText
-              : notices.lowConfidence(pageNumbers, pageIndexes.length - pageNumbers.length)
+            isEmpty ? notices.noText : notices[reason](pageNumbers, pageIndexes.length - pageNumbers.length)
           }
           trailing={
             <View style={styles.actions}>

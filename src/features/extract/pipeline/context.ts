@@ -13,7 +13,7 @@ export type PageQualities = Map<number, PageQuality>;
 
 export function createResult(
   sourceType: SourceType,
-  { title, markdown, pages }: DocumentResult,
+  { title, markdown, pages, damagedPageIndexes }: DocumentResult,
   originalUris: string[] = [],
   qualities: PageQualities = new Map(),
 ): PipelineResult {
@@ -26,6 +26,7 @@ export function createResult(
       method,
       charCount,
       ...(qualities.get(index) ?? { confidence: null, doubtfulWords: [] }),
+      ...(damagedPageIndexes.includes(index) && { isDamaged: true }),
     })),
     originalUris,
   };

@@ -75,6 +75,15 @@ describe('files', () => {
     expect(await listWorkFiles()).toEqual([]);
   });
 
+  test('marks the pages that the engine reports as damaged', async () => {
+    const { run, engine } = await setUpPipeline(['First page', 'Second page']);
+    engine.damagedPageIndexes = [1];
+
+    const { pages } = await run();
+
+    expect(pages.filter((page) => page.isDamaged).map((page) => page.index)).toEqual([1]);
+  });
+
   test('leaves the source in place and returns a copy as the original', async () => {
     const { run, file, fileSystem } = await setUpPipeline();
 

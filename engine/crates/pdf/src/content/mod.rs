@@ -43,8 +43,8 @@ struct Scope<'a, 's> {
 /// What the walker could not read of a page.
 #[derive(Debug, Default)]
 pub struct Damage {
-    /// A content stream is missing or does not decode to its end.
-    pub has_broken_content: bool,
+    /// That of the worst content stream. A missing one counts as damaged.
+    pub integrity: Integrity,
     /// A font or XObject is missing. Sound files have such references too.
     pub has_missing_resource: bool,
 }
@@ -134,13 +134,12 @@ impl<'a, 'w> Walker<'a, 'w> {
         };
         for part in parts {
             self.job.check_cancelled()?;
-            self.damage.has_broken_content |= match part {
-                Some(Object::Stream(stream)) => {
-                    self.caches.decoder.append_decoded(&stream, content)? == Integrity::Damaged
-                }
-                Some(Object::Null(_)) => false,
-                _ => true,
+            let integrity = match part {
+                Some(Object::Stream(stream)) => self.caches.decoder.append_decoded(&stream, content)?,
+                Some(Object::Null(_)) => Integrity::Intact,
+                _ => Integrity::Damaged,
             };
+            self.damage.integrity = self.damage.integrity.max(integrity);
             content.push(b'\n');
         }
         Ok(())

@@ -11,7 +11,6 @@ use super::state::GraphicsState;
 use super::{Scope, Walker};
 use crate::limits::{MAX_FORM_DEPTH, check_limit};
 use crate::matrix::{Matrix, intersect_rects};
-use crate::stream::Integrity;
 use crate::syntax::Operand;
 
 impl<'a> Walker<'a, '_> {
@@ -70,7 +69,7 @@ impl<'a> Walker<'a, '_> {
     }
 
     fn draw_form(&mut self, form: &Form<'a>, outer_resources: &Resources<'a>) -> Result<()> {
-        self.damage.has_broken_content |= form.integrity == Integrity::Damaged;
+        self.damage.integrity = self.damage.integrity.max(form.integrity);
         let outer_state = (self.state, self.text_matrix, self.line_matrix);
         self.state.matrix = form.matrix.concatenate(&self.state.matrix);
         if let Some(bounding_box) = form.bounding_box {

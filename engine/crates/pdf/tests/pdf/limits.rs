@@ -41,6 +41,14 @@ fn a_bomb_behind_two_filters_is_too_large() {
 }
 
 #[test]
+fn a_bomb_behind_a_text_filter_is_too_large() {
+    let mut builder = PdfBuilder::default();
+    let digits: String = create_deflate_bomb().iter().map(|byte| format!("{byte:02X}")).collect();
+    let contents = builder.add_stream("/Filter [/ASCIIHexDecode /FlateDecode]", digits + ">");
+    assert_eq!(read_page(builder.build_with_contents(&contents)).err(), Some(EngineError::TooLarge));
+}
+
+#[test]
 fn an_object_stream_bomb_is_too_large() {
     let mut builder = PdfBuilder::default();
     builder.add_stream("/Type /ObjStm /N 1 /First 4 /Filter /FlateDecode", create_deflate_bomb());

@@ -2,6 +2,7 @@
 
 mod annotations;
 mod builder;
+mod damage;
 mod document;
 mod fonts;
 mod graphics;

@@ -26,7 +26,7 @@ export interface TablePart {
   fontSize: number;
 }
 
-type CellMeasurer = (spans: Span[], isHeader: boolean) => WidthRange;
+type CellMeasurer = (spans: Span[]) => WidthRange;
 type ColumnRange = WidthRange & { index: number };
 
 /** For formats whose fonts the system chooses. One extra character allows for short words of wide letters. */
@@ -84,7 +84,7 @@ export async function layOutTable(
   const ranges = table.alignments.map((_, index) => ({ index, min: 1 + padding, max: 1 + padding }));
   for (const row of table.rows) {
     for (const range of ranges) {
-      const { min, max } = measureCell(row[range.index] ?? [], row === table.rows[0]);
+      const { min, max } = measureCell(row[range.index] ?? []);
       range.min = Math.max(range.min, Math.min(min, MAX_WORD_WIDTH) + padding);
       range.max = Math.max(range.max, Math.min(max, maxLineWidth) + padding);
     }

@@ -4,6 +4,7 @@ import type { Progress } from '../progress';
 import { readXmlFiles, splitXmlFile, type XmlFiles } from '../xmlFiles';
 import { ZipWriter } from '../zipWriter';
 import { ListNumbering } from './numbering';
+import { RowTemplates } from './rowTemplates';
 
 const DOCUMENT_PATH = 'word/document.xml';
 const NUMBERING_PATH = 'word/numbering.xml';
@@ -15,6 +16,7 @@ const TABLE_END = '</w:tbl>';
 
 /* A cost is the time that `docx` takes to pack something, in units of one character of text. */
 const ELEMENT_COST = 45;
+const TEMPLATE_CELL_COST = 2;
 const LIST_DEFINITION_COST = 1500;
 /** About 70 ms without a JIT compiler. */
 const MAX_CHUNK_COST = 14_000;
@@ -31,6 +33,7 @@ export class DocumentWriter {
   readonly numbering = new ListNumbering();
   private readonly zip: ZipWriter;
   private children: (Paragraph | Table)[] = [];
+  private rowTemplates = new RowTemplates();
   private chunkCost = 0;
   private isTableOpen = false;
   /** Their ids are random, so those of two chunks do not collide. */
@@ -64,6 +67,18 @@ export class DocumentWriter {
     this.chunkCost += spans.reduce((cost, span) => cost + ELEMENT_COST + span.text.length, ELEMENT_COST);
   }
 
+  startTable(): void {
+    this.rowTemplates.startTable();
+  }
+
+  /** Call it for every table row, in order. Returns whether the caller must add the row to its `Table`. */
+  registerRow(cells: Span[][], isHeader: boolean): boolean {
+    const hasTemplate = this.rowTemplates.addRow(cells, isHeader);
+    if (hasTemplate) this.chunkCost += cells.length * TEMPLATE_CELL_COST;
+    else for (const spans of cells) this.addCost(spans);
+    return !hasTemplate;
+  }
+
   /** A table that ends a chunk continues with the table that starts the next one. */
   async addChild(child: Paragraph | Table): Promise<void> {
     this.children.push(child);
@@ -89,7 +104,9 @@ export class DocumentWriter {
       numbering: this.numbering.takeChunkOptions(),
       sections: [{ children: this.children }],
     });
+    const { rowTemplates } = this;
     this.children = [];
+    this.rowTemplates = new RowTemplates();
     this.chunkCost = 0;
     // Empty overrides spare `docx` the compression of the files that the package already has.
     const overrides = Object.keys(this.emptyFiles)
@@ -104,6 +121,7 @@ export class DocumentWriter {
     let xml = this.numbering.mergeChunk(chunk, files[NUMBERING_PATH] ?? '', splitBody(files).content);
     if (this.isTableOpen) xml = TABLE_START.test(xml) ? xml.replace(TABLE_START, '') : TABLE_END + xml;
     this.isTableOpen = xml.endsWith(TABLE_END);
-    await this.zip.appendText(DOCUMENT_PATH, this.isTableOpen ? xml.slice(0, -TABLE_END.length) : xml);
+    if (this.isTableOpen) xml = xml.slice(0, -TABLE_END.length);
+    await this.zip.appendText(DOCUMENT_PATH, rowTemplates.insertRows(xml));
   }
 }

@@ -24,8 +24,8 @@ function createRow(
   };
   return new TableRow({
     tableHeader: isHeader || undefined,
-    children: columns.map(({ index }) => {
-      const spans = cells[index] ?? [];
+    children: columns.map(({ index }, cellIndex) => {
+      const spans = cells[cellIndex] ?? [];
       const paragraph = new Paragraph({
         style: 'TableText',
         alignment: table.alignments[index] ?? undefined,
@@ -68,14 +68,16 @@ export async function writeTable(
   const parts = await layOutTable(table, width, estimateCellWidth, progress);
   for (const part of parts) {
     let rows: TableRow[] = [];
-    for (const cells of header ? [header, ...body] : body) {
+    writer.startTable();
+    for (const row of header ? [header, ...body] : body) {
       if (writer.isChunkFull && rows.length > 0) {
         await writer.addChild(createTable(rows, part, indent, width));
         rows = [];
       }
-      rows.push(createRow(table, part, cells, cells === header));
-      for (const { index } of part.columns) writer.addCost(cells[index] ?? []);
-      await progress.advance(cells === header ? 0 : 1 / parts.length);
+      const isHeader = row === header;
+      const cells = part.columns.map(({ index }) => row[index] ?? []);
+      if (writer.registerRow(cells, isHeader)) rows.push(createRow(table, part, cells, isHeader));
+      await progress.advance(isHeader ? 0 : 1 / parts.length);
     }
     await writer.addChild(createTable(rows, part, indent, width));
     // Word merges two tables that no paragraph separates.

@@ -36,6 +36,36 @@ test('a table keeps its cells and marks its header row', async () => {
   );
 });
 
+test('rows of the same format keep their own text, with markup as text', async () => {
+  expect(await exportHtml('| | |\n|---|---|\n| a | *b* |\n| <w:t> & | *c\u0007d* |\n| $& | *e* |')).toBe(
+    '<table><tr><td><p>a</p></td><td><p><em>b</em></p></td></tr>' +
+      '<tr><td><p>&lt;w:t&gt; &amp;</p></td><td><p><em>c d</em></p></td></tr>' +
+      '<tr><td><p>$&amp;</p></td><td><p><em>e</em></p></td></tr></table>',
+  );
+});
+
+test('rows of alternating formats keep their order and their format', async () => {
+  const cells = [
+    ['a', '<p>a</p>'],
+    ['**b**', '<p><strong>b</strong></p>'],
+    ['c<br>d', '<p>c<br />d</p>'],
+    ['', ''],
+    ['[e](https://example.com/)', '<p><a href="https://example.com/">e</a></p>'],
+  ];
+  const rows = [...cells, ...cells];
+  expect(await exportHtml(`| |\n|---|\n${rows.map(([markdown]) => `| ${markdown} |\n`).join('')}`)).toBe(
+    `<table>${rows.map(([, html]) => `<tr><td>${html}</td></tr>`).join('')}</table>`,
+  );
+});
+
+test('a row takes the column alignment of its own table', async () => {
+  const content = await exportDocx('| |\n|--:|\n| a |\n\n| |\n|:-:|\n| b |');
+  expect(readZipEntry(content, 'word/document.xml').match(/(?<=<w:jc w:val=")\w+/g)).toEqual([
+    'right',
+    'center',
+  ]);
+});
+
 test('markup stays text, and characters that XML forbids become spaces', async () => {
   expect(await exportHtml('<w:p> & a\u0007b')).toBe('<p>&lt;w:p&gt; &amp; a b</p>');
 });
@@ -77,9 +107,10 @@ describe('a document of several chunks', () => {
   });
 
   test('keeps a table that spans chunks one table with one header', async () => {
-    expect(await exportHtml(`| A |\n|---|\n${repeatText((number) => `| ${number} |\n`)}`)).toBe(
+    const rowNumbers = Array.from({ length: 15_000 }, (_, index) => index);
+    expect(await exportHtml(`| A |\n|---|\n${rowNumbers.map((number) => `| ${number} |\n`).join('')}`)).toBe(
       '<table><thead><tr><th><p><strong>A</strong></p></th></tr></thead>' +
-        `<tbody>${repeatText((number) => `<tr><td><p>${number}</p></td></tr>`)}</tbody></table>`,
+        `<tbody>${rowNumbers.map((number) => `<tr><td><p>${number}</p></td></tr>`).join('')}</tbody></table>`,
     );
   });
 

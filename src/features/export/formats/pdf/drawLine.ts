@@ -49,26 +49,30 @@ function mergeRuns(line: Line): Segment[] {
   return segments;
 }
 
-function formatSegment(
+function drawSegment(
+  page: PageWriter,
   segment: Segment,
   lineLeft: number,
   baseline: number,
   fontSize: number,
   color: string,
-): string {
+): void {
   const { font, span } = segment;
   const slant = span.isItalic && !font.name.includes('Italic') ? SYNTHETIC_ITALIC_SLANT : 0;
-  const size = formatNumber(fontSize);
-  const formatMatrix = (x: number, y: number): string =>
-    `${size} 0 ${formatNumber(slant * fontSize)} ${size} ${formatNumber(lineLeft + x * fontSize)} ${formatNumber(baseline + y * fontSize)}`;
-  let operators = `BT/${font.resourceName} 1 Tf ${formatMatrix(segment.x, 0)} Tm[${segment.operands}]TJ ET`;
+  const origin = `${formatNumber(lineLeft + segment.x * fontSize)} ${formatNumber(baseline)}`;
+  const positioning = slant === 0 ? `${origin} Td` : `1 0 ${slant} 1 ${origin} Tm`;
+  let operators = `BT ${positioning}[${segment.operands}]TJ ET`;
   if (span.isBold && !font.name.includes('Bold')) {
     operators = `q ${formatColor(color)} RG ${formatNumber(SYNTHETIC_BOLD_STROKE * fontSize)} w 2 Tr ${operators} Q`;
   }
   for (const { outlineName, x, y } of segment.marks) {
-    operators += ` q ${formatMatrix(x + slant * y, y)} cm/${outlineName} Do Q`;
+    const markOrigin = [lineLeft + (x + slant * y) * fontSize, baseline + y * fontSize];
+    const matrix = [fontSize, 0, slant * fontSize, fontSize, ...markOrigin];
+    operators += ` q ${matrix.map(formatNumber).join(' ')} cm/${outlineName} Do Q`;
   }
-  return `${formatColor(color)} rg ${operators}`;
+  page.setFillColor(color);
+  page.setFont(font.resourceName, fontSize);
+  page.addOperators(operators);
 }
 
 /** Draws `line`, vertically centred in `box`. */
@@ -84,7 +88,7 @@ export function drawLine(page: PageWriter, line: Line, box: Box, style: LineStyl
   for (const segment of mergeRuns(line)) {
     const { href, isStruck } = segment.span;
     const color = isOpenableLink(href) ? PAGE_COLORS.link : style.color;
-    page.addOperators(formatSegment(segment, lineLeft, page.height - baselineTop, fontSize, color));
+    drawSegment(page, segment, lineLeft, page.height - baselineTop, fontSize, color);
     const left = lineLeft + segment.x * fontSize;
     const width = segment.width * fontSize;
     const height = DECORATION_THICKNESS * fontSize;

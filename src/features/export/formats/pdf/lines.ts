@@ -40,6 +40,11 @@ function replaceText({ span, level }: StyledWord, text: string, shaper: WordShap
   return { shape: shaper.shapeWord(text, shaper.fonts.getPrimaryFont(span), level % 2 === 1), span, level };
 }
 
+function trimWordEnd(word: StyledWord, shaper: WordShaper): StyledWord {
+  const text = word.shape.text.trimEnd();
+  return text === word.shape.text ? word : replaceText(word, text, shaper);
+}
+
 /** Splits each word that is wider than a line into its characters. */
 function splitWideWords(words: StyledWord[], maxWidth: number, shaper: WordShaper): StyledWord[] {
   const isWide = ({ shape }: StyledWord): boolean => shape.width - shape.trailingSpaceWidth > maxWidth;
@@ -84,7 +89,7 @@ export function breakLines(spans: Span[], maxWidth: number, shaper: WordShaper):
     const endIndex = findLineEnd(words, startIndex, maxWidth + WIDTH_TOLERANCE);
     const lineWords = words.slice(startIndex, endIndex);
     const lastWord = lineWords.pop();
-    if (lastWord) lineWords.push(replaceText(lastWord, lastWord.shape.text.trimEnd(), shaper));
+    if (lastWord) lineWords.push(trimWordEnd(lastWord, shaper));
     let width = 0;
     for (const word of lineWords) width += word.shape.width;
     lines.push({
@@ -99,10 +104,12 @@ export function breakLines(spans: Span[], maxWidth: number, shaper: WordShaper):
 
 export function measureSpans(spans: Span[], shaper: WordShaper): WidthRange {
   const range = { min: 0, max: 0 };
-  for (const line of breakLines(spans, Infinity, shaper)) {
-    range.max = Math.max(range.max, line.width);
-    for (const { shape } of line.words)
-      range.min = Math.max(range.min, shape.width - shape.trailingSpaceWidth);
+  let lineWidth = 0;
+  for (const { shape } of shapeSpans(spans, shaper)) {
+    const visibleWidth = shape.width - shape.trailingSpaceWidth;
+    range.min = Math.max(range.min, visibleWidth);
+    range.max = Math.max(range.max, lineWidth + visibleWidth);
+    lineWidth = shape.text === '\n' ? 0 : lineWidth + shape.width;
   }
   return range;
 }

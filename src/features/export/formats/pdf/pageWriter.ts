@@ -33,6 +33,8 @@ export class PageWriter {
   cursorTop = PAGE_MARGIN;
   private operators: string[] = [];
   private annotations: PDFRef[] = [];
+  /** The graphics state of the page. Setting only what changes leaves fewer bytes to compress. */
+  private state: { fillColor?: string; fontName?: string; fontSize?: number } = {};
 
   constructor(
     private readonly document: PDFDocument,
@@ -57,13 +59,27 @@ export class PageWriter {
     else this.cursorTop += gap;
   }
 
+  setFillColor(color: string): void {
+    if (color !== this.state.fillColor) this.operators.push(`${formatColor(color)} rg`);
+    this.state.fillColor = color;
+  }
+
+  setFont(resourceName: string, size: number): void {
+    if (resourceName === this.state.fontName && size === this.state.fontSize) return;
+    this.operators.push(`/${resourceName} ${formatNumber(size)} Tf`);
+    this.state.fontName = resourceName;
+    this.state.fontSize = size;
+  }
+
+  /** `operators` must leave the fill colour and the font as they are. */
   addOperators(operators: string): void {
     this.operators.push(operators);
   }
 
   fillBox({ left, top, width, height }: Box, color: string): void {
     const operands = [left, this.height - top - height, width, height].map(formatNumber).join(' ');
-    this.operators.push(`${formatColor(color)} rg ${operands} re f`);
+    this.setFillColor(color);
+    this.operators.push(`${operands} re f`);
   }
 
   addLink({ left, top, width, height }: Box, href: string): void {
@@ -91,6 +107,7 @@ export class PageWriter {
     catalog.Pages().pushLeafNode(context.register(leaf));
     this.operators = [];
     this.annotations = [];
+    this.state = {};
     this.cursorTop = PAGE_MARGIN;
   }
 }

@@ -1,4 +1,4 @@
-export type DecimalSeparator = '.' | ',';
+type DecimalSeparator = '.' | ',';
 
 export interface Amount {
   value: number;
@@ -16,12 +16,20 @@ const MAX_DIGIT_COUNT = 15;
 /** Telephone and account numbers are written as ten or more digits, or in groups with spaces or dots. */
 const IDENTIFIER = /^(\d{10,}|\d+( \d+)+|\d+(\.\d+){2,})$/;
 
-function parseWithSeparator(text: string, separator: DecimalSeparator): Amount | null {
+function quoteUnit(unit: string): string {
+  return unit === '' || unit.endsWith('%') ? unit : `"${unit}"`;
+}
+
+/** Returns the match of `AMOUNT`, which does not depend on the decimal separator. */
+function matchAmount(text: string): RegExpExecArray | null {
   const normalizedText = text.replace(/[\u00A0\u2009\u202F]/g, ' ');
   const match = AMOUNT.exec(normalizedText);
-  if (!match || IDENTIFIER.test(normalizedText)) return null;
+  return match && !IDENTIFIER.test(normalizedText) ? match : null;
+}
+
+function parseWithSeparator(match: RegExpExecArray, separator: DecimalSeparator): Amount | null {
   const [
-    ,
+    text,
     opening = '',
     outerSign = '',
     prefix = '',
@@ -39,10 +47,9 @@ function parseWithSeparator(text: string, separator: DecimalSeparator): Amount |
 
   const isPercentage = suffix.endsWith('%');
   const magnitude = Number(`${integer}.${fraction}e${isPercentage ? -2 : 0}`);
-  const quote = (unit: string): string => (unit === '' || unit.endsWith('%') ? unit : `"${unit}"`);
   const digitFormat =
     (integer === groupedInteger ? '0' : '#,##0') + (fraction && `.${'0'.repeat(fraction.length)}`);
-  const format = quote(prefix) + digitFormat + quote(suffix);
+  const format = quoteUnit(prefix) + digitFormat + quoteUnit(suffix);
   return {
     value: signCount > 0 ? -magnitude : magnitude,
     numberFormat: opening ? `${format};(${format})` : format,
@@ -59,8 +66,10 @@ export class AmountColumn {
   private usesComma = false;
 
   addText(text: string): void {
-    const dot = parseWithSeparator(text, '.');
-    const comma = parseWithSeparator(text, ',');
+    const match = matchAmount(text);
+    if (!match) return;
+    const dot = parseWithSeparator(match, '.');
+    const comma = parseWithSeparator(match, ',');
     this.usesDot ||= dot !== null && comma === null;
     this.usesComma ||= comma !== null && dot === null;
     this.hasAmounts ||= this.selectReading(dot, comma) !== null;
@@ -68,7 +77,8 @@ export class AmountColumn {
 
   /** Returns null where `text` must stay text. */
   parseAmount(text: string): Amount | null {
-    return this.selectReading(parseWithSeparator(text, '.'), parseWithSeparator(text, ','));
+    const match = matchAmount(text);
+    return match && this.selectReading(parseWithSeparator(match, '.'), parseWithSeparator(match, ','));
   }
 
   private selectReading(dot: Amount | null, comma: Amount | null): Amount | null {

@@ -1,6 +1,7 @@
 import type { FileSystem } from '@/services/fileSystem';
 import { readJsonFile, recoverJsonFile, removeJsonFile, TEMPORARY_SUFFIX, writeJsonFile } from './atomicFile';
 import {
+  bodyFileSchema,
   extractionFileSchema,
   FORMAT_VERSION,
   indexFileSchema,
@@ -58,6 +59,11 @@ export class ExtractionDirectory {
 
   readFile(id: string): Promise<ExtractionFile | null> {
     return readJsonFile(this.fileSystem, this.getUri(id, FILE_SUFFIX), extractionFileSchema);
+  }
+
+  async readMarkdown(id: string): Promise<string | null> {
+    const file = await readJsonFile(this.fileSystem, this.getUri(id, FILE_SUFFIX), bodyFileSchema);
+    return file && file.extraction.markdown;
   }
 
   writeFile(file: ExtractionFile): Promise<void> {

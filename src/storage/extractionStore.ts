@@ -53,6 +53,11 @@ export class ExtractionStore {
     return this.enqueue(() => this.readCurrent(id));
   }
 
+  /** Returns an empty string when the file of `id` is missing or damaged. */
+  readMarkdown(id: string): Promise<string> {
+    return this.enqueue(async () => (await this.directory.readMarkdown(id)) ?? '');
+  }
+
   add(extraction: Extraction, pages: PageResult[]): Promise<void> {
     return this.enqueue(async () => {
       const tables = deriveTables(extraction);

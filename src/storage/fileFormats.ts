@@ -19,6 +19,12 @@ export const extractionFileSchema = z.object({
   exportRecords: z.array(exportRecordSchema),
 });
 
+/** The body alone. Validating the tables of a large file would take most of the time to read it. */
+export const bodyFileSchema = z.object({
+  version: versionSchema,
+  extraction: extractionSchema.pick({ markdown: true }),
+});
+
 /** What a History row shows. Parsing an `Extraction` with it drops the other fields. */
 export const summarySchema = extractionSchema.pick({
   id: true,

@@ -36,6 +36,9 @@ test.each([
   ['snake_case', 'snake_case'],
   ["tenant's", 'tenant’s'],
   ['wall north', 'The north wall'],
+  ['2 * 3', '* a\n\n2 * 3'],
+  ['total', '|Item|Total|\n|-|-|'],
+  ['end', 'line\\\n**end**'],
   ['合同', '本合同自双方签字'],
 ])('%j matches the body %j', async (query, markdown) => {
   expect(await (await createSearch(markdown)).isMatch(query)).toBe(true);

@@ -1,18 +1,18 @@
 import type { ExtractionStore } from '@/storage/extractionStore';
 import type { ExtractionSummary } from '@/storage/fileFormats';
 import { createExcerpt, type Excerpt } from './excerpt';
-import { foldText, splitChunks, splitWords, stripMarkers } from './searchText';
+import { foldDistinctWords, foldText, splitChunks, stripMarkers } from './searchText';
 
 /** Half a frame. */
 const TIME_SLICE_MS = 8;
 
 /** Searches titles and bodies in short time slices. Each body is read once, on the first search that needs it. */
 export class HistorySearch {
-  /** The distinct folded words of each body, which take a fraction of the body's memory. */
+  /** The distinct folded words of each chunk of each body, which take about half of the body's memory. */
   private readonly vocabularies = new Map<string, Promise<string>>();
   private sliceStart = 0;
 
-  constructor(private readonly extractions: Pick<ExtractionStore, 'read'>) {}
+  constructor(private readonly extractions: Pick<ExtractionStore, 'readMarkdown'>) {}
 
   /** Call it when the extraction `id` changes. */
   invalidate(id: string): void {
@@ -38,7 +38,7 @@ export class HistorySearch {
 
   /** Prefers the whole phrase to a single term. Returns null when only the title matches. */
   async findExcerpt(id: string, terms: string[], signal: AbortSignal): Promise<Excerpt | null> {
-    const markdown = await this.readMarkdown(id);
+    const markdown = await this.extractions.readMarkdown(id);
     for (const term of new Set([terms.join(' '), ...terms])) {
       for (const chunk of splitChunks(markdown)) {
         await this.yieldIfBusy();
@@ -57,16 +57,12 @@ export class HistorySearch {
   }
 
   private async buildVocabulary(id: string): Promise<string> {
-    const words = new Set<string>();
-    for (const chunk of splitChunks(await this.readMarkdown(id))) {
+    const parts: string[] = [];
+    for (const chunk of splitChunks(await this.extractions.readMarkdown(id))) {
       await this.yieldIfBusy();
-      for (const word of splitWords(foldText(stripMarkers(chunk)))) words.add(word);
+      parts.push(foldDistinctWords(chunk));
     }
-    return [...words].join(' ');
-  }
-
-  private async readMarkdown(id: string): Promise<string> {
-    return (await this.extractions.read(id))?.extraction.markdown ?? '';
+    return parts.join('');
   }
 
   private async yieldIfBusy(): Promise<void> {

@@ -2,7 +2,7 @@
 const CHUNK_LENGTH = 24_000;
 
 const LINK_PATTERN = /\[([^[\]\n]*)\]\([^()\s]*\)/g;
-const LINE_MARKER_PATTERN = /^(?:[ \t]*(?:#{1,6}|[-+>]) )+|^[ |:-]{3,}$|^```.*$/gm;
+const LINE_MARKER_PATTERN = /\n(?:(?:[ \t]*(?:#{1,6}|[-+>]) )+|[ |:-]{3,}$|```.*$)/gm;
 const CELL_BOUNDARY_PATTERN = /(\\\|)| ?\| ?|<br>/g;
 /** Group 1 is an escaped character and group 2 is an asterisk that stands alone. Both are text. */
 const INLINE_MARKER_PATTERN = /\\([!-/:-@[-`{-~\n])|( \* )|[*`]|~~|\b_+|_+\b/g;
@@ -24,13 +24,21 @@ const EQUIVALENTS: Record<string, string> = {
 };
 const EQUIVALENT_PATTERN = new RegExp(`[${Object.keys(EQUIVALENTS).join('')}]`, 'g');
 
-/** Removes Markdown markers without parsing, which would cost a hundred times as much. */
-export function stripMarkers(markdown: string): string {
-  return markdown
-    .replace(LINK_PATTERN, '$1')
-    .replace(LINE_MARKER_PATTERN, '')
+/** Removes the markers that depend on their position in the line, or that enclose spaces. */
+function stripLineMarkers(markdown: string): string {
+  // A pattern that starts with a line feed is three times as fast as one that starts with "^".
+  return `\n${markdown}`.replace(LINK_PATTERN, '$1').replace(LINE_MARKER_PATTERN, '\n').slice(1);
+}
+
+function stripWordMarkers(text: string): string {
+  return text
     .replace(CELL_BOUNDARY_PATTERN, (_, escapedPipe?: string) => escapedPipe ?? ' ')
     .replace(INLINE_MARKER_PATTERN, '$1$2');
+}
+
+/** Removes Markdown markers without parsing, which would cost a hundred times as much. */
+export function stripMarkers(markdown: string): string {
+  return stripWordMarkers(stripLineMarkers(markdown));
 }
 
 /** Removes the differences that a search ignores: case, accents and ligatures. */
@@ -42,13 +50,18 @@ export function foldText(text: string): string {
     .replace(EQUIVALENT_PATTERN, (character) => EQUIVALENTS[character] ?? character);
 }
 
-export function splitWords(text: string): string[] {
-  return text.split(/\s+/).filter(Boolean);
-}
-
 /** Returns the folded words of `query`. A document matches when it contains all of them. */
 export function parseQuery(query: string): string[] {
-  return splitWords(foldText(stripMarkers(query)));
+  return foldText(stripMarkers(query)).split(/\s+/).filter(Boolean);
+}
+
+/**
+ * Returns the distinct words of `markdown`, folded and without markers.
+ * Patterns are slow without a JIT compiler, so most of them run after the repeated words are dropped.
+ */
+export function foldDistinctWords(markdown: string): string {
+  const words = new Set(stripLineMarkers(markdown).replaceAll('\n', ' ').split(' '));
+  return foldText(stripWordMarkers(` ${[...words].join(' ')} `));
 }
 
 /** Splits `markdown` at line ends, or at spaces within a very long line. */

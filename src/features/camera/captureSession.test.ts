@@ -62,3 +62,24 @@ test('Retake replaces the page that was selected when it began', async () => {
   await retake;
   expect(listNames()).toEqual(['a', 'c']);
 });
+
+describe('after a kill', () => {
+  async function restorePages(fileSystem) {
+    const session = new CaptureSession(createExtractionServices(fileSystem.restart()));
+    await session.restore();
+    return session.state.getState().pages;
+  }
+
+  test('at the crop step, the last photo is restored too', async () => {
+    const { session, fileSystem } = await capturePages('a', 'b');
+    expect(await restorePages(fileSystem)).toEqual(session.state.getState().pages);
+  });
+
+  test('during the extraction, the pages are restored as they were ordered and rotated', async () => {
+    const { session, fileSystem } = await capturePages('a', 'b');
+    session.rotateSelectedPage();
+    session.moveSelectedPage(-1);
+    await session.rectifyPages();
+    expect(await restorePages(fileSystem)).toEqual(session.state.getState().pages);
+  });
+});

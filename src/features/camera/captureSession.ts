@@ -3,6 +3,7 @@ import { MAX_CAMERA_PAGE_COUNT, type SourceFile } from '@/domain/source';
 import { createDocumentEngine, type DocumentEngine, type PageCorners } from '@/services/documentEngine';
 import type { Services } from '@/services/services';
 import { getCacheDirectory } from '@/storage/cacheDirectories';
+import { createSerialQueue } from '@/storage/serialQueue';
 import { orderFromTopLeft, WHOLE_PHOTO } from './cropGeometry';
 import { readSavedPages, writeSavedPages, type CapturedPage } from './savedPages';
 
@@ -22,15 +23,20 @@ export class CaptureSession {
 
   private readonly directory: string;
   private readonly engine: DocumentEngine;
+  private readonly enqueue = createSerialQueue();
 
   constructor(private readonly services: CaptureServices) {
     this.directory = getCacheDirectory(services.fileSystem, 'camera');
     this.engine = createDocumentEngine(services.engineTransport, services.createId);
   }
 
-  /** Writes the list of pages. Android may kill the app while the system camera is open. */
+  /**
+   * Writes the list of pages, for the launch after a kill. It never rejects, because the capture works without it.
+   * Call it before the system camera opens, when Android is most likely to kill the app.
+   */
   save(): Promise<void> {
-    return writeSavedPages(this.services.fileSystem, this.state.getState().pages);
+    const { fileSystem } = this.services;
+    return this.enqueue(() => writeSavedPages(fileSystem, this.state.getState().pages)).catch(() => {});
   }
 
   async restore(): Promise<void> {
@@ -43,6 +49,7 @@ export class CaptureSession {
     const { pages } = this.state.getState();
     if (pages.length >= MAX_CAMERA_PAGE_COUNT) return;
     this.state.setState({ pages: [...pages, page], selectedIndex: pages.length });
+    await this.save();
   }
 
   async replaceSelectedPage(file: SourceFile): Promise<void> {
@@ -53,6 +60,7 @@ export class CaptureSession {
     this.state.setState((state) => ({
       pages: state.pages.map((page) => (page.photo.uri === oldUri ? newPage : page)),
     }));
+    await this.save();
   }
 
   selectPage(selectedIndex: number): void {
@@ -82,10 +90,12 @@ export class CaptureSession {
       pages: pages.filter((_, index) => index !== selectedIndex),
       selectedIndex: Math.max(0, Math.min(selectedIndex, pages.length - 2)),
     });
+    void this.save();
   }
 
   /** Writes each page cropped, upright and perspective-corrected, and returns the files in page order. */
   async rectifyPages(): Promise<string[]> {
+    await this.save();
     const uris: string[] = [];
     for (const { photo, corners, quarterTurns } of this.state.getState().pages) {
       const targetUri = `${this.directory}page-${uris.length}.jpg`;
@@ -97,7 +107,7 @@ export class CaptureSession {
 
   /** Removes the session's files. It never rejects, because the next launch removes whatever stays. */
   removeFiles(): Promise<void> {
-    return this.services.fileSystem.remove(this.directory).catch(() => {});
+    return this.enqueue(() => this.services.fileSystem.remove(this.directory)).catch(() => {});
   }
 
   private async preparePage(file: SourceFile): Promise<CapturedPage> {

@@ -1,4 +1,4 @@
-/** Hands exported files to the system. Each file keeps the name that its URI ends with. */
+/** Hands exported files to the system. Each keeps the name that its URI ends with, and may be removed afterwards. */
 export interface FileSharing {
   /** Opens the share sheet. Resolves with false when the system reports that the user dismissed it. */
   shareFiles(uris: string[], mimeType: string): Promise<boolean>;

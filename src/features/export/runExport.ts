@@ -18,7 +18,7 @@ const MIME_TYPES: Record<ExportFormat, string> = {
 
 export type Destination = 'share' | 'files' | 'photos';
 
-export interface ExportJob {
+interface ExportJob {
   format: ExportFormat;
   destination: Destination;
   baseName: string;
@@ -66,15 +66,12 @@ async function deliverFiles(
 /** Builds the files and hands them to the system. Resolves with false when the user dismisses its dialog. */
 export async function runExport(job: ExportJob, services: Services): Promise<boolean> {
   const directoryUri = `${getCacheDirectory(services.fileSystem, 'exports')}${services.createId()}/`;
-  let isDelivered = false;
   try {
     const uris = await writeFiles(job, directoryUri, services);
     await job.options.progress.finish();
-    isDelivered = await deliverFiles(uris, job, services);
-    return isDelivered;
+    return await deliverFiles(uris, job, services);
   } finally {
-    // On Android the receiving app may still be reading a shared file. The next launch removes what is left.
-    const isInUse = isDelivered && job.destination === 'share';
-    if (!isInUse) await Promise.allSettled([services.fileSystem.remove(directoryUri)]);
+    // The next launch removes whatever stays.
+    await services.fileSystem.remove(directoryUri).catch(() => {});
   }
 }

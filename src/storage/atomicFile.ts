@@ -30,8 +30,15 @@ export async function recoverJsonFile(fileSystem: FileSystem, uri: string): Prom
 /** Replaces `uri` so that an interruption at any step leaves the old or the new `value` whole. */
 export async function writeJsonFile(fileSystem: FileSystem, uri: string, value: object): Promise<void> {
   await recoverJsonFile(fileSystem, uri);
-  await fileSystem.write(uri + TEMPORARY_SUFFIX, JSON.stringify(value));
-  await fileSystem.move(uri + TEMPORARY_SUFFIX, uri);
+  const temporaryUri = uri + TEMPORARY_SUFFIX;
+  try {
+    await fileSystem.write(temporaryUri, JSON.stringify(value));
+  } catch (error) {
+    // On a full disk, the partial file holds the last free space.
+    await fileSystem.remove(temporaryUri);
+    throw error;
+  }
+  await fileSystem.move(temporaryUri, uri);
 }
 
 /** Returns null when `uri` is missing, unreadable, or does not match `schema`. */

@@ -100,8 +100,8 @@ export class ExtractionStore {
       this.setSummaries(summaries.filter((summary) => summary.id !== id));
       this.notifyChange(id);
     });
-    await this.flushIndex();
-    await this.originals.remove(id);
+    // The original goes first, since a full disk needs its space for the new index.
+    await this.originals.remove(id).finally(() => this.flushIndex());
   }
 
   removeAll(): Promise<void> {

@@ -111,3 +111,38 @@ test('the next launch removes the working files of a killed extraction', async (
   await openTestStorage(fileSystem);
   expect(fileSystem.listUris(fileSystem.cacheDirectory)).toEqual([]);
 });
+
+describe('on a full disk', () => {
+  async function openFullDisk(freeSize: number) {
+    const fileSystem = await createFileSystem();
+    const storage = await openTestStorage(fileSystem);
+    fileSystem.capacity = fileSystem.getUsedSize() + freeSize;
+    return { fileSystem, storage };
+  }
+
+  test('a failed autosave keeps the saved version', async () => {
+    const { fileSystem, storage } = await openFullDisk(100);
+    await expect(saveEdit(storage)).rejects.toThrow('full');
+    expect(await readAfterRestart(fileSystem)).toEqual([OLD]);
+  });
+
+  test('a failed autosave leaves no partial file', async () => {
+    const { fileSystem, storage } = await openFullDisk(100);
+    await saveEdit(storage).catch(() => {});
+    expect(fileSystem.listUris('').filter((uri) => uri.endsWith('.tmp'))).toEqual([]);
+  });
+
+  test('History opens although its index cannot be rebuilt', async () => {
+    const { fileSystem } = await openFullDisk(0);
+    fileSystem.files.delete('file:///documents/index.json');
+    fileSystem.capacity = fileSystem.getUsedSize();
+    const { extractions } = await openTestStorage(fileSystem);
+    expect(extractions.list.getState().summaries).toHaveLength(1);
+  });
+
+  test('a deletion leaves no trace of the extraction', async () => {
+    const { fileSystem, storage } = await openFullDisk(0);
+    await storage.extractions.remove('first');
+    expect(JSON.stringify([...fileSystem.files])).not.toContain('first');
+  });
+});

@@ -56,7 +56,7 @@ export class OriginalStore {
     return this.fileSystem.remove(this.rootUri);
   }
 
-  /** Removes what an interrupted deletion left: the originals whose ID is not in `extractionIds`. */
+  /** Removes what an interrupted extraction or deletion left: the originals whose ID is not in `extractionIds`. */
   async removeOrphans(extractionIds: ReadonlySet<string>): Promise<void> {
     for (const id of await this.fileSystem.list(this.rootUri)) {
       if (!extractionIds.has(id)) await this.remove(id);

@@ -11,6 +11,9 @@ export class MemoryFileSystem implements FileSystem {
   /** Called before each step that changes a file. It throws to simulate a failure. */
   beforeStep: (uri: string) => void = () => {};
 
+  /** The size of the disk, in characters. A write past it leaves the part that fits. */
+  capacity = Infinity;
+
   constructor(readonly files = new Map<string, string>()) {}
 
   /** Makes the step `stepIndex` from now fail, and with `isKill` every later one too. */
@@ -29,6 +32,10 @@ export class MemoryFileSystem implements FileSystem {
     return new MemoryFileSystem(new Map(this.files));
   }
 
+  getUsedSize() {
+    return [...this.files.values()].reduce((size, content) => size + content.length, 0);
+  }
+
   listUris(prefix: string) {
     return [...this.files.keys()].filter((uri) => uri.startsWith(prefix));
   }
@@ -45,9 +52,12 @@ export class MemoryFileSystem implements FileSystem {
   async write(uri: string, content: string | Uint8Array) {
     const text = typeof content === 'string' ? content : new TextDecoder().decode(content);
     this.beforeStep(uri);
-    this.files.set(uri, text.slice(0, text.length / 2));
+    this.files.delete(uri);
+    const fittingText = text.slice(0, Math.max(0, this.capacity - this.getUsedSize()));
+    this.files.set(uri, fittingText.slice(0, text.length / 2));
     this.beforeStep(uri);
-    this.files.set(uri, text);
+    this.files.set(uri, fittingText);
+    if (fittingText !== text) throw new Error('The disk is full');
   }
 
   async copy(sourceUri: string, targetUri: string) {

@@ -1,5 +1,5 @@
 import { ExtractionError } from '@/domain/extractionError';
-import type { Extraction, OcrDpi } from '@/domain/model';
+import type { Extraction, OcrDpi, Settings } from '@/domain/model';
 import { getOcrDpi, getPlan } from '@/domain/plan';
 import { incrementUsage } from '@/domain/quota';
 import type { ExtractionSource } from '@/domain/source';
@@ -7,6 +7,7 @@ import { getHostName } from '@/domain/webAddress';
 import type { FileSystem } from '@/services/fileSystem';
 import type { Services } from '@/services/services';
 import { getCacheDirectory } from '@/storage/cacheDirectories';
+import type { Original } from '@/storage/originalStore';
 import type { Storage } from '@/storage/storage';
 import { runPipeline } from './pipeline/runPipeline';
 import type { PipelineOptions, PipelineResult, PipelineServices } from './pipeline/types';
@@ -59,15 +60,11 @@ function createExtraction(job: ExtractionJob, result: PipelineResult, ocrDpi: Oc
   };
 }
 
-async function keepOriginal(id: string, result: PipelineResult, storage: Storage): Promise<void> {
-  const [firstUri] = result.originalUris;
-  if (firstUri === undefined || !storage.settings.get().keepsOriginals) return;
-  await storage.originals.keep(
-    id,
-    result.sourceType === 'pdf'
-      ? { kind: 'pdf', uri: firstUri }
-      : { kind: 'images', uris: result.originalUris },
-  );
+/** Returns null where the source has no original, or the user keeps none. */
+function selectOriginal({ sourceType, originalUris }: PipelineResult, settings: Settings): Original | null {
+  const [firstUri] = originalUris;
+  if (firstUri === undefined || !settings.keepsOriginals) return null;
+  return sourceType === 'pdf' ? { kind: 'pdf', uri: firstUri } : { kind: 'images', uris: originalUris };
 }
 
 /** The copy that a picker or a share made must not outlive the extraction. */
@@ -96,18 +93,24 @@ export async function extractDocument(
 
     const extraction = createExtraction(job, result, ocrDpi, clock.getNow());
     const pages = result.pages.map((page) => ({ ...page, extractionId: job.id }));
-    await storage.extractions.add(extraction, pages).catch(async () => {
-      // On a full disk, the working copy of the original makes room for the text.
-      await fileSystem.remove(workDirectory);
+    const original = selectOriginal(result, storage.settings.get());
+    let isOriginalLost = false;
+    try {
+      // The original goes first: after a kill between the two, the next launch removes it as an orphan.
+      if (original) await storage.originals.keep(job.id, original);
       await storage.extractions.add(extraction, pages);
-    });
+    } catch {
+      // On a full disk, the text needs the space of the original.
+      await Promise.all([storage.originals.remove(job.id), fileSystem.remove(workDirectory)]);
+      await storage.extractions.add(extraction, pages);
+      isOriginalLost = original !== null;
+    }
 
-    const [original] = await Promise.allSettled([
-      keepOriginal(job.id, result, storage),
+    await Promise.allSettled([
       removeIncomingCopy(job.source, fileSystem),
       !job.isSample && storage.usage.set(incrementUsage(storage.usage.get(), clock.getNow())),
     ]);
-    return { isOriginalLost: original.status === 'rejected' };
+    return { isOriginalLost };
   } catch (error) {
     throw error instanceof ExtractionError ? error : new ExtractionError('WRITE_FAILED');
   } finally {

@@ -26,7 +26,7 @@ pub struct AnalyzedPage {
     /// For a page routed to OCR, the layout of its short text layer. It is empty when that does not decode.
     pub layout: PageLayout,
     pub method: PageMethod,
-    /// The number of non-whitespace characters in the page's text.
+    /// An OCR result replaces `layout` when it has more non-whitespace characters than this.
     pub char_count: usize,
 }
 
@@ -90,10 +90,9 @@ fn analyze_pending_pages(
         if page_index >= page_count {
             return Ok(pages);
         }
-        let PdfPage { content, method, is_damaged } = reader.read_page(page_index)?;
+        let PdfPage { content, method, trusted_char_count, is_damaged } = reader.read_page(page_index)?;
         let method = if force_ocr { PageMethod::Ocr } else { method };
-        let page =
-            AnalyzedPage { layout: analyze_page(&content), method, char_count: content.text.chars().count() };
+        let page = AnalyzedPage { layout: analyze_page(&content), method, char_count: trusted_char_count };
         pages.push(IndexedPage { page_index, page, is_damaged });
         job.report_progress(PageProgress { page_index, page_count, method });
     }

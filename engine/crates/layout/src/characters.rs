@@ -65,6 +65,16 @@ pub fn ends_sentence(text: &str) -> bool {
     )
 }
 
+/// Whether `text` ends in an abbreviation that a number follows, as in "see Fig.".
+pub fn ends_with_reference_label(text: &str) -> bool {
+    const LABELS: [&str; 14] = [
+        "fig.", "figs.", "tab.", "eq.", "eqs.", "sec.", "ch.", "ref.", "no.", "vol.", "p.", "pp.", "abb.",
+        "nr.",
+    ];
+    let last_word = text.rsplit([' ', '(']).next().unwrap_or_default();
+    LABELS.iter().any(|label| label.eq_ignore_ascii_case(last_word))
+}
+
 pub fn starts_lowercase(text: &str) -> bool {
     text.starts_with(char::is_lowercase)
 }

@@ -9,7 +9,7 @@ use crate::glyph::PageGlyphs;
 use crate::matrix::Matrix;
 use crate::orientation::turn_page_upright;
 use crate::preflight::{has_missing_element, is_truncated};
-use crate::routing::route_page;
+use crate::routing::{has_shifted_letters, route_page};
 use crate::stream::Integrity;
 use crate::words::{build_words, mark_struck_words};
 
@@ -22,6 +22,8 @@ pub struct PdfPage {
     pub content: PageContent,
     /// [`PageMethod::Ocr`] when the text layer does not hold the page's content.
     pub method: PageMethod,
+    /// An OCR result replaces the text layer when it has more non-whitespace characters than this.
+    pub trusted_char_count: usize,
     /// The page's content is damaged, so a part of its text may be missing or wrong.
     pub is_damaged: bool,
 }
@@ -106,7 +108,10 @@ impl<'a> PageReader<'a> {
         if damage.integrity == Integrity::Damaged && method == PageMethod::Ocr && !has_images {
             return Err(EngineError::Corrupt);
         }
-        Ok(PdfPage { content, method, is_damaged })
+        // A layer with wrong letters is still better than the result of a recognizer that lacks its script.
+        let trusted_char_count =
+            content.text.chars().count() / if has_shifted_letters(&content, &counts) { 2 } else { 1 };
+        Ok(PdfPage { content, method, trusted_char_count, is_damaged })
     }
 }
 

@@ -3,13 +3,17 @@
 use plainleaf_model::{PageContent, PageMethod, ShapeKind};
 
 use crate::glyph::{PageGlyphs, UNDECODED};
-use crate::words::GlyphCounts;
+use crate::words::{GlyphCounts, is_right_to_left};
 
 const MIN_CHARACTER_COUNT: usize = 20;
 /// Formulas and symbols leave a few glyphs undecoded. A larger share means that a text font does not decode.
 const MAX_UNDECODED_SHARE: f32 = 0.15;
 /// Inside words they are missing letters. One unmapped ligature stays below this share.
 const MAX_MISSING_LETTER_SHARE: f32 = 0.04;
+/// This many words are a heading or a sidebar in a font that does not decode, however small their share.
+const MIN_LOST_WORD_COUNT: usize = 3;
+/// A few letters can be missing from Arabic text because of one unmapped ligature.
+const MIN_MISSING_ARABIC_LETTER_COUNT: usize = 8;
 const MAX_USABLE_UNDECODED_SHARE: f32 = 0.5;
 /// A scan fills its page, apart from margins and a different aspect ratio.
 const MIN_SCAN_AREA_SHARE: f32 = 0.6;
@@ -21,6 +25,14 @@ const MIN_SAMPLE_LENGTH: usize = 60;
 const MAX_SYMBOL_SHARE: f32 = 0.25;
 /// Languages in Latin script have 30 to 50 percent vowels. Codes at an offset from ASCII give about 15.
 const MIN_VOWEL_SHARE: f32 = 0.22;
+
+/// Word builds its `ToUnicode` CMap by pairing glyphs with characters, and the strokes that justify Arabic shift
+/// the pairs. Some letters are then missing, and many of the others are wrong.
+pub fn has_shifted_letters(content: &PageContent, counts: &GlyphCounts) -> bool {
+    let is_in_word = |(offset, _): &(usize, &str)| content.text[..*offset].ends_with(is_right_to_left);
+    counts.undecoded >= MIN_MISSING_ARABIC_LETTER_COUNT
+        && content.text.match_indices(UNDECODED).filter(is_in_word).count() >= MIN_MISSING_ARABIC_LETTER_COUNT
+}
 
 /// Also removes a text layer that mostly does not decode, so that it is never preferred to the OCR result.
 pub fn route_page(content: &mut PageContent, page_glyphs: &PageGlyphs, counts: &GlyphCounts) -> PageMethod {
@@ -35,6 +47,8 @@ pub fn route_page(content: &mut PageContent, page_glyphs: &PageGlyphs, counts: &
         && content.text.matches(UNDECODED).count() as f32 > MAX_MISSING_LETTER_SHARE * counts.total as f32;
     if has_too_little_text
         || has_missing_letters
+        || counts.lost_words >= MIN_LOST_WORD_COUNT
+        || has_shifted_letters(content, counts)
         || undecoded_share > MAX_UNDECODED_SHARE
         || is_stamped_scan(content, counts)
     {

@@ -2,9 +2,9 @@
 
 use std::hash::BuildHasher;
 
-use plainleaf_model::StructureRole;
+use plainleaf_model::{RichText, StructureRole};
 use rayon::prelude::*;
-use rustc_hash::{FxBuildHasher, FxHashMap};
+use rustc_hash::{FxBuildHasher, FxHashMap, FxHashSet};
 
 use super::MIN_PARALLEL_PAGE_COUNT;
 use crate::characters::{ends_sentence, parse_page_number, starts_lowercase};
@@ -47,6 +47,8 @@ struct Candidate {
     is_bare_number: bool,
     /// Two candidates repeat each other when they share a key.
     keys: Vec<Key>,
+    /// For a running head, a hash of its edge and of its text without the page number.
+    template: Option<u64>,
 }
 
 #[derive(Clone, Copy, PartialEq, Eq, Hash)]
@@ -129,7 +131,7 @@ fn find_candidates(page: &PageLayout, page_index: usize, body_font: &Font) -> Ve
         if is_large && edge == Edge::Top && !is_artifact {
             return None;
         }
-        let keys = create_keys(paragraph, edge, page_index);
+        let (keys, template) = create_keys(paragraph, edge, page_index);
         let is_bare_number = parse_page_number(&paragraph.text.text).is_some();
         let is_separated = is_separated || is_bare_number;
         Some(Candidate {
@@ -141,6 +143,7 @@ fn find_candidates(page: &PageLayout, page_index: usize, body_font: &Font) -> Ve
             is_separated,
             is_bare_number,
             keys,
+            template,
         })
     };
     let mut candidates: Vec<Candidate> =
@@ -154,7 +157,8 @@ fn find_candidates(page: &PageLayout, page_index: usize, body_font: &Font) -> Ve
 }
 
 /// Returns a key for the exact text, and one for each reading of a number in it as the page number.
-fn create_keys(paragraph: &Paragraph, edge: Edge, page_index: usize) -> Vec<Key> {
+/// The second value is [`Candidate::template`].
+fn create_keys(paragraph: &Paragraph, edge: Edge, page_index: usize) -> (Vec<Key>, Option<u64>) {
     let tokens: Vec<&str> = paragraph
         .text
         .text
@@ -162,23 +166,30 @@ fn create_keys(paragraph: &Paragraph, edge: Edge, page_index: usize) -> Vec<Key>
         .filter(|token| !token.is_empty())
         .collect();
     let mut keys = vec![Key::Text(edge, FxBuildHasher.hash_one(&tokens))];
+    let mut template = None;
     let numbers =
         tokens.iter().enumerate().filter_map(|(index, token)| Some((index, parse_page_number(token)?)));
     for (index, number) in numbers.take(MAX_NUMBER_COUNT) {
         let offset = i64::from(number) - page_index as i64;
         keys.push(Key::Text(edge, FxBuildHasher.hash_one((offset, &tokens[..index], &tokens[index + 1..]))));
-        // A page number tabbed away from a section title marks a running head, although the title changes.
-        let is_at_line_end = index == 0 || index == tokens.len() - 1;
-        let is_running_head = paragraph.has_tab_gap
+        // A page number set apart from a section title marks a running head, although the title changes.
+        let is_running_head = (index == 0 || index == tokens.len() - 1)
             && paragraph.line_count == 1
-            && is_at_line_end
+            && (paragraph.has_tab_gap || is_only_bold_word(paragraph, tokens[index]))
             && !ends_sentence(&paragraph.text.text);
-
         if is_running_head || tokens.len() == 1 {
             keys.push(Key::PageNumberOffset(offset));
         }
+        if is_running_head && tokens.len() > 1 {
+            template = Some(FxBuildHasher.hash_one((edge, &tokens[..index], &tokens[index + 1..])));
+        }
     }
-    keys
+    (keys, template)
+}
+
+fn is_only_bold_word(paragraph: &Paragraph, word: &str) -> bool {
+    let RichText { text, spans } = &paragraph.text;
+    matches!(&spans[..], [span] if span.style.is_bold && text[span.range.clone()] == *word)
 }
 
 fn find_repeats(candidates: &[Candidate], page_count: usize) -> Vec<bool> {
@@ -189,6 +200,7 @@ fn find_repeats(candidates: &[Candidate], page_count: usize) -> Vec<bool> {
         }
     }
     let mut is_repeated = vec![false; candidates.len()];
+    let mut numbered_templates = FxHashSet::default();
     for (key, group) in &groups {
         let is_frequent = group.len() >= MIN_UNSEPARATED_PAGE_COUNT && 2 * group.len() >= page_count;
         for (position, &index) in group.iter().enumerate() {
@@ -210,8 +222,16 @@ fn find_repeats(candidates: &[Candidate], page_count: usize) -> Vec<bool> {
                     |part: &Candidate| matches!(key, Key::PageNumberOffset(_)) && part.is_bare_number;
                 is_repeated[index] |= is_same_position || is_moved_number(candidate);
                 is_repeated[other_index] |= is_same_position || is_moved_number(other);
+                if is_same_position && matches!(key, Key::PageNumberOffset(_)) {
+                    numbered_templates.extend([candidate.template, other.template].into_iter().flatten());
+                }
             }
         }
+    }
+    // A running head that counts with the pages somewhere is one also where the count jumps, as in an excerpt.
+    for (candidate, is_repeated) in candidates.iter().zip(&mut is_repeated) {
+        *is_repeated |= candidate.is_separated
+            && candidate.template.is_some_and(|template| numbered_templates.contains(&template));
     }
     is_repeated
 }

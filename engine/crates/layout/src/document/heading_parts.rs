@@ -13,6 +13,8 @@ use crate::text_edits::append_wrapped;
 const MAX_NUMBER_DISTANCE_EM: f32 = 2.0;
 /// Display type can be leaded up to twice its size.
 const MAX_LINE_GAP_EM: f32 = 1.0;
+/// The centered lines of a title page can be double-spaced.
+const MAX_CENTERED_LINE_GAP_EM: f32 = 1.4;
 const MAX_SOLID_GAP_EM: f32 = 0.15;
 
 pub fn join_heading_parts(pages: &mut [PageLayout], body_font: &Font) {
@@ -39,7 +41,7 @@ fn is_continued(element: &Element, next: &Element, body_font: &Font) -> bool {
     let is_title_part = |part: &Paragraph| {
         is_display_size(&part.font, body_font) && !part.is_contents_entry && !part.is_prose()
     };
-    if next.zone != Zone::Body
+    if !matches!(next.zone, Zone::Body | Zone::Header)
         || !is_title_part(second)
         || second.marker.is_some()
         || count_letters(&second.text.text) == 0
@@ -61,11 +63,14 @@ fn is_continued(element: &Element, next: &Element, body_font: &Font) -> bool {
         && (first.font.id, first.font.color) == (second.font.id, second.font.color);
     let is_below =
         next.bounds.top > element.bounds.center_y() && element.bounds.horizontal_overlap(&next.bounds) > 0.0;
+    let is_centered = (element.bounds.center_x() - next.bounds.center_x()).abs()
+        < MAX_SOLID_GAP_EM * second.font.size
+        && (element.bounds.left - next.bounds.left).abs() > second.font.size;
     is_title_part(first)
         && !second.text.text.contains(|character: char| character.is_ascii_digit())
         && has_same_font
         && is_below
-        && is_within(MAX_LINE_GAP_EM)
+        && is_within(if is_centered { MAX_CENTERED_LINE_GAP_EM } else { MAX_LINE_GAP_EM })
         && !ends_sentence(&first.text.text)
         && !is_division_label(&first.text.text)
 }

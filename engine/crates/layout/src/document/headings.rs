@@ -44,7 +44,9 @@ pub fn find_headings(pages: &[PageLayout], body_font: &Font, outline: &[OutlineE
         headings.extend(candidates.iter().filter_map(|(candidate, is_typographic)| {
             create_heading(candidate, *is_typographic, page_index, &mut outline)
         }));
-        if page_index == 0 && pages.len() > 1 && is_cover(&pages[0]) {
+        // A single page of labels can also be a menu or a notice, where each heading has several lines under it.
+        let is_mostly_headings = || 2 * headings.len() >= pages[0].elements.len();
+        if page_index == 0 && is_cover(&pages[0]) && (pages.len() > 1 || is_mostly_headings()) {
             keep_cover_title(&mut headings, body_font);
         }
     }

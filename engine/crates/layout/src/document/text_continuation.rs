@@ -1,7 +1,7 @@
 //! Joins the parts of a paragraph or listing that a column break, a page break or a float divides.
 
 use super::continuation::Transition;
-use crate::characters::{ends_sentence, is_cjk, is_hyphen, starts_lowercase};
+use crate::characters::{ends_sentence, ends_with_reference_label, is_cjk, is_hyphen, starts_lowercase};
 use crate::element::{Listing, MIN_INDENT_EM, Paragraph};
 use crate::marker::starts_with_caption_label;
 use crate::text_edits::append_wrapped;
@@ -56,8 +56,12 @@ fn is_adjacent(first: &Paragraph, second: &Paragraph, transition: &Transition) -
 }
 
 fn continues_sentence(first: &Paragraph, second: &Paragraph) -> bool {
-    !ends_sentence(&first.text.text)
-        && (starts_lowercase(&second.text.text) || first.text.text.ends_with(is_hyphen))
+    let (head, tail) = (&first.text.text, &second.text.text);
+    if ends_sentence(head) {
+        ends_with_reference_label(head) && tail.starts_with(|first: char| first.is_ascii_digit())
+    } else {
+        starts_lowercase(tail) || head.ends_with(is_hyphen)
+    }
 }
 
 /// Decides by geometry where the wording does not: before a capital, a number, or a script without letter case.

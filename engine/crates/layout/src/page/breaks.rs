@@ -94,7 +94,7 @@ fn keep_longest_lines(stack: &StackLines, breaks: &mut [Break]) {
     }
 }
 
-fn is_raised(word: &Word, line: &Line) -> bool {
+pub fn is_raised(word: &Word, line: &Line) -> bool {
     line.baseline - word.baseline > MIN_SUPERSCRIPT_RISE_EM * line.font.size
 }
 

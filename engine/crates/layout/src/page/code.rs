@@ -2,6 +2,7 @@
 
 use plainleaf_model::{PageContent, Word};
 
+use super::breaks::is_raised;
 use super::lines::{Line, PageLines};
 use crate::element::Listing;
 
@@ -30,6 +31,7 @@ pub fn is_code_line(page_lines: &PageLines, line: &Line) -> bool {
     first_word.style.is_code
         && first_word.link_index.is_none()
         && line.drop_cap.is_none()
+        && !is_raised(first_word, line)
         && (line.font.is_monospaced || has_comment())
 }
 

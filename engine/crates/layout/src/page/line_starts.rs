@@ -107,7 +107,7 @@ fn read_marker(page_lines: &PageLines, line: &Line) -> Option<(Marker, f32)> {
 
 /// What the bullets of a symbol font decode to when the font maps its codes as if it held letters.
 fn is_unmapped_symbol(glyph: char) -> bool {
-    matches!(glyph, '§' | 'Ø' | 'ü' | '¾' | '¨' | '\u{ff61}'..='\u{ff9f}' | char::REPLACEMENT_CHARACTER)
+    matches!(glyph, '§' | 'Ø' | 'ü' | '¾' | '¨' | 'ˆ' | '\u{ff61}'..='\u{ff9f}' | char::REPLACEMENT_CHARACTER)
 }
 
 fn attach_shape_bullet(lines: &mut [Line], bullet: Rect) {

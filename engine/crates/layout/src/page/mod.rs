@@ -22,6 +22,7 @@ mod rotated_text;
 mod stack_lines;
 mod stacks;
 mod table_cells;
+mod tick_labels;
 
 use plainleaf_model::{PageContent, PageMethod, Rect};
 use plainleaf_tables::{TableRegion, find_tables};
@@ -114,6 +115,7 @@ fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Eleme
             margins::move_footnotes(&mut elements[start..], &body_font, page.height);
         }
     }
+    tick_labels::join_tick_labels(&mut elements);
     elements.shrink_to_fit();
     elements
 }

@@ -33,3 +33,11 @@ fn a_typewritten_page_is_prose() {
         get_prose()
     );
 }
+
+#[test]
+fn a_footnote_with_a_fixed_pitch_address_is_no_listing() {
+    let style = TextStyle { is_code: true, ..TextStyle::default() };
+    let page = TestPage::new().draw_prose(300.0).with_font(6.0, style).draw_text(LEFT, 696.5, "1");
+    let markdown = use_fixed_pitch(page).draw_text(LEFT + 6.0, 700.0, "example.org/report").into_markdown();
+    assert!(markdown.contains('¹') && !markdown.contains("```"), "{markdown}");
+}

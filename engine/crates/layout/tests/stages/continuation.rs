@@ -58,3 +58,11 @@ fn a_paragraph_under_a_heading_continues_past_a_table() {
     );
     assert!(convert_to_markdown([first, second]).contains(&format!("Budget\n\n{}", get_prose())));
 }
+
+#[test]
+fn a_paragraph_continues_between_a_label_and_its_number() {
+    let lines = [PROSE_LINES[0], "revised timetable that the annex sets out in Tab."];
+    let pages =
+        [TestPage::new().draw_lines(LEFT, 600.0, &lines), TestPage::new().draw_text(LEFT, 200.0, "4 below.")];
+    assert!(convert_to_markdown(pages).ends_with("in Tab. 4 below."));
+}

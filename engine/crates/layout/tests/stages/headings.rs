@@ -169,3 +169,25 @@ fn a_side_heading_stands_apart_from_its_paragraph() {
     let page = draw_section(draw_section(TestPage::new(), 200.0, "Budget"), 260.0, "Timetable");
     assert_eq!(page.into_markdown(), format!("## Budget\n\n{0}\n\n## Timetable\n\n{0}", get_prose()));
 }
+
+#[test]
+fn a_lone_cover_has_a_title_and_no_sections() {
+    let lines =
+        [(200.0, 24.0, "Harbour Report"), (260.0, 18.0, "Second Edition"), (320.0, 14.0, "Port Authority")];
+    let page = lines.into_iter().fold(TestPage::new(), |page, (baseline, size, text)| {
+        page.with_bold_font(size).draw_text(LEFT, baseline, text)
+    });
+    let page = page.with_regular_font().draw_lines(
+        LEFT,
+        500.0,
+        &["12 Quay Street", "Northern Harbour District Office"],
+    );
+    assert_eq!(list_headings(&page.into_markdown()), ["# Harbour Report"]);
+}
+
+#[test]
+fn the_double_spaced_lines_of_a_centered_title_are_one_heading() {
+    let page = TestPage::new().with_bold_font(20.0).draw_text(256.0, 200.0, "Navigation");
+    let page = page.draw_text(226.0, 246.0, "Responsibilities").draw_prose(320.0);
+    assert_eq!(list_headings(&page.into_markdown()), ["# Navigation Responsibilities"]);
+}

@@ -12,3 +12,4 @@ mod properties;
 mod reading_order;
 mod tables;
 mod test_page;
+mod tick_labels;

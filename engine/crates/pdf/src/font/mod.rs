@@ -91,9 +91,11 @@ impl<'a> Font<'a> {
             Some(descendant) => Codes::Composite(CompositeCodes::read(&dictionary, descendant, decoder)?),
             None => Codes::Simple(SimpleCodes::read(&dictionary, &descriptor)),
         };
-        let (is_vertical, size_scale, has_uniform_widths, simple_glyph_count) = match &codes {
-            Codes::Simple(codes) => (false, codes.estimate_size_scale(), codes.has_uniform_widths(), 256),
-            Codes::Composite(codes) => (codes.is_vertical(), 1.0, None, 0),
+        let (is_vertical, size_scale, is_fixed_pitch, simple_glyph_count) = match &codes {
+            Codes::Simple(codes) => {
+                (false, codes.estimate_size_scale(), codes.is_fixed_pitch(&descriptor), 256)
+            }
+            Codes::Composite(codes) => (codes.is_vertical(), 1.0, false, 0),
         };
         let (to_unicode, symbol_font) =
             (ToUnicode::read(&dictionary, decoder)?, SymbolFont::from_name(&name));
@@ -103,7 +105,7 @@ impl<'a> Font<'a> {
                 .iter()
                 .any(|key| dictionary.contains_key(key) && dictionary.get::<Object>(key).is_none())
             || (descendant.is_none() && dictionary.contains_key("DescendantFonts"));
-        let mut style = name.infer_style(&descriptor, has_uniform_widths);
+        let mut style = name.infer_style(&descriptor, is_fixed_pitch);
         let program = FontProgram::new(dictionary, descriptor);
         if name.is_generated() {
             style = program.read_style(decoder)?.unwrap_or(style);
@@ -181,12 +183,32 @@ impl<'a> Font<'a> {
     }
 
     fn decode_text(&mut self, code: Code, decoder: &mut StreamDecoder) -> Result<Option<String>> {
-        if let Some(text) = self.to_unicode.find_text(code.value).filter(|text| !is_placeholder(text)) {
+        if let Some(text) = self.to_unicode.find_text(code.value)
+            && !self.is_unknown_to_producer(code, &text, decoder)?
+        {
             return Ok(Some(text));
         }
+        let (symbol_font, program) = (self.symbol_font, &mut self.program);
         match &self.codes {
-            Codes::Simple(codes) => codes.decode_text(code, self.symbol_font, &mut self.program, decoder),
-            Codes::Composite(codes) => codes.decode_text(code, self.symbol_font, &mut self.program, decoder),
+            Codes::Simple(codes) => codes.decode_text(code, symbol_font, program, decoder),
+            Codes::Composite(codes) => codes.decode_text(code, symbol_font, program, decoder),
         }
+    }
+
+    /// Tests whether `text`, which the `ToUnicode` CMap has for `code`, only fills the entry. Word writes a space
+    /// for a glyph that it cannot identify, and Acrobat repeats the glyph identifier of a symbol.
+    fn is_unknown_to_producer(
+        &mut self,
+        code: Code,
+        text: &str,
+        decoder: &mut StreamDecoder,
+    ) -> Result<bool> {
+        if text == " " {
+            return Ok(self.to_unicode.has_many_spaces() && self.program.has_outline(code, decoder)?);
+        }
+        let is_picture_font = self.symbol_font.is_some_and(|font| font != SymbolFont::Symbol);
+        let is_glyph_id =
+            code.length == 2 && code.value <= 0xFF && text.chars().map(u32::from).eq([code.value]);
+        Ok(is_placeholder(text) || (is_picture_font && is_glyph_id))
     }
 }

@@ -80,6 +80,16 @@ impl<'a> FontProgram<'a> {
         Ok(glyph_id.and_then(|id| self.characters_by_glyph_id.as_ref()?.get(&id).copied()))
     }
 
+    /// Returns whether an embedded program draws anything for `code`.
+    pub fn has_outline(&mut self, code: Code, decoder: &mut StreamDecoder) -> Result<bool> {
+        let code = convert_code(code);
+        Ok(self.find_stream().is_some()
+            && self.load_font(decoder)?.is_some_and(|font| match font.glyph(font.map_code(code), code) {
+                FontGlyph::Outline(glyph) => !glyph.outline().is_empty(),
+                FontGlyph::Type3(_) => false,
+            }))
+    }
+
     /// Returns the style that an embedded TrueType program declares.
     pub fn read_style(&self, decoder: &mut StreamDecoder) -> Result<Option<TextStyle>> {
         let Some(stream) = self.descriptor.get::<Stream>("FontFile2") else { return Ok(None) };

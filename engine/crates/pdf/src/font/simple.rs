@@ -19,6 +19,9 @@ const TYPICAL_GLYPH_WIDTH: f32 = 0.55;
 const PLAUSIBLE_MEAN_WIDTHS: std::ops::RangeInclusive<f32> = 0.2..=1.3;
 /// Fewer glyphs can have equal widths by chance, and the ten digits have them in every font.
 const MIN_FIXED_PITCH_LETTER_COUNT: usize = 6;
+/// Wider glyphs are ideographs or symbols, in em.
+const MAX_FIXED_PITCH_WIDTH: f32 = 0.75;
+const FIXED_PITCH_FLAG: u32 = 1;
 
 #[derive(Clone, Copy, PartialEq, Eq)]
 enum BaseEncoding {
@@ -34,6 +37,7 @@ pub struct SimpleCodes<'a> {
     /// At a font size of 1.
     widths: Vec<f32>,
     missing_width: f32,
+    is_type1: bool,
     is_type3: bool,
     is_embedded_true_type: bool,
     base_encoding: BaseEncoding,
@@ -44,7 +48,8 @@ pub struct SimpleCodes<'a> {
 
 impl<'a> SimpleCodes<'a> {
     pub fn read(font: &Dict<'a>, descriptor: &Dict) -> Self {
-        let is_type3 = font.get::<Name>("Subtype").as_deref() == Some(b"Type3");
+        let subtype = font.get::<Name>("Subtype");
+        let is_type3 = subtype.as_deref() == Some(b"Type3");
         let scale = font.get::<[f32; 6]>("FontMatrix").filter(|_| is_type3).map_or(0.001, |matrix| matrix[0]);
         let (encoding_name, encoding) = match font.get::<Object>("Encoding") {
             Some(Object::Dict(encoding)) => (encoding.get::<Name>("BaseEncoding"), encoding),
@@ -55,6 +60,7 @@ impl<'a> SimpleCodes<'a> {
             first_code: font.get("FirstChar").unwrap_or(0),
             widths: widths.iter().take(256).map(|width| width.to_number().unwrap_or(0.0) * scale).collect(),
             missing_width: descriptor.get::<f32>("MissingWidth").unwrap_or(0.0) * scale,
+            is_type1: subtype.as_deref() == Some(b"Type1"),
             is_type3,
             is_embedded_true_type: descriptor.contains_key("FontFile2"),
             base_encoding: match encoding_name.as_deref() {
@@ -90,13 +96,17 @@ impl<'a> SimpleCodes<'a> {
         }
     }
 
-    /// Returns whether all letters are equally wide, or `None` when too few have a width to tell.
-    pub fn has_uniform_widths(&self) -> Option<bool> {
+    /// CJK text fonts and symbol fonts set the fixed-pitch flag too, so the widths of the letters must confirm it.
+    /// Without the flag, all glyphs must agree, in a Type 1 font: a CJK font's half-width letters come as TrueType.
+    pub fn is_fixed_pitch(&self, descriptor: &Dict) -> bool {
         let letter_codes = (b'A'..=b'Z').chain(b'a'..=b'z');
         let widths: Vec<f32> =
             letter_codes.filter_map(|code| self.get_width(code)).filter(|width| *width > 0.0).collect();
-        let is_uniform = widths.iter().all(|width| *width == widths[0] && *width < 0.75);
-        (widths.len() >= MIN_FIXED_PITCH_LETTER_COUNT).then_some(is_uniform)
+        let is_flagged = descriptor.get::<u32>("Flags").is_some_and(|flags| flags & FIXED_PITCH_FLAG != 0);
+        let has_one_width = || self.widths.iter().all(|width| *width == 0.0 || *width == widths[0]);
+        widths.len() >= MIN_FIXED_PITCH_LETTER_COUNT
+            && widths.iter().all(|width| *width == widths[0] && *width < MAX_FIXED_PITCH_WIDTH)
+            && (is_flagged || (self.is_type1 && has_one_width()))
     }
 
     pub fn decode_text(
@@ -166,6 +176,10 @@ fn decode_byte(charset: &'static Encoding, byte: u8) -> Option<String> {
 }
 
 fn convert_glyph_name(name: &str) -> Option<String> {
+    // TeX's name for the bar that it draws before an arrow is not in Adobe's glyph list.
+    if name == "mapsto" {
+        return Some("↦".to_owned());
+    }
     Some(name_to_chars(name).collect::<String>()).filter(|text| !text.is_empty())
 }
 

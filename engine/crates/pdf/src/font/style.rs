@@ -6,7 +6,6 @@ use hayro_syntax::object::Dict;
 use plainleaf_model::TextStyle;
 use rustc_hash::FxBuildHasher;
 
-const FIXED_PITCH_FLAG: u32 = 1;
 const ITALIC_FLAG: u32 = 1 << 6;
 const FORCE_BOLD_FLAG: u32 = 1 << 18;
 const MIN_BOLD_WEIGHT: f32 = 600.0;
@@ -72,8 +71,7 @@ impl FontName {
         prefixes.iter().any(|prefix| self.0.starts_with(prefix))
     }
 
-    /// `has_uniform_widths` is `None` when the font's widths do not tell.
-    pub fn infer_style(&self, descriptor: &Dict, has_uniform_widths: Option<bool>) -> TextStyle {
+    pub fn infer_style(&self, descriptor: &Dict, is_fixed_pitch: bool) -> TextStyle {
         let flags = descriptor.get::<u32>("Flags").unwrap_or(0);
         let is_slanted = self.contains_any(ITALIC_MARKERS)
             || self.starts_with_any(TEX_ITALIC_PREFIXES)
@@ -81,8 +79,6 @@ impl FontName {
             || descriptor.get::<f32>("ItalicAngle").is_some_and(|angle| angle.abs() >= MIN_ITALIC_ANGLE);
         let has_monospace_name = (self.contains_any(MONOSPACE_MARKERS) && !self.contains_any(&["monotype"]))
             || self.starts_with_any(TEX_MONOSPACE_PREFIXES);
-        // CJK text fonts and symbol fonts set the fixed-pitch flag too, so it needs the widths to confirm it.
-        let is_fixed_pitch = flags & FIXED_PITCH_FLAG != 0 && has_uniform_widths == Some(true);
         TextStyle {
             is_bold: self.is_bold(descriptor, flags),
             is_italic: is_slanted && !self.contains_any(MATH_MARKERS),

@@ -118,7 +118,7 @@ fn decode_wingdings_2(byte: u8) -> char {
     }
 }
 
-/// Arrows that point up, down or left carry a direction. Those that point right mark list items.
+/// Most of the arrows in documents point right, and at the start of a line those mark list items.
 fn decode_wingdings_3(byte: u8) -> char {
     match byte {
         0x21 | 0x66 | 0xC5 => '←',
@@ -126,7 +126,7 @@ fn decode_wingdings_3(byte: u8) -> char {
         0x24 | 0x69 | 0xC8 => '↓',
         0x70 => '▲',
         0x71 => '▼',
-        _ => '•',
+        _ => '➢',
     }
 }
 

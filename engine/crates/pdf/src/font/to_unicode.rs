@@ -11,6 +11,8 @@ use crate::syntax::{Lexer, Operand};
 
 /// Ranges overlap where a producer corrects single codes of a large one. This bounds the search for it.
 const MAX_OVERLAP_COUNT: usize = 256;
+/// A sound CMap maps at most the space and the no-break space to U+0020.
+const MAX_SPACE_COUNT: usize = 2;
 
 struct Mapping {
     first_code: u32,
@@ -52,13 +54,24 @@ impl ToUnicode {
         self.mappings.is_empty()
     }
 
+    pub fn has_many_spaces(&self) -> bool {
+        let mut spaces =
+            self.mappings.iter().filter(|mapping| self.get_code_units(mapping) == [u16::from(b' ')]);
+        spaces.nth(MAX_SPACE_COUNT).is_some()
+    }
+
+    fn get_code_units(&self, mapping: &Mapping) -> &[u16] {
+        &self.code_units[mapping.text_range.start as usize..mapping.text_range.end as usize]
+    }
+
     pub fn find_text(&self, code: u32) -> Option<String> {
         let candidates =
             &self.mappings[..self.mappings.partition_point(|mapping| mapping.first_code <= code)];
         let mapping =
             candidates.iter().rev().take(MAX_OVERLAP_COUNT).find(|mapping| code <= mapping.last_code)?;
-        let units = &self.code_units[mapping.text_range.start as usize..mapping.text_range.end as usize];
-        let Some((last_unit, leading_units)) = units.split_last() else { return Some(String::new()) };
+        let Some((last_unit, leading_units)) = self.get_code_units(mapping).split_last() else {
+            return Some(String::new());
+        };
         let last_unit = last_unit.wrapping_add((code - mapping.first_code) as u16);
         char::decode_utf16(leading_units.iter().copied().chain([last_unit]))
             .map(|character| character.ok())

@@ -10,7 +10,7 @@ mod vertical;
 
 use plainleaf_model::{PageContent, Rect, Word};
 
-pub use self::bidi::convert_to_visual_order;
+pub use self::bidi::{convert_to_visual_order, is_right_to_left};
 pub use self::strikethrough::mark_struck_words;
 use crate::annotations::LinkArea;
 use crate::glyph::{Glyph, PageGlyphs, Run, SILENT, UNDECODED};
@@ -19,6 +19,8 @@ use crate::glyph::{Glyph, PageGlyphs, Run, SILENT, UNDECODED};
 pub const ASCENT: f32 = 0.8;
 pub const DESCENT: f32 = 0.2;
 const TYPICAL_WORD_LENGTH: usize = 4;
+/// Letters differ in width by more than this, unlike the dots of a leader or the symbols of a barcode.
+const MIN_LETTER_WIDTH_RATIO: f32 = 1.05;
 
 /// Counts of a page's glyphs, without spaces and duplicates.
 #[derive(Debug, Default)]
@@ -27,6 +29,8 @@ pub struct GlyphCounts {
     pub by_quarter_turns: [usize; 4],
     pub total: usize,
     pub undecoded: usize,
+    /// The words of which no glyph decodes, without lone symbols and rows of one ornament.
+    pub lost_words: usize,
     pub invisible: usize,
     /// The area of the words that are not diagonal, in square points.
     pub text_area: f32,
@@ -154,6 +158,8 @@ impl WordWriter<'_> {
             match glyph.character {
                 character @ ..='\x7F' => text.push(character),
                 SILENT => silent_count += 1,
+                // TeX draws "↦" as a bar and an arrow.
+                '→' if text[start..].ends_with('↦') => {}
                 character => {
                     undecoded_count += usize::from(character == UNDECODED);
                     text.push(character);
@@ -163,6 +169,12 @@ impl WordWriter<'_> {
         self.counts.undecoded += undecoded_count;
         if undecoded_count + silent_count == glyphs.len() {
             text.truncate(start);
+            let get_width = |glyph: &Glyph| glyph.end - glyph.start;
+            let has_varied_widths = glyphs
+                .windows(2)
+                .any(|pair| get_width(&pair[0]) > MIN_LETTER_WIDTH_RATIO * get_width(&pair[1]));
+            self.counts.lost_words +=
+                usize::from(undecoded_count >= TYPICAL_WORD_LENGTH && has_varied_widths);
         }
     }
 }

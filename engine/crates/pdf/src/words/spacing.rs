@@ -7,6 +7,9 @@ use crate::glyph::{Glyph, Run};
 // All distances are in em.
 /// Kerning and italic correction stay below this. TeX's thin space, 0.167, and a shrunk word space exceed it.
 const MIN_WORD_GAP: f32 = 0.135;
+/// LaTeX's listings spread each token over columns that are wider than its glyphs. A space is a whole column.
+const MIN_COLUMN_WORD_GAP: f32 = 0.45;
+const MIN_COLUMN_GLYPH_GAP: f32 = 0.01;
 /// Chinese and Japanese have no word spaces, and justification spreads their characters.
 const MIN_IDEOGRAPH_GAP: f32 = 0.6;
 /// A space between glyphs that touch is an artefact, as after a ligature, and separates nothing.
@@ -39,7 +42,11 @@ pub fn split_words(glyphs: &[Glyph], runs: &[Run], mut visit: impl FnMut(&[Glyph
                 letter_spacing == 0.0 && part.windows(2).all(|pair| !is_tight(&pair[0], &pair[1], run));
             let letter_spacing =
                 if is_loose { measure_letter_spacing(part, run.font_size) } else { letter_spacing };
-            let min_word_gap = letter_spacing + MIN_WORD_GAP * run.font_size;
+            let min_word_gap = if run.style.is_code && is_set_in_columns(part, run) {
+                MIN_COLUMN_WORD_GAP * run.font_size
+            } else {
+                letter_spacing + MIN_WORD_GAP * run.font_size
+            };
             for word in part.chunk_by(|previous, next| !is_word_gap(previous, next, run, min_word_gap)) {
                 visit(word, run, is_attached);
                 is_attached = false;
@@ -86,6 +93,12 @@ fn is_touching(previous: &Glyph, next: &Glyph, runs: &[Run]) -> bool {
         && (next.baseline - previous.baseline).abs() <= MAX_SCRIPT_SHIFT * font_size
         && (-MAX_OVERLAP..MIN_WORD_GAP).contains(&((next.start - previous.end) / font_size))
         && !has_separating_space(previous, next, next_run)
+}
+
+/// Tests whether no glyphs of `part` touch, while some are too close for a space to stand between them.
+fn is_set_in_columns(part: &[Glyph], run: &Run) -> bool {
+    let mut gaps = part.windows(2).map(|pair| (pair[1].start - pair[0].end) / run.font_size);
+    gaps.clone().all(|gap| gap >= MIN_COLUMN_GLYPH_GAP) && gaps.any(|gap| gap < MIN_WORD_GAP)
 }
 
 #[inline]

@@ -211,3 +211,59 @@ fn a_style_marker_inside_a_family_name_is_ignored() {
         assert_eq!(read_style(name, ""), TextStyle::default(), "{name}");
     }
 }
+
+/// Shows "axb c" in an embedded font whose `ToUnicode` CMap maps "x" and two unused codes to a space.
+fn read_with_inked_space() -> String {
+    let mut builder = PdfBuilder::default();
+    let (data, _) = hayro_font::StandardFont::Helvetica.get_font_data();
+    let program = builder.add_stream("/Subtype /Type1C", (*data).as_ref());
+    let to_unicode = builder.add_stream("", "3 beginbfchar <20> <0020> <78> <0020> <79> <0020> endbfchar");
+    builder.set_font(&format!(
+        "/Subtype /Type1 /Encoding /WinAnsiEncoding /ToUnicode {to_unicode} /Widths [500] \
+         /FontDescriptor << /MissingWidth 500 /FontFile3 {program} >>"
+    ));
+    builder.read_text(&show_text("axb c"))
+}
+
+#[test]
+fn a_visible_glyph_that_to_unicode_maps_to_a_space_is_decoded_by_its_encoding() {
+    assert_eq!(read_with_inked_space(), "axb c");
+}
+
+#[test]
+fn a_symbol_that_to_unicode_maps_to_its_own_identifier_is_decoded_by_that_identifier() {
+    let mut builder = PdfBuilder::default();
+    let to_unicode = builder.add_stream("", "1 beginbfchar <0068> <0068> endbfchar");
+    builder.set_font(&format!(
+        "/Subtype /Type0 /BaseFont /Wingdings3 /Encoding /Identity-H /ToUnicode {to_unicode} \
+         /DescendantFonts [<< /Subtype /CIDFontType2 >>]"
+    ));
+    assert_eq!(builder.read_text(&wrap_text("<0068> Tj")), "➢");
+}
+
+#[test]
+fn the_two_glyphs_of_a_maps_to_arrow_are_one_character() {
+    let encoding = "/Encoding << /Differences [1 /mapsto /arrowright] >> /FirstChar 1 /Widths [0 1000]";
+    assert_eq!(read_in_font(&format!("/Subtype /Type1 {encoding}"), "<0102>"), "↦");
+}
+
+/// Tests a font without the fixed-pitch flag whose widths start at "a".
+fn is_code_font(subtype: &str, widths: &str) -> bool {
+    let entries = format!("/Subtype /{subtype} /BaseFont /Corporate /FirstChar 97 /Widths [{widths}]");
+    PdfBuilder::default().set_font(&entries).read_content(&show_text("a")).words[0].style.is_code
+}
+
+#[test]
+fn a_type_1_font_of_one_width_is_monospace() {
+    assert!(is_code_font("Type1", &"500 ".repeat(26)));
+}
+
+#[test]
+fn a_formula_font_that_pads_its_unused_letters_is_not_monospace() {
+    assert!(!is_code_font("Type1", &("500 ".repeat(26) + "333")));
+}
+
+#[test]
+fn the_half_width_letters_of_a_true_type_font_are_not_monospace() {
+    assert!(!is_code_font("TrueType", &"500 ".repeat(26)));
+}

@@ -109,3 +109,29 @@ fn words_with_many_undecoded_letters_need_ocr_and_are_kept() {
         .unwrap();
     assert_eq!((page.method, page.content.words.len()), (PageMethod::Ocr, 5));
 }
+
+/// Shows `text` above 40 lines that decode. U+E001 is twice as wide as the other characters.
+fn route_above_prose(text: &str) -> PdfPage {
+    let prose = format!("{} ' ", encode_utf16(SENTENCE)).repeat(40);
+    let content = wrap_text(&format!("12 TL {} Tj {prose}", encode_utf16(text)));
+    read_page(PdfBuilder::default().set_unicode_font("/W [57345 [1000]]").build(&content)).unwrap()
+}
+
+#[test]
+fn a_heading_that_does_not_decode_needs_ocr() {
+    assert_eq!(route_above_prose(&"\u{E000}\u{E001}\u{E002}\u{E003} ".repeat(3)).method, PageMethod::Ocr);
+}
+
+#[test]
+fn rows_of_an_ornament_that_does_not_decode_are_a_text_page() {
+    assert_eq!(route_above_prose(&"\u{E000}\u{E000}\u{E000}\u{E000} ".repeat(3)).method, PageMethod::Text);
+}
+
+#[test]
+fn arabic_words_with_missing_letters_need_ocr_and_count_half_against_it() {
+    let page = route_above_prose(&"ب\u{E000}ت ".repeat(8));
+    assert_eq!(
+        (page.method, page.trusted_char_count),
+        (PageMethod::Ocr, page.content.text.chars().count() / 2)
+    );
+}

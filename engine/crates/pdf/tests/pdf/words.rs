@@ -205,3 +205,13 @@ fn a_grid_line_through_a_label_is_not_a_strikethrough() {
     let content = read_content(&(show_text("label") + "50 702.5 300 0.6 re f"));
     assert_eq!((content.words[0].style.is_strikethrough, content.rules.len()), (false, 1));
 }
+
+#[test]
+fn a_listing_set_in_columns_has_spaces_only_at_empty_columns() {
+    let operators = "[(a) -60 (b) -180 (.) -180 (c) -60 (d) -700 (e) -60 (f)] TJ";
+    let mut builder = PdfBuilder::default();
+    assert_eq!(
+        builder.set_font("/Subtype /Type1 /BaseFont /Courier").read_text(&wrap_text(operators)),
+        "ab.cd ef"
+    );
+}

@@ -6,6 +6,7 @@ use rayon::prelude::*;
 use super::MIN_PARALLEL_PAGE_COUNT;
 use super::heading_candidate::Candidate;
 use super::heading_rules::is_display_size;
+use super::heading_sequence::complete_sequences;
 use super::heading_wording::{get_section_depth, has_heading_form, is_caption};
 use super::outline::OutlineIndex;
 use crate::characters::is_all_uppercase;
@@ -15,6 +16,7 @@ use crate::marker::is_division_label;
 /// A cover holds a title, a subtitle, authors, a date and a publisher.
 const MAX_COVER_ELEMENT_COUNT: usize = 20;
 
+#[derive(Clone, Copy)]
 pub struct Heading {
     pub page_index: usize,
     pub element_index: usize,
@@ -50,6 +52,7 @@ pub fn find_headings(pages: &[PageLayout], body_font: &Font, outline: &[OutlineE
             keep_cover_title(&mut headings, body_font);
         }
     }
+    complete_sequences(&mut headings, pages);
     adopt_title_styles(&mut headings, pages);
     headings
 }

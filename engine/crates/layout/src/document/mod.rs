@@ -7,6 +7,7 @@ mod heading_candidate;
 mod heading_levels;
 mod heading_parts;
 mod heading_rules;
+mod heading_sequence;
 mod heading_wording;
 mod headings;
 mod hyphens;

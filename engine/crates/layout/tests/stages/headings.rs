@@ -1,4 +1,4 @@
-use plainleaf_model::{OutlineEntry, StructureRole, StructureTag, TextStyle};
+use plainleaf_model::{OutlineEntry, PageMethod, StructureRole, StructureTag, TextStyle};
 
 use crate::test_page::{
     LEFT, PROSE_LINES, TestPage, assemble_pages, convert_to_markdown, format_markdown, get_prose,
@@ -190,4 +190,20 @@ fn the_double_spaced_lines_of_a_centered_title_are_one_heading() {
     let page = TestPage::new().with_bold_font(20.0).draw_text(256.0, 200.0, "Navigation");
     let page = page.draw_text(226.0, 246.0, "Responsibilities").draw_prose(320.0);
     assert_eq!(list_headings(&page.into_markdown()), ["# Navigation Responsibilities"]);
+}
+
+#[test]
+fn a_line_whose_number_is_missing_between_two_sections_is_a_heading() {
+    let page = create_page(&[(10.0, "1. Scope")]).draw_text(LEFT, 280.0, "2. Payment terms");
+    let page = page.draw_table(290.0, &[&["Item", "Amount"], &["Deposit", "450"]]);
+    let markdown =
+        page.with_bold_font(10.0).draw_text(LEFT, 400.0, "3. Schedule").draw_prose(420.0).into_markdown();
+    assert_eq!(list_headings(&markdown), ["## 1. Scope", "## 2. Payment terms", "## 3. Schedule"]);
+}
+
+#[test]
+fn successive_sections_of_a_scan_share_a_level_despite_their_estimated_sizes() {
+    let mut page = create_page(&[(15.0, "1. Scope"), (12.0, "2. Payment"), (15.0, "3. Schedule")]);
+    page.content.method = PageMethod::Ocr;
+    assert_eq!(list_headings(&page.into_markdown()), ["## 1. Scope", "## 2. Payment", "## 3. Schedule"]);
 }

@@ -118,15 +118,19 @@ fn decode_wingdings_2(byte: u8) -> char {
     }
 }
 
-/// Most of the arrows in documents point right, and at the start of a line those mark list items.
+/// Most arrows come in groups of four directions. One that points right marks a list item at the start of a line.
 fn decode_wingdings_3(byte: u8) -> char {
+    const STRAIGHT_ARROWS: [char; 4] = ['←', '➔', '↑', '↓'];
+    const DIAGONAL_ARROWS: [char; 4] = ['↖', '↗', '↙', '↘'];
+    let select_arrow = |arrows: [char; 4], group_start: u8| arrows[usize::from(byte - group_start) % 4];
     match byte {
-        0x21 | 0x66 | 0xC5 => '←',
-        0x23 | 0x68 | 0xC7 => '↑',
-        0x24 | 0x69 | 0xC8 => '↓',
-        0x70 => '▲',
-        0x71 => '▼',
-        _ => '➢',
+        0x25..=0x28 | 0xD5..=0xD8 | 0xDD..=0xE0 | 0xE5..=0xE8 => select_arrow(DIAGONAL_ARROWS, 0x21),
+        0x21..=0x2C | 0x85..=0xA4 | 0xB5..=0xC8 | 0xD1..=0xF0 => select_arrow(STRAIGHT_ARROWS, 0x21),
+        0x66..=0x69 => select_arrow(STRAIGHT_ARROWS, 0x66),
+        0x6A..=0x6D => select_arrow(DIAGONAL_ARROWS, 0x6A),
+        0x70 | 0x81 => '▲',
+        0x71 | 0x82 => '▼',
+        _ => '➔',
     }
 }
 
@@ -141,6 +145,6 @@ mod tests {
 
     #[test]
     fn wingdings_3_tells_up_from_down() {
-        assert_eq!(['h', 'i'].map(|letter| convert_symbol(Some(SymbolFont::Wingdings3), letter)), ['↑', '↓']);
+        assert_eq!([0x68, 0x69, 0x93, 0x94].map(decode_wingdings_3), ['↑', '↓', '↑', '↓']);
     }
 }

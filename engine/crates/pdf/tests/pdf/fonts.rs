@@ -238,7 +238,7 @@ fn a_symbol_that_to_unicode_maps_to_its_own_identifier_is_decoded_by_that_identi
         "/Subtype /Type0 /BaseFont /Wingdings3 /Encoding /Identity-H /ToUnicode {to_unicode} \
          /DescendantFonts [<< /Subtype /CIDFontType2 >>]"
     ));
-    assert_eq!(builder.read_text(&wrap_text("<0068> Tj")), "➢");
+    assert_eq!(builder.read_text(&wrap_text("<0068> Tj")), "➔");
 }
 
 #[test]

@@ -72,8 +72,8 @@ export class DocumentWriter {
   }
 
   /** Call it for every table row, in order. Returns whether the caller must add the row to its `Table`. */
-  registerRow(cells: Span[][], isHeader: boolean): boolean {
-    const hasTemplate = this.rowTemplates.addRow(cells, isHeader);
+  registerRow(cells: Span[][], hasOwnProperties: boolean): boolean {
+    const hasTemplate = this.rowTemplates.addRow(cells, hasOwnProperties);
     if (hasTemplate) this.chunkCost += cells.length * TEMPLATE_CELL_COST;
     else for (const spans of cells) this.addCost(spans);
     return !hasTemplate;

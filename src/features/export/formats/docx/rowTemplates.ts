@@ -53,9 +53,12 @@ export class RowTemplates {
     this.templateIndexes.clear();
   }
 
-  /** Call it for every row, in order. Returns false when no template fits, and the caller must pack the row. */
-  addRow(cells: Span[][], isHeader: boolean): boolean {
-    const key = isHeader ? null : getFormatKey(cells);
+  /**
+   * Call it for every row, in order. Returns false when no template fits, and the caller must pack the row.
+   * `hasOwnProperties` marks a row with markup that its spans do not determine, such as a header.
+   */
+  addRow(cells: Span[][], hasOwnProperties: boolean): boolean {
+    const key = hasOwnProperties ? null : getFormatKey(cells);
     const templateIndex = key === null ? undefined : this.templateIndexes.get(key);
     if (templateIndex !== undefined) {
       const texts = cells.flat().map(({ text }) => escapeXml(text));

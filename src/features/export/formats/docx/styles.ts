@@ -1,6 +1,7 @@
 import {
   BorderStyle,
   LevelFormat,
+  LineRuleType,
   ShadingType,
   type IBorderOptions,
   type ILevelsOptions,
@@ -58,7 +59,7 @@ export const STYLES: IStylesOptions = {
     ...HEADING_STYLES,
     document: {
       run: { font: 'Arial', size: toHalfPoints(BODY_FONT_SIZE) },
-      paragraph: { spacing: { after: toTwips(BLOCK_GAP), line: 288 } },
+      paragraph: { spacing: { after: toTwips(BLOCK_GAP), line: 288, lineRule: LineRuleType.AUTO } },
     },
     listParagraph: { paragraph: { spacing: { after: toTwips(LIST_ITEM_GAP) } } },
     hyperlink: { run: { color: PAGE_COLORS.link, underline: {} } },
@@ -83,7 +84,7 @@ export const STYLES: IStylesOptions = {
       name: 'Table Text',
       basedOn: 'Normal',
       run: { size: toHalfPoints(TABLE_FONT_SIZE) },
-      paragraph: { spacing: { after: 0, line: 252 } },
+      paragraph: { spacing: { after: 0, line: 252, lineRule: LineRuleType.AUTO } },
     },
   ],
 };

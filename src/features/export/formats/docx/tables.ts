@@ -8,6 +8,9 @@ import type { DocumentWriter } from './documentWriter';
 import { createRuns } from './runs';
 import { RULE_BORDER, SHADING, toHalfPoints, toTwips } from './styles';
 
+/** A table of up to this many rows stays on one page. */
+const MAX_UNBROKEN_ROW_COUNT = 8;
+
 const BORDERS = Object.fromEntries(
   ['top', 'bottom', 'left', 'right', 'insideHorizontal', 'insideVertical'].map((side) => [side, RULE_BORDER]),
 );
@@ -16,7 +19,7 @@ function createRow(
   table: TableBlock,
   { columns, fontSize }: TablePart,
   cells: Span[][],
-  isHeader: boolean,
+  { isHeader, keepsWithNext }: { isHeader: boolean; keepsWithNext: boolean },
 ): TableRow {
   const runOptions = {
     size: fontSize === TABLE_FONT_SIZE ? undefined : toHalfPoints(fontSize),
@@ -28,6 +31,7 @@ function createRow(
       const spans = cells[cellIndex] ?? [];
       const paragraph = new Paragraph({
         style: 'TableText',
+        keepNext: keepsWithNext || undefined,
         alignment: table.alignments[index] ?? undefined,
         bidirectional: isRightToLeft(getSpansText(spans)) || undefined,
         children: createRuns(spans, runOptions),
@@ -76,7 +80,9 @@ export async function writeTable(
       }
       const isHeader = row === header;
       const cells = part.columns.map(({ index }) => row[index] ?? []);
-      if (writer.registerRow(cells, isHeader)) rows.push(createRow(table, part, cells, isHeader));
+      const keepsWithNext = isHeader || (body.length < MAX_UNBROKEN_ROW_COUNT && row !== body.at(-1));
+      if (writer.registerRow(cells, keepsWithNext))
+        rows.push(createRow(table, part, cells, { isHeader, keepsWithNext }));
       await progress.advance(isHeader ? 0 : 1 / parts.length);
     }
     await writer.addChild(createTable(rows, part, indent, width));

@@ -18,8 +18,21 @@ export function readSheetElements(files: XmlFiles): string[] {
   return files[WORKBOOK_PATH]?.match(SHEET_ELEMENTS) ?? [];
 }
 
+/** Repeats the first row on every printed page. `exceljs` would not escape an apostrophe in the sheet's name. */
+function formatPrintTitles(sheetElements: string[], headerSheetIndexes: number[]): string {
+  const definedNames = headerSheetIndexes.map((index) => {
+    const name = / name="([^"]*)"/.exec(sheetElements[index] ?? '')?.[1]?.replaceAll('&apos;', "''");
+    return `<definedName name="_xlnm.Print_Titles" localSheetId="${index}">'${name}'!$1:$1</definedName>`;
+  });
+  return definedNames.length > 0 ? `<definedNames>${definedNames.join('')}</definedNames>` : '';
+}
+
 /** Returns `files` with the sheets of `sheetElements` in each file that lists the sheets of the package. */
-export function replaceSheetLists(files: XmlFiles, sheetElements: string[]): XmlFiles {
+export function replaceSheetLists(
+  files: XmlFiles,
+  sheetElements: string[],
+  headerSheetIndexes: number[],
+): XmlFiles {
   const result = { ...files };
 
   /** The first group of `pattern` is one element of the list. */
@@ -50,6 +63,11 @@ export function replaceSheetLists(files: XmlFiles, sheetElements: string[]): Xml
     (sheetElements[sheetNumber - 1] ?? '')
       .replace(/sheetId="\d+"/, `sheetId="${sheetNumber}"`)
       .replace(/r:id="\w+"/, `r:id="${getRelationshipId(sheetNumber)}"`),
+  );
+  const printTitles = formatPrintTitles(sheetElements, headerSheetIndexes);
+  result[WORKBOOK_PATH] = (result[WORKBOOK_PATH] ?? '').replace(
+    '</sheets>',
+    (endTag) => endTag + printTitles,
   );
   // The properties may list the sheet names too, but need not.
   replaceList('docProps/app.xml', /(<HeadingPairs>.*<\/TitlesOfParts>)/, () => '');

@@ -17,7 +17,7 @@ const SHEET_COST = 1500;
 /** About 50 ms without a JIT compiler. */
 const MAX_CHUNK_COST = 60_000;
 
-export interface SheetLayout {
+interface SheetLayout {
   name: string;
   /** In characters. */
   columnWidths: number[];
@@ -71,6 +71,8 @@ export class WorkbookWriter {
   private readonly styles = new Set<Partial<Style>>([{}]);
   /** The `sheet` element of each sheet so far. */
   private readonly sheetElements: string[] = [];
+  private readonly headerSheetIndexes: number[] = [];
+  private startedSheetCount = 0;
   private stringCount = 0;
   /** The XML after the rows of the last sheet, whose file is still open. */
   private sheetSuffix = '';
@@ -87,7 +89,11 @@ export class WorkbookWriter {
     if (this.chunk.cost >= MAX_CHUNK_COST) await this.writeChunk();
     const worksheet = this.addSlice(name, 0);
     worksheet.columns = columnWidths.map((width) => ({ width }));
-    if (hasHeader) worksheet.views = [{ state: 'frozen', ySplit: 1 }];
+    if (hasHeader) {
+      worksheet.views = [{ state: 'frozen', ySplit: 1 }];
+      this.headerSheetIndexes.push(this.startedSheetCount);
+    }
+    this.startedSheetCount++;
   }
 
   /** Appends `rows` to the sheet that was started last. */
@@ -106,7 +112,8 @@ export class WorkbookWriter {
     const files = await this.writeChunk();
     await this.closeSheet();
     await this.zip.closeFile(STRINGS_PATH, '</sst>');
-    for (const [path, xml] of Object.entries(replaceSheetLists(files, this.sheetElements))) {
+    const mergedFiles = replaceSheetLists(files, this.sheetElements, this.headerSheetIndexes);
+    for (const [path, xml] of Object.entries(mergedFiles)) {
       if (path !== STRINGS_PATH && !path.startsWith('xl/worksheets/')) await this.zip.closeFile(path, xml);
     }
     return this.zip.finish();

@@ -60,6 +60,14 @@ test('the header row is frozen', async () => {
   );
 });
 
+test('the header row repeats on each printed page of the sheets that have one', async () => {
+  const content = await exportXlsx(`| |\n|---|\n| a |\n\n## Tenant's R&D\n\n${TABLE}`);
+  expect(readZipEntry(content, 'xl/workbook.xml')).toContain(
+    '</sheets><definedNames><definedName name="_xlnm.Print_Titles" localSheetId="1">' +
+      "'Tenant''s R&amp;D'!$1:$1</definedName></definedNames>",
+  );
+});
+
 test('an empty header row is left out', async () => {
   expect((await exportSheets('| | |\n|---|---|\n| a | 1 |'))[0].data).toEqual([['a', 1]]);
 });

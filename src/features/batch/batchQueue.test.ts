@@ -94,3 +94,21 @@ test('after a kill, the saved items are done and the rest are interrupted', asyn
   const outcomes = restarted.queue.state.getState().items.map(({ status, errorCode }) => errorCode ?? status);
   expect(outcomes).toEqual(['done', 'INTERRUPTED', 'INTERRUPTED']);
 });
+
+test.each([
+  ['closing', ({ queue }) => queue.clear()],
+  ['replacing', ({ addFiles }) => addFiles(1)],
+])('%s a batch removes the picked copies of its failed items', async (_, endBatch) => {
+  const context = await setUp();
+  const { queue, engineTransport, fileSystem } = context;
+  const file = { uri: 'file:///cache/incoming/Lease.pdf', name: 'Lease.pdf', byteCount: 3 };
+  await fileSystem.write(file.uri, 'PDF');
+  engineTransport.errorCodes.extractPdf = 'CORRUPT';
+  queue.addFiles([file]);
+  await queue.waitUntilIdle();
+
+  await endBatch(context);
+  await queue.waitUntilIdle();
+
+  expect(fileSystem.listUris(fileSystem.cacheDirectory)).toEqual([]);
+});

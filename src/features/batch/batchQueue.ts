@@ -2,7 +2,11 @@ import { createStore } from 'zustand';
 import { EXTRACTION_ERROR_CODES, getErrorCode, type ExtractionErrorCode } from '@/domain/extractionError';
 import type { Batch } from '@/domain/model';
 import { MAX_BATCH_FILE_COUNT, type SourceFile } from '@/domain/source';
-import { extractDocument, type ExtractionServices } from '@/features/extract/extractDocument';
+import {
+  extractDocument,
+  removeIncomingCopy,
+  type ExtractionServices,
+} from '@/features/extract/extractDocument';
 import { createProgressTracker } from '@/features/extract/progressTracker';
 import type { Storage } from '@/storage/storage';
 
@@ -65,6 +69,7 @@ export class BatchQueue {
     const keptItems = isRunning ? items : [];
     if (keptItems.length + files.length > MAX_BATCH_FILE_COUNT) return false;
 
+    if (!isRunning) void this.removeIncomingCopies();
     const newItems = files.map((file): BatchItem => ({
       id: createId(),
       sourceName: file.name,
@@ -98,6 +103,7 @@ export class BatchQueue {
   async clear(): Promise<void> {
     this.cancelAll();
     await this.waitUntilIdle();
+    await this.removeIncomingCopies();
     this.state.setState({ batch: null, items: [] });
     await this.storage.batch.remove();
   }
@@ -112,6 +118,14 @@ export class BatchQueue {
       for (let item = this.findQueuedItem(); item; item = this.findQueuedItem()) await this.runItem(item);
       await Promise.all([this.persist(), this.storage.extractions.flushIndex()]);
     });
+  }
+
+  /** The copies of failed and cancelled items stay for Retry, until their batch is closed or replaced. */
+  private async removeIncomingCopies(): Promise<void> {
+    const files = this.state.getState().items.flatMap(({ file }) => file ?? []);
+    await Promise.all(
+      files.map((file) => removeIncomingCopy({ kind: 'file', file }, this.services.fileSystem)),
+    );
   }
 
   private findQueuedItem(): BatchItem | undefined {

@@ -67,11 +67,12 @@ function selectOriginal({ sourceType, originalUris }: PipelineResult, settings: 
   return sourceType === 'pdf' ? { kind: 'pdf', uri: firstUri } : { kind: 'images', uris: originalUris };
 }
 
-/** The copy that a picker or a share made must not outlive the extraction. */
-async function removeIncomingCopy(source: ExtractionSource, fileSystem: FileSystem): Promise<void> {
+/** The copy that a picker or a share made must not outlive the extraction. It never rejects. */
+export async function removeIncomingCopy(source: ExtractionSource, fileSystem: FileSystem): Promise<void> {
   if (source.kind !== 'file' || !source.file.uri.startsWith(getCacheDirectory(fileSystem, 'incoming')))
     return;
-  await fileSystem.remove(source.file.uri);
+  // The next launch removes whatever stays.
+  await fileSystem.remove(source.file.uri).catch(() => {});
 }
 
 /** Reads `job.source`, saves the extraction and counts it. Rejects with an `ExtractionError`, having saved nothing. */

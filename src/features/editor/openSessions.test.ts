@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
-import { acquireSession, releaseSession, savePendingEdits } from './openSessions';
+import { acquireSession, releaseSession } from './openSessions';
+import { savePendingEdits } from './sessionRegistry';
 
 const extraction = { id: 'first', title: 'Lease', markdown: 'text' };
 let store;

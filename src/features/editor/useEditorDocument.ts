@@ -5,7 +5,8 @@ import type { PageResult } from '@/domain/model';
 import { useMessages } from '@/i18n';
 import { useStorage } from '@/storage/storage';
 import type { EditSession } from './editSession';
-import { acquireSession, releaseSession, savePendingEdits } from './openSessions';
+import { acquireSession, releaseSession } from './openSessions';
+import { savePendingEdits } from './sessionRegistry';
 
 export interface EditorDocument {
   id: string;

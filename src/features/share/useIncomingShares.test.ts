@@ -5,7 +5,7 @@ import { useIncomingShares } from './useIncomingShares';
 const mockServices = { incomingShares: { subscribe: jest.fn() } };
 
 jest.mock('@/design/toast', () => ({ showToast: jest.fn() }));
-jest.mock('@/features/editor/openSessions', () => ({}));
+jest.mock('@/features/editor/sessionRegistry', () => ({}));
 jest.mock('@/features/extract/useExtractionLauncher', () => ({ useExtractionLauncher: () => ({}) }));
 jest.mock('@/services/services', () => ({ useServices: () => mockServices }));
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { showToast } from '@/design/toast';
 import { findWebAddress } from '@/domain/webAddress';
-import { savePendingEdits } from '@/features/editor/openSessions';
+import { savePendingEdits } from '@/features/editor/sessionRegistry';
 import { useExtractionLauncher } from '@/features/extract/useExtractionLauncher';
 import { useMessages } from '@/i18n';
 import type { IncomingShare } from '@/services/incomingShares';

@@ -2,6 +2,7 @@
 
 use std::panic::{AssertUnwindSafe, catch_unwind};
 use std::path::Path;
+use std::sync::OnceLock;
 use std::sync::atomic::{AtomicUsize, Ordering};
 
 use plainleaf_layout::{PageLayout, analyze_page, assemble_document};
@@ -58,7 +59,12 @@ pub fn extract_pdf(path: &Path, password: Option<&str>, job: &Job) -> Result<Doc
 /// Reads and analyzes the pages in parallel. With `force_ocr`, every page is routed to OCR.
 pub fn analyze_pdf(file: &PdfFile, force_ocr: bool, job: &Job) -> Result<PdfAnalysis> {
     let next_page_index = AtomicUsize::new(0);
-    let run_worker = |_| {
+    let outline = OnceLock::new();
+    let run_worker = |worker_index| {
+        // The other workers start on the pages meanwhile.
+        if worker_index == 0 {
+            outline.get_or_init(|| file.read_outline());
+        }
         catch_panic(|| analyze_pending_pages(file, &next_page_index, force_ocr, job))
             // The other workers stop at their next page.
             .inspect_err(|_| next_page_index.store(file.get_page_count(), Ordering::Relaxed))
@@ -72,7 +78,12 @@ pub fn analyze_pdf(file: &PdfFile, force_ocr: bool, job: &Job) -> Result<PdfAnal
     let damaged_page_indexes =
         indexed_pages.iter().filter(|entry| entry.is_damaged).map(|entry| entry.page_index).collect();
     let pages = indexed_pages.into_iter().map(|entry| entry.page).collect();
-    Ok(PdfAnalysis { pages, outline: file.read_outline(), title: file.read_title(), damaged_page_indexes })
+    Ok(PdfAnalysis {
+        pages,
+        outline: outline.into_inner().unwrap_or_default(),
+        title: file.read_title(),
+        damaged_page_indexes,
+    })
 }
 
 /// Takes pages from `next_page_index` until none is left.

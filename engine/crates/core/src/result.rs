@@ -31,25 +31,26 @@ pub struct PageOutput {
     pub tables: Vec<Vec<Vec<String>>>,
 }
 
-impl From<Page> for PageOutput {
-    fn from(page: Page) -> Self {
+impl From<&Page> for PageOutput {
+    fn from(page: &Page) -> Self {
         let text = serialize_plain_text(&page.blocks);
         let markdown = serialize_markdown(&page.blocks);
-        let tables = page.blocks.into_iter().filter_map(take_table_cells).collect();
+        let tables = page.blocks.iter().filter_map(copy_table_cells).collect();
         let char_count = text.chars().filter(|character| !character.is_whitespace()).count();
         Self { method: page.method, char_count, text, markdown, tables }
     }
 }
 
-fn take_table_cells(block: Block) -> Option<Vec<Vec<String>>> {
+fn copy_table_cells(block: &Block) -> Option<Vec<Vec<String>>> {
     let Block::Table(table) = block else { return None };
-    Some(table.rows.into_iter().map(|row| row.into_iter().map(|cell| cell.text).collect()).collect())
+    Some(table.rows.iter().map(|row| row.iter().map(|cell| cell.text.clone()).collect()).collect())
 }
 
 impl From<Document> for DocumentResult {
     fn from(document: Document) -> Self {
+        // The pages are borrowed, because threads that free each other's allocations wait on the allocator's locks.
         let pages: Vec<PageOutput> =
-            document.pages.into_par_iter().with_min_len(MIN_PAGES_PER_TASK).map(PageOutput::from).collect();
+            document.pages.par_iter().with_min_len(MIN_PAGES_PER_TASK).map(PageOutput::from).collect();
         let page_markdowns: Vec<&str> =
             pages.iter().map(|page| page.markdown.as_str()).filter(|markdown| !markdown.is_empty()).collect();
         Self {

@@ -105,7 +105,8 @@ fn replace_hyphens(text: &mut RichText, vocabulary: &Vocabulary) {
         offset - shifts[..count].last().map_or(0, |&(_, removed_length)| removed_length)
     };
     map_span_offsets(text, shift_offset);
-    text.text = result;
+    // Reusing the buffer spares this thread from freeing another's allocation, which takes that thread's lock.
+    text.text.clone_from(&result);
 }
 
 /// The letters, and any other hyphens, on both sides of a line-end hyphen.

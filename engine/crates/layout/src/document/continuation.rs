@@ -45,10 +45,10 @@ struct Flow {
 
 pub fn join_continued_elements(pages: &mut [PageLayout]) {
     let mut flow = Flow::default();
+    let mut pending_elements = Vec::new();
     for page_index in 0..pages.len() {
-        let elements = std::mem::take(&mut pages[page_index].elements);
-        pages[page_index].elements.reserve_exact(elements.len());
-        for element in elements {
+        pending_elements.append(&mut pages[page_index].elements);
+        for element in pending_elements.drain(..) {
             if element.zone == Zone::Body {
                 flow.push_element(pages, page_index, element);
             } else {

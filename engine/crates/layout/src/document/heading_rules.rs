@@ -75,6 +75,7 @@ impl Candidate<'_> {
             && self.has_text_size_form()
             && self.is_more_prominent_than_next()
             && (is_numbered || self.has_content_below())
+            && (self.paragraph.font.is_bold || !self.is_list_item())
     }
 
     /// Judges a paragraph in the weight and size of the text, which must stand alone above what it introduces.

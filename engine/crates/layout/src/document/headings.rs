@@ -4,17 +4,14 @@ use plainleaf_model::{OutlineEntry, StructureRole};
 use rayon::prelude::*;
 
 use super::MIN_PARALLEL_PAGE_COUNT;
+use super::cover::{keep_cover_title, starts_with_cover};
 use super::heading_candidate::Candidate;
-use super::heading_rules::is_display_size;
 use super::heading_sequence::complete_sequences;
-use super::heading_wording::{get_section_depth, has_heading_form, is_caption};
+use super::heading_wording::{get_section_depth, is_caption};
 use super::outline::OutlineIndex;
 use crate::characters::is_all_uppercase;
-use crate::element::{Element, Font, PageLayout, Paragraph};
+use crate::element::{Font, PageLayout};
 use crate::marker::is_division_label;
-
-/// A cover holds a title, a subtitle, authors, a date and a publisher.
-const MAX_COVER_ELEMENT_COUNT: usize = 20;
 
 #[derive(Clone, Copy)]
 pub struct Heading {
@@ -46,9 +43,7 @@ pub fn find_headings(pages: &[PageLayout], body_font: &Font, outline: &[OutlineE
         headings.extend(candidates.iter().filter_map(|(candidate, is_typographic)| {
             create_heading(candidate, *is_typographic, page_index, &mut outline)
         }));
-        // A single page of labels can also be a menu or a notice, where each heading has several lines under it.
-        let is_mostly_headings = || 2 * headings.len() >= pages[0].elements.len();
-        if page_index == 0 && is_cover(&pages[0]) && (pages.len() > 1 || is_mostly_headings()) {
+        if page_index == 0 && starts_with_cover(pages, &headings, body_font) {
             keep_cover_title(&mut headings, body_font);
         }
     }
@@ -109,27 +104,4 @@ fn create_heading(
         is_prominent: paragraph.font.is_larger_than(candidate.body_font)
             || (page_index, candidate.index) == (0, 0),
     })
-}
-
-fn is_cover(page: &PageLayout) -> bool {
-    let is_label = |paragraph: &Paragraph| {
-        !paragraph.is_prose()
-            && (has_heading_form(paragraph) || paragraph.marker.is_none())
-            && !paragraph.is_contents_entry
-    };
-    page.elements.len() <= MAX_COVER_ELEMENT_COUNT
-        && page.elements.iter().all(|element| Element::as_paragraph(element).is_some_and(is_label))
-}
-
-/// A cover has no sections. Its other large lines are the subtitle, the authors and the publisher.
-fn keep_cover_title(headings: &mut Vec<Heading>, body_font: &Font) {
-    // A publisher's name can be set larger than the title, but comes after it.
-    let Some(first_index) = headings.iter().position(|heading| is_display_size(&heading.font, body_font))
-    else {
-        return;
-    };
-    let is_larger = |index: &usize| headings[*index].font.is_larger_than(&headings[*index - 1].font);
-    let title_index = (first_index + 1..headings.len()).take_while(is_larger).last().unwrap_or(first_index);
-    let title = headings.swap_remove(title_index);
-    *headings = vec![Heading { is_certain_title: true, ..title }];
 }

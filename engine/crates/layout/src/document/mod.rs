@@ -2,6 +2,7 @@
 
 mod blocks;
 mod continuation;
+mod cover;
 mod furniture;
 mod heading_candidate;
 mod heading_levels;

@@ -3,7 +3,7 @@
 use super::continuation::Transition;
 use crate::characters::{ends_sentence, ends_with_reference_label, is_cjk, is_hyphen, starts_lowercase};
 use crate::element::{Listing, MIN_INDENT_EM, Paragraph};
-use crate::marker::starts_with_caption_label;
+use crate::marker::{MarkerKind, starts_with_caption_label};
 use crate::text_edits::append_wrapped;
 
 /// Ragged text can leave this much more room than the next word needs.
@@ -40,9 +40,16 @@ fn is_compatible(first: &Paragraph, second: &Paragraph) -> bool {
     first.last_line_room <= second.first_word_width + MAX_RAGGED_SLACK_EM * second.font.size
         && is_running_text(first)
         && is_running_text(second)
-        && second.marker.is_none()
+        && (second.marker.is_none() || starts_with_cited_number(second))
         && first.font.has_size_of(&second.font)
         && !starts_with_caption_label(&second.text.text)
+}
+
+/// A clause starts with a capital after its number. A lowercase word follows a number in a sentence: "3.2 of the Act".
+fn starts_with_cited_number(paragraph: &Paragraph) -> bool {
+    paragraph.marker.is_some_and(|marker| matches!(marker.kind, MarkerKind::Multilevel { .. }))
+        && paragraph.first_line_indent == 0.0
+        && paragraph.text.text.split_once(' ').is_some_and(|(_, rest)| starts_lowercase(rest))
 }
 
 fn is_adjacent(first: &Paragraph, second: &Paragraph, transition: &Transition) -> bool {
@@ -60,7 +67,9 @@ fn continues_sentence(first: &Paragraph, second: &Paragraph) -> bool {
     if ends_sentence(head) {
         ends_with_reference_label(head) && tail.starts_with(|first: char| first.is_ascii_digit())
     } else {
-        starts_lowercase(tail) || head.ends_with(is_hyphen)
+        starts_lowercase(tail)
+            || (starts_with_cited_number(second) && first.marker.is_none())
+            || head.ends_with(is_hyphen)
     }
 }
 

@@ -66,3 +66,15 @@ fn a_paragraph_continues_between_a_label_and_its_number() {
         [TestPage::new().draw_lines(LEFT, 600.0, &lines), TestPage::new().draw_text(LEFT, 200.0, "4 below.")];
     assert!(convert_to_markdown(pages).ends_with("in Tab. 4 below."));
 }
+
+#[test]
+fn a_paragraph_continues_with_a_cited_clause_number() {
+    let second = TestPage::new().draw_text(LEFT, 200.0, "3.2 of the annex.");
+    assert!(convert_to_markdown([draw_paragraph_start(), second]).ends_with("and 3.2 of the annex."));
+}
+
+#[test]
+fn a_clause_on_the_next_page_starts_a_paragraph() {
+    let second = TestPage::new().draw_text(LEFT, 200.0, "3.2 The annex applies.");
+    assert!(convert_to_markdown([draw_paragraph_start(), second]).ends_with("and\n\n3.2 The annex applies."));
+}

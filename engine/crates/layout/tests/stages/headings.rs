@@ -207,3 +207,21 @@ fn successive_sections_of_a_scan_share_a_level_despite_their_estimated_sizes() {
     page.content.method = PageMethod::Ocr;
     assert_eq!(list_headings(&page.into_markdown()), ["## 1. Scope", "## 2. Payment", "## 3. Schedule"]);
 }
+
+#[test]
+fn a_first_page_of_sections_with_short_lines_is_no_cover() {
+    let draw_section = |page: TestPage, (baseline, title)| {
+        let page = page.with_bold_font(16.0).draw_text(LEFT, baseline, title);
+        page.with_regular_font().draw_text(LEFT, baseline + 25.0, "Main hall")
+    };
+    let agenda = [(200.0, "Morning"), (280.0, "Afternoon")].into_iter().fold(TestPage::new(), draw_section);
+    let markdown = convert_to_markdown([agenda, TestPage::new().draw_prose(200.0)]);
+    assert_eq!(list_headings(&markdown), ["## Morning", "## Afternoon"]);
+}
+
+#[test]
+fn the_last_item_of_a_list_in_slightly_larger_type_is_no_heading() {
+    let page = TestPage::new().draw_prose(200.0).with_size(11.5).draw_text(LEFT, 260.0, "1. Roof");
+    let markdown = page.draw_text(LEFT, 280.0, "2. Walls").draw_prose(310.0).into_markdown();
+    assert_eq!(list_headings(&markdown), [""; 0]);
+}

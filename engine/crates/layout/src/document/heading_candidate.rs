@@ -10,6 +10,8 @@ use crate::marker::starts_with_caption_label;
 const MIN_SPACE_ABOVE_EM: f32 = 0.5;
 /// A heading stands at most a few lines above the text that it introduces.
 pub const MAX_SPACE_BELOW_EM: f32 = 3.5;
+/// An author's name above an email address can be larger and bold. With colour or capitals too, it is a heading.
+const MAX_NAME_DISTINCTION_COUNT: usize = 2;
 /// A part of a table of contents has fewer entries than this.
 const MAX_CONTENTS_PART_LENGTH: usize = 40;
 
@@ -138,7 +140,7 @@ impl<'a> Candidate<'a> {
         (is_below || is_side_heading)
             && (is_subordinate || (font.is_bold && is_section_text))
             && (font.is_bold || self.is_set_apart())
-            && !paragraph.text.text.contains('@')
+            && (!paragraph.text.text.contains('@') || self.count_distinctions() > MAX_NAME_DISTINCTION_COUNT)
     }
 
     /// Whether a neighbor has the same kind of label.

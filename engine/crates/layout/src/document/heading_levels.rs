@@ -11,6 +11,7 @@ const FIRST_SECTION_LEVEL: u8 = 2;
 /// Sections have the levels 2 to 6.
 const DEPTH_COUNT: usize = 5;
 /// A title stands among the first headings, after a publisher's name or a document type at most.
+/// After the headings of a sidebar, it stands no lower than the first of them.
 const MAX_TITLE_POSITION: usize = 3;
 /// The title is on the first page, or on the second after a cover picture.
 const MAX_TITLE_PAGE_INDEX: usize = 1;
@@ -48,12 +49,15 @@ pub fn assign_levels(pages: &mut [PageLayout], headings: &[Heading]) {
 fn find_title(headings: &[Heading]) -> Option<usize> {
     let page_index =
         headings.first().map(|heading| heading.page_index).filter(|&index| index <= MAX_TITLE_PAGE_INDEX)?;
+    let is_early = |(index, heading): &(usize, &Heading)| {
+        *index < MAX_TITLE_POSITION || heading.top < headings[0].top + heading.font.size
+    };
     let candidates = || {
         headings
             .iter()
             .enumerate()
-            .take(MAX_TITLE_POSITION)
-            .filter(|(_, heading)| heading.page_index == page_index)
+            .take_while(|(_, heading)| heading.page_index == page_index)
+            .filter(is_early)
     };
     if let Some((index, _)) = candidates().find(|(_, heading)| heading.is_certain_title) {
         return Some(index);

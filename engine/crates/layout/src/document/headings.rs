@@ -17,6 +17,7 @@ use crate::marker::is_division_label;
 pub struct Heading {
     pub page_index: usize,
     pub element_index: usize,
+    pub top: f32,
     pub font: Font,
     pub is_uppercase: bool,
     /// The number of components of the section number.
@@ -95,6 +96,7 @@ fn create_heading(
     (is_typographic || is_certain_title || declared_depth.is_some()).then(|| Heading {
         page_index,
         element_index: candidate.index,
+        top: candidate.element.bounds.top,
         font: paragraph.font,
         is_uppercase: is_all_uppercase(&paragraph.text.text),
         section_depth: get_section_depth(paragraph),

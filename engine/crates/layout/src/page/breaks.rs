@@ -81,13 +81,21 @@ fn separate_sentence_lines(stack: &StackLines, breaks: &mut [Break]) {
 }
 
 /// Among lines that mostly end on purpose, the longest ones do too, although they leave no room.
+/// So does a short one before a lowercase entry, as in a list of ingredients.
 fn keep_longest_lines(stack: &StackLines, breaks: &mut [Break]) {
-    let mut first_words = stack.lines.iter().map(|line| stack.page_lines.get_first_text(line));
+    let starts_entry = |index: usize| {
+        let (previous, line) = (stack.lines[index - 1], stack.lines[index]);
+        stack.page_lines.get_first_text(line).starts_with(char::is_uppercase)
+            || (is_left_aligned(previous, line)
+                && previous.bounds.width() + stack.measure_first_word(line) + line.font.size
+                    < stack.bounds.width())
+    };
+    let mut indexes = 0..;
     for paragraph in breaks.chunk_by_mut(|_, next| *next != Break::Paragraph) {
         let hard_count = paragraph.iter().filter(|&&kind| kind == Break::Hard).count();
         let is_line_list = hard_count >= 2 && 2 * hard_count >= paragraph.len();
-        for (kind, word) in paragraph.iter_mut().zip(&mut first_words) {
-            if is_line_list && *kind == Break::Wrap && word.starts_with(char::is_uppercase) {
+        for (kind, index) in paragraph.iter_mut().zip(&mut indexes) {
+            if is_line_list && *kind == Break::Wrap && starts_entry(index) {
                 *kind = Break::Hard;
             }
         }

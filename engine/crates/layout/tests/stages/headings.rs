@@ -1,7 +1,8 @@
 use plainleaf_model::{OutlineEntry, PageMethod, StructureRole, StructureTag, TextStyle};
 
 use crate::test_page::{
-    LEFT, PROSE_LINES, TestPage, assemble_pages, convert_to_markdown, format_markdown, get_prose,
+    LEFT, PROSE_LINES, RIGHT_COLUMN_LEFT, TestPage, assemble_pages, convert_to_markdown, format_markdown,
+    get_prose,
 };
 
 /// A page of bold headings, given as size and text, with a paragraph under each.
@@ -224,4 +225,26 @@ fn the_last_item_of_a_list_in_slightly_larger_type_is_no_heading() {
     let page = TestPage::new().draw_prose(200.0).with_size(11.5).draw_text(LEFT, 260.0, "1. Roof");
     let markdown = page.draw_text(LEFT, 280.0, "2. Walls").draw_prose(310.0).into_markdown();
     assert_eq!(list_headings(&markdown), [""; 0]);
+}
+
+#[test]
+fn a_bold_line_in_colour_and_capitals_is_a_heading_above_an_email_address() {
+    let page =
+        TestPage::new().draw_prose(200.0).with_bold_font(10.0).with_attributes(|word| word.color = 0x22_4466);
+    let page =
+        page.draw_text(LEFT, 260.0, "CONTACT").with_regular_font().draw_text(LEFT, 280.0, "ana@example.org");
+    assert_eq!(list_headings(&page.into_markdown()), ["## CONTACT"]);
+}
+
+#[test]
+fn the_title_can_follow_the_headings_of_a_sidebar() {
+    let page = create_page(&[(13.0, "Contact"), (13.0, "Skills"), (13.0, "Languages")]).with_bold_font(24.0);
+    let page = page.draw_text(RIGHT_COLUMN_LEFT + 30.0, 200.0, "Harbour Pilot").with_regular_font();
+    let page = (0..3).fold(page, |page, index| {
+        page.draw_lines(RIGHT_COLUMN_LEFT + 30.0, 235.0 + 55.0 * index as f32, &PROSE_LINES)
+    });
+    assert_eq!(
+        list_headings(&page.into_markdown()),
+        ["## Contact", "## Skills", "## Languages", "# Harbour Pilot"]
+    );
 }

@@ -112,3 +112,10 @@ fn lines_of_an_invisible_layer_join_despite_their_estimated_sizes() {
     page.content.is_text_invisible = true;
     assert_eq!(page.into_markdown(), "The committee reviewed the annual budget of the Northern Region.");
 }
+
+#[test]
+fn a_lowercase_entry_in_a_list_of_lines_keeps_its_line() {
+    let lines = ["300 g arborio rice, rinsed", "1 onion", "2 lemons", "50 g butter", "salt and pepper"];
+    let markdown = TestPage::new().draw_prose(200.0).draw_lines(LEFT, 300.0, &lines).into_markdown();
+    assert!(markdown.ends_with("50 g butter\\\nsalt and pepper"), "{markdown}");
+}

@@ -22,7 +22,7 @@ mod validation;
 
 use plainleaf_model::{PageContent, Rect};
 
-use page::PageIndex;
+use page::{PageIndex, scan_layer};
 
 /// A table on one page. No word belongs to two cells.
 #[derive(Debug, Clone, Default, PartialEq)]
@@ -41,6 +41,16 @@ pub struct TableRegion {
 
 /// Returns the tables of `content` from top to bottom.
 pub fn find_tables(content: &PageContent) -> Vec<TableRegion> {
+    if !content.is_text_invisible {
+        return find_level_tables(content);
+    }
+    let mut tables = find_level_tables(&scan_layer::correct_geometry(content));
+    tables.iter_mut().for_each(|table| scan_layer::restore_bounds(content, table));
+    tables
+}
+
+/// The lines of `content` must be level.
+fn find_level_tables(content: &PageContent) -> Vec<TableRegion> {
     let (page, mut lines) = PageIndex::build(content);
     let mut tables = framed::extract_tables(&page, &mut lines);
     tables.extend(unframed::find_tables(&page, lines));

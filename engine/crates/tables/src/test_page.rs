@@ -78,6 +78,7 @@ impl TestPage {
                     bounds,
                     baseline: bounds.top + FONT_SIZE * 0.8,
                     font_size: FONT_SIZE,
+                    follows_space: true,
                     ..Word::default()
                 };
                 word.style.is_bold = is_bold;
@@ -96,6 +97,25 @@ impl TestPage {
     pub fn with_words(mut self, update: impl FnMut(&mut Word)) -> Self {
         self.content.words.iter_mut().for_each(update);
         self
+    }
+
+    /// Applies `update` to the words whose text is `text`.
+    pub fn with_word(mut self, text: &str, mut update: impl FnMut(&mut Word)) -> Self {
+        let PageContent { words, text: page_text, .. } = &mut self.content;
+        for word in words {
+            if &page_text[word.text_range.start as usize..word.text_range.end as usize] == text {
+                update(word);
+            }
+        }
+        self
+    }
+
+    /// Moves the words whose text is `text` to the right by `distance`.
+    pub fn with_moved_word(self, text: &str, distance: f32) -> Self {
+        self.with_word(text, |word| {
+            word.bounds.left += distance;
+            word.bounds.right += distance;
+        })
     }
 
     /// Moves and resizes each word by the error that OCR boxes have.

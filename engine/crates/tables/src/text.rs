@@ -54,6 +54,13 @@ pub fn is_number(word: &str) -> bool {
     word.bytes().any(|byte| byte.is_ascii_digit()) && !word.chars().any(char::is_alphabetic)
 }
 
+/// Whether `word` is a whole date or amount, such as "2026-03-01" or "3,000", and not a group of digits.
+pub fn is_punctuated_number(word: &str) -> bool {
+    word.starts_with(|character: char| character.is_ascii_digit())
+        && word.ends_with(|character: char| character.is_ascii_digit())
+        && word.contains([',', '.', '-', '/'])
+}
+
 /// Whether `word` is a year or starts with one, as in "2003–04". Years label columns more often than they fill them.
 pub fn is_year(word: &str) -> bool {
     let digit_count = word.bytes().take_while(u8::is_ascii_digit).count();
@@ -61,6 +68,11 @@ pub fn is_year(word: &str) -> bool {
         && (word.starts_with("19") || word.starts_with("20"))
         && !word.contains('.')
         && word.len() < 10
+}
+
+/// Whether `word` is a time of day, such as "14:05".
+pub fn is_time(word: &str) -> bool {
+    matches!(word.as_bytes(), [b'0'..=b'9', .., b':', b'0'..=b'5', b'0'..=b'9'])
 }
 
 pub fn is_currency_sign(word: &str) -> bool {
@@ -104,6 +116,10 @@ pub fn is_typed_rule(word: &str) -> bool {
     word.len() > 3 && word.chars().all(|character| matches!(character, '-' | '=' | '─' | '+')) && word != "─"
 }
 
+pub fn is_bar(word: &str) -> bool {
+    word == "|"
+}
+
 /// Whether a line whose first words are `first` and `second` is a caption or a note.
 pub fn starts_caption_or_note(first: &str, second: Option<&str>) -> bool {
     let is_any_of = |word: &str, labels: &[&str]| labels.iter().any(|label| word.eq_ignore_ascii_case(label));
@@ -138,9 +154,13 @@ pub fn is_page_number(word: &str) -> bool {
     is_roman_numeral(word) || (word.len() <= 4 && word.bytes().all(|byte| byte.is_ascii_digit()))
 }
 
+/// Whether `character` is a Chinese or Japanese character, or a Korean syllable block.
+pub fn is_ideograph(character: char) -> bool {
+    matches!(character, '\u{3040}'..='\u{d7af}')
+}
+
 /// Whether `word` has too many letters to be a variable. One ideograph or syllable block is a word.
 pub fn is_word(word: &str) -> bool {
-    let is_ideograph = |character: char| matches!(character, '\u{3040}'..='\u{d7af}');
     word.chars().filter(|character| character.is_alphabetic()).nth(2).is_some() || word.contains(is_ideograph)
 }
 

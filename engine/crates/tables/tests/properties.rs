@@ -9,8 +9,8 @@ use proptest::prelude::*;
 use proptest::sample::select;
 use proptest::test_runner::RngSeed;
 
-const TEXTS: [&str; 14] =
-    ["Total", "net", "12.50", "7", "2026", "$", "•", ".....", "------", "Table", "(a)", "=", "表", "of"];
+const TEXTS: [&str; 15] =
+    ["Total", "net", "12.50", "7", "2026", "$", "•", ".....", "------", "Table", "(a)", "=", "|", "表", "of"];
 
 /// Mostly multiples of `step`, so that words and rules line up, and sometimes anything finite.
 fn generate_coordinate(step: f32) -> impl Strategy<Value = f32> {
@@ -71,14 +71,20 @@ fn generate_page() -> impl Strategy<Value = PageContent> {
     let kind = select(&[ShapeKind::FilledRectangle { color: 0xCC }, ShapeKind::Path, ShapeKind::Image][..]);
     let shape = (generate_rectangle(), kind).prop_map(|(bounds, kind)| Shape { bounds, kind });
     let method = select(&[PageMethod::Text, PageMethod::Ocr][..]);
-    (vec(generate_word(), 0..60), vec(rule, 0..24), vec(shape, 0..3), method).prop_map(
-        |(words, rules, shapes, method)| {
-            let mut page =
-                PageContent { width: 600.0, height: 800.0, method, rules, shapes, ..PageContent::default() };
+    (vec(generate_word(), 0..60), vec(rule, 0..24), vec(shape, 0..3), method, prop::bool::weighted(0.3))
+        .prop_map(|(words, rules, shapes, method, is_text_invisible)| {
+            let mut page = PageContent {
+                width: 600.0,
+                height: 800.0,
+                method,
+                is_text_invisible,
+                rules,
+                shapes,
+                ..PageContent::default()
+            };
             words.into_iter().for_each(|(text, word)| page.push_word(text, word));
             page
-        },
-    )
+        })
 }
 
 /// Returns a borderless table with a header and a number in each body cell, drawn row by row.

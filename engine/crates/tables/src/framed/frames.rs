@@ -2,12 +2,13 @@
 
 use plainleaf_model::Rect;
 
+use super::diagrams::is_diagram;
 use crate::page::{Line, PageIndex, RULING_TOLERANCE, Segment};
 
 /// A vertical ruling this close to the outer edge is part of the border, since no text fits between them.
 const MIN_COLUMN_WIDTH: f32 = 8.0;
 /// Double borders and cell spacing leave gaps wider than a line width at the joints.
-const JOINT_TOLERANCE: f32 = RULING_TOLERANCE * 1.5;
+pub const JOINT_TOLERANCE: f32 = RULING_TOLERANCE * 1.5;
 
 /// More joints than this are hatching or graph paper, whose cost grows with the square of the rule count.
 const MAX_JOINT_COUNT: usize = 1_000_000;
@@ -24,6 +25,8 @@ pub struct Frame {
     pub dividers: Vec<Segment>,
     /// The ascending y of the horizontal rulings.
     pub row_edges: Vec<f32>,
+    /// Whether the rulings are the boxes and connectors of a diagram.
+    pub is_diagram: bool,
 }
 
 impl Frame {
@@ -91,6 +94,7 @@ fn build_frame(horizontal: Vec<Segment>, mut vertical: Vec<Segment>) -> Option<F
     let columns =
         vertical.iter().map(|column| Rect::new(column.position, column.start, column.position, column.end));
     let bounds = rows.chain(columns).reduce(|sum, bounds| sum.union(&bounds))?;
+    let is_diagram = is_diagram(&horizontal, &vertical, bounds.height());
     vertical.retain(|column| {
         (bounds.left + MIN_COLUMN_WIDTH..bounds.right - MIN_COLUMN_WIDTH).contains(&column.position)
     });
@@ -100,5 +104,6 @@ fn build_frame(horizontal: Vec<Segment>, mut vertical: Vec<Segment>) -> Option<F
         bounds,
         dividers: vertical,
         row_edges,
+        is_diagram,
     })
 }

@@ -1,8 +1,19 @@
 //! Finds tables inside frames of connected rulings.
 
+mod diagrams;
 mod frames;
+#[cfg(test)]
+mod header_tests;
 mod sections;
 mod single_column;
+
+/// Whether `line` can be a row above `first_row`. A title is larger, and data above labels ends another table.
+fn can_precede(page: &PageIndex, line: &Line, first_row: &Line) -> bool {
+    let has_quantity = |line: &Line| line.phrases.iter().any(|phrase| page.is_quantity(phrase));
+    let is_title = !page.is_recognized() && line.font_size > first_row.font_size * MIN_TITLE_SIZE_RATIO;
+    !is_title && (has_quantity(first_row) || !has_quantity(line))
+}
+
 #[cfg(test)]
 mod tests;
 
@@ -11,7 +22,7 @@ use std::ops::Range;
 use plainleaf_model::Rect;
 
 use crate::grid::Grid;
-use crate::page::{Line, PageIndex, Phrase, compute_bounds, group_lines};
+use crate::page::{Line, PageIndex, Phrase, RULING_TOLERANCE, compute_bounds, group_lines};
 use crate::statistics::compute_share;
 use crate::{TableRegion, validation};
 pub use frames::Frame;
@@ -25,7 +36,10 @@ const BASELINE_TOLERANCE_EM: f32 = 0.15;
 /// Unrelated text beside a frame is level with no more than this share of its rows.
 const MAX_CHANCE_ALIGNED_SHARE: f32 = 0.7;
 
-/// Returns the framed tables and removes their phrases from `lines`.
+/// A header is at most one type size larger than its table.
+const MIN_TITLE_SIZE_RATIO: f32 = 1.25;
+
+/// Returns the framed tables, and removes their phrases and the labels of diagrams from `lines`.
 pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegion> {
     let frames = frames::find_frames(page);
     if frames.is_empty() {
@@ -35,6 +49,10 @@ pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegio
     let mut tables = Vec::new();
     for frame in &frames {
         let inside = group_lines(pool.collect(frame.bounds));
+        if frame.is_diagram {
+            pool.claim(&inside);
+            continue;
+        }
         if frame.dividers.is_empty() {
             if let Some(table) = single_column::build_table(page, frame, &inside)
                 .filter(|_| !pool.has_columns_beside(page, frame, &inside))
@@ -48,17 +66,19 @@ pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegio
             if pool.has_columns_beside(page, frame, &section_lines) {
                 continue;
             }
-            pool.add_outside_rows(page, frame, &mut section, &mut section_lines);
+            pool.add_outside_rows(page, &mut section, &mut section_lines);
             let Some(grid) = Grid::build(page, &section_lines, section.bounds, Some(&section)) else {
                 continue;
             };
-            if validation::is_framed_table(page, &grid) {
+            if validation::is_framed_table(page, &grid, &section) {
                 pool.claim(&section_lines);
                 tables.push(grid.into_region(page));
+            } else if validation::is_whole_chart(page, &grid, frame) {
+                pool.claim(&section_lines);
             }
         }
     }
-    if !tables.is_empty() {
+    if pool.is_claimed.contains(&true) {
         let phrases = pool.lines.iter().flat_map(|line| &line.phrases);
         *lines = group_lines(phrases.filter(|phrase| !pool.is_claimed[phrase.start]).copied().collect());
     }
@@ -124,17 +144,15 @@ impl PhrasePool<'_> {
         self.frames.iter().any(|frame| frame.bounds.contains_center_of(&phrase.bounds))
     }
 
-    /// Adds the lines next to `frame` that keep its columns: an unboxed header, or rows under a boxed header.
-    fn add_outside_rows(&self, page: &PageIndex, frame: &Frame, section: &mut Frame, rows: &mut Vec<Line>) {
+    /// Adds the lines outside the frame that are next to `section` and keep its columns: an unboxed header, or rows
+    /// under a boxed header.
+    fn add_outside_rows(&self, page: &PageIndex, section: &mut Frame, rows: &mut Vec<Line>) {
         let (Some(first), Some(last)) = (rows.first(), rows.last()) else { return };
         let inside = self.find_line_range(first.bounds.top, last.bounds.bottom);
-        if section.bounds.bottom == frame.bounds.bottom {
-            rows.extend(self.take_rows(page, section, self.lines[inside.end..].iter()));
-        }
-        if section.bounds.top == frame.bounds.top {
-            let above = self.take_rows(page, section, self.lines[..inside.start].iter().rev());
-            rows.splice(..0, above.into_iter().rev());
-        }
+        let mut above = self.take_rows(page, section, self.lines[..inside.start].iter().rev());
+        above.truncate(above.iter().take_while(|line| can_precede(page, line, first)).count());
+        rows.extend(self.take_rows(page, section, self.lines[inside.end..].iter()));
+        rows.splice(..0, above.into_iter().rev());
         let text_bounds = compute_bounds(rows);
         section.bounds.top = section.bounds.top.min(text_bounds.top);
         section.bounds.bottom = section.bounds.bottom.max(text_bounds.bottom);
@@ -156,7 +174,9 @@ impl PhrasePool<'_> {
                 continue;
             };
             let fits_column = |phrase: &Phrase| {
-                let Rect { left, right, .. } = phrase.bounds;
+                // A label without padding touches the ruling beside it.
+                let (left, right) =
+                    (phrase.bounds.left + RULING_TOLERANCE, phrase.bounds.right - RULING_TOLERANCE);
                 !frame.dividers.iter().any(|divider| left < divider.position && divider.position < right)
                     && !frame.bounds.contains_center_of(&phrase.bounds)
                     && !self.is_in_frame(phrase)

@@ -84,7 +84,7 @@ fn crop_frame(frame: &Frame, bounds: Rect) -> Frame {
         .iter()
         .filter(|divider| divider.measure_overlap(bounds.top, bounds.bottom) > RULING_TOLERANCE * 2.0);
     let row_edges = frame.row_edges.iter().filter(|edge| (bounds.top..=bounds.bottom).contains(edge));
-    Frame { bounds, dividers: dividers.copied().collect(), row_edges: row_edges.copied().collect() }
+    Frame { bounds, dividers: dividers.copied().collect(), row_edges: row_edges.copied().collect(), ..*frame }
 }
 
 /// Splits `bands` where the vertical rulings move, as between the address boxes and the items of an invoice.

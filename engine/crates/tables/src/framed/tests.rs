@@ -201,3 +201,65 @@ fn centered_labels_divide_ruled_columns_of_text_into_rows() {
     ];
     assert_eq!(TestPage::new(picture).draw(0.0, &border).read_tables(), [expected]);
 }
+
+#[test]
+fn columns_of_marks_are_not_a_list() {
+    let picture = "
+        +-------+--------------+
+        | Set   | Tags    Size |
+        +-------+--------------+
+        | Alpha |  x       x   |
+        | Beta  |  x       o   |
+        | Gamma |  o       x   |
+        | Delta |  o       o   |
+        +-------+--------------+
+        ";
+    assert_table(picture, &["Set|Tags|Size", "Alpha|x|x", "Beta|x|o", "Gamma|o|x", "Delta|o|o"]);
+}
+
+#[test]
+fn a_gutter_in_the_header_and_the_only_row_divides_a_ruled_column() {
+    let picture = "
+        +--------------+-------+
+        | Rank   Name  | Score |
+        +--------------+-------+
+        | 7      Alice | 49.88 |
+        +--------------+-------+
+        ";
+    assert_table(picture, &["Rank|Name|Score", "7|Alice|49.88"]);
+}
+
+#[test]
+fn numbered_lines_without_horizontal_rulings_are_rows() {
+    let picture = "
+        +-----+--------+
+        | Bit | Side   |
+        +-----+--------+
+        | 1   | bottom |
+        | 2   | left   |
+        | 4   | top    |
+        | 8   | right  |
+        | 16  | none   |
+        +-----+--------+
+        ";
+    assert_table(picture, &["Bit|Side", "1|bottom", "2|left", "4|top", "8|right", "16|none"]);
+}
+
+#[test]
+fn the_lines_of_a_rotated_label_keep_their_drawing_order() {
+    let picture = "
+        +------+--------------+
+        | Name |              |
+        |      |        Count |
+        |      | Total        |
+        +------+--------------+
+        | Ann  |     12       |
+        +------+--------------+
+        ";
+    let mut page = TestPage::new(picture)
+        .with_word("Total", |word| word.quarter_turns = 3)
+        .with_word("Count", |word| word.quarter_turns = 3);
+    page.content.words.swap(1, 2);
+    let expected = ["Name|Total Count", "Ann|12"];
+    assert_eq!(page.read_tables(), [expected]);
+}

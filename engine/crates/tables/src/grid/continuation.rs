@@ -51,7 +51,11 @@ pub fn weigh_continuation(
     if skips_line || (next_word.style.is_bold && !last_word.style.is_bold) {
         return Continuation::Excluded;
     }
-    if last_text.ends_with(':') || last_word.style.is_bold != next_word.style.is_bold {
+    if completes_date(page, cell.last, below) {
+        return Continuation::Certain;
+    }
+    let is_repeated = page.iter_texts(above).eq(page.iter_texts(&below.phrase));
+    if is_repeated || last_text.ends_with(':') || last_word.style.is_bold != next_word.style.is_bold {
         return Continuation::Unlikely;
     }
     let space = above.font_size * SPACE_EM;
@@ -72,4 +76,20 @@ pub fn weigh_continuation(
     } else {
         Continuation::Unlikely
     }
+}
+
+/// Whether `below` is the year or the time of the date `above`, which wraps in a narrow column.
+pub fn completes_date(page: &PageIndex, above: &Fragment, below: &Fragment) -> bool {
+    if !above.is_value || !below.is_value {
+        return false;
+    }
+    let words = || page.iter_texts(&above.phrase);
+    let first_word = page.get_text(below.phrase.start);
+    let lacks_year = || words().any(text::is_word) && !words().any(text::is_year);
+    let lacks_time = || {
+        !words().any(text::is_time)
+            && words().any(|word| text::is_word(word) || word.matches(['/', '.', '-']).count() == 2)
+    };
+    (text::is_year(first_word) && below.phrase.word_count() == 1 && lacks_year())
+        || (text::is_time(first_word) && lacks_time())
 }

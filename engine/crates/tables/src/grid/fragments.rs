@@ -189,6 +189,12 @@ fn find_cell_break(
                 || (after.left - columns[1].left).abs() < tolerance);
         let are_numbers =
             text::is_number(page.get_text(position - 1)) && text::is_number(page.get_text(position));
-        line.has_gutter() && ((is_aligned && !edge.is_ruled) || are_numbers)
+        // The longest label of a list of amounts leaves no more than a space before its amount.
+        let is_final_amount = position + 1 == phrase.end
+            && columns[1].has_values
+            && text::is_amount(page.get_text(position))
+            && (after.right - columns[1].right).abs() < tolerance;
+        (is_final_amount && !edge.is_ruled)
+            || (line.has_gutter() && ((is_aligned && !edge.is_ruled) || are_numbers))
     })
 }

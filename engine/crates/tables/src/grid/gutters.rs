@@ -3,13 +3,16 @@
 use std::ops::Range;
 
 use super::columns::Edge;
-use crate::page::{Line, PageIndex, Phrase};
+use crate::page::{Line, MAX_MONOSPACED_SPACE_EM, PageIndex, Phrase};
 use crate::statistics::compute_share;
 use crate::text;
 
 /// Where rulings divide the columns, a further gutter must show in this many lines, at this width.
 const MIN_UNRULED_GUTTER_LINE_COUNT: usize = 3;
 const MIN_UNRULED_GUTTER_WIDTH_EM: f32 = 1.0;
+
+/// Long numbers are written in groups of at least this many digits.
+const MIN_DIGIT_GROUP_LENGTH: usize = 3;
 
 /// The phrases of one line in the columns on either side of a gutter.
 type Neighbors<'a> = (Option<&'a Phrase>, Option<&'a Phrase>);
@@ -36,7 +39,10 @@ pub fn remove_false_gutters(page: &PageIndex, lines: &[Line], gutters: &mut Vec<
         let right = gutters.get(index + 1).map_or(f32::MAX, Edge::center);
         let gutter = gutters[index];
         let neighbors = iter_neighbors(lines, &gutter, left..right);
-        if is_indentation(page, neighbors.clone()) || is_river(page, &gutter, neighbors) {
+        if is_indentation(page, neighbors.clone())
+            || is_digit_group_space(page, neighbors.clone())
+            || is_river(page, &gutter, neighbors)
+        {
             gutters.remove(index);
         } else {
             index += 1;
@@ -54,6 +60,23 @@ fn is_indentation<'a>(page: &PageIndex, mut neighbors: impl Iterator<Item = Neig
     let is_quantity = |phrase: Option<&Phrase>| phrase.is_some_and(|phrase| page.is_quantity(phrase));
     !(neighbors.clone().any(|(before, _)| is_quantity(before))
         && neighbors.any(|(_, after)| is_quantity(after)))
+}
+
+/// Whether the gutter is the single typed space inside telephone, card or account numbers.
+fn is_digit_group_space<'a>(page: &PageIndex, neighbors: impl Iterator<Item = Neighbors<'a>>) -> bool {
+    let is_digit_group = |position: usize| {
+        let word = page.get_text(position);
+        page.get_word(position).style.is_code
+            && word.len() >= MIN_DIGIT_GROUP_LENGTH
+            && word.bytes().all(|byte| byte.is_ascii_digit())
+    };
+    let mut pairs = neighbors.filter_map(|(before, after)| before.zip(after)).peekable();
+    pairs.peek().is_some()
+        && pairs.all(|(before, after)| {
+            after.bounds.left - before.bounds.right < before.font_size * MAX_MONOSPACED_SPACE_EM
+                && is_digit_group(before.end - 1)
+                && is_digit_group(after.start)
+        })
 }
 
 /// Whether the gutter is a wide space in a few lines of prose, which as many other lines run across.
@@ -89,13 +112,14 @@ pub fn divides_ruled_column(page: &PageIndex, lines: &[Line], gutter: &Edge, rul
         .collect();
     let is_label =
         |phrase: &Phrase| phrase.word_count() == 1 && text::is_list_label(page.get_text(phrase.start));
-    let is_list = compute_share(&pairs, |(before, after)| is_label(before) && !page.is_value(after)) > 0.5;
+    let is_item = |label: &Phrase, text: &Phrase| is_label(label) && !is_label(text) && !page.is_value(text);
+    let is_list = compute_share(&pairs, |(before, after)| is_item(before, after)) > 0.5;
     let has_values =
         compute_share(&pairs, |(before, after)| page.is_value(before) && page.is_value(after)) >= 0.5;
     let min_pair_count = if has_values {
         MIN_UNRULED_GUTTER_LINE_COUNT.min(line_count).max(2)
     } else {
-        MIN_UNRULED_GUTTER_LINE_COUNT.max(line_count / 2 + 1)
+        (line_count / 2 + 1).max(2)
     };
     pairs.len() >= min_pair_count && !is_list
 }

@@ -7,6 +7,7 @@ use super::fragments::GridLine;
 use super::separators::Separator;
 use super::spacing::MAX_LEADING_EM;
 use crate::page::PageIndex;
+use crate::text;
 
 /// Even a header with several levels of wrapped labels has no more lines.
 const MAX_HEADER_LINE_COUNT: usize = 10;
@@ -18,16 +19,23 @@ pub fn count_header_lines(
     lines: &[GridLine],
     separators: &[Separator],
 ) -> usize {
+    // The rule under a header can leave out the first column when that has no label.
+    let is_under_value_labels = |start: usize, index: usize| {
+        (1..layout.columns.len()).all(|column| separators[index].covers(column))
+            && !lines[start..index].iter().any(GridLine::has_stub)
+            && lines[index].has_stub()
+            && is_record(page, layout, &lines[index])
+    };
     let find_band_end = |start: usize| {
         (start + 1..lines.len().min(MAX_HEADER_LINE_COUNT + 1))
-            .find(|&index| separators[index].covers_all_columns)
+            .find(|&index| separators[index].covers_all_columns || is_under_value_labels(start, index))
             .filter(|&end| is_header_band(page, layout, lines, start..end))
     };
     let Some(mut count) = find_band_end(0) else {
         return count_unruled_header_lines(page, layout, lines);
     };
     // The labels of the columns under a spanning header are the header's next level.
-    while has_undivided_span(&lines[..count], &lines[count])
+    while (has_undivided_span(&lines[..count], &lines[count]) || is_title(&lines[..count]))
         && let Some(end) = find_band_end(count)
     {
         count = end;
@@ -45,6 +53,11 @@ fn is_header_band(page: &PageIndex, layout: &Layout, lines: &[GridLine], band: R
     let is_above_total = (!layout.is_framed && labeled_count > 2 && band.end * 2 > lines.len())
         || (band.len() > 1 && band.end + 1 == lines.len() && is_record(page, layout, &lines[band.end - 1]));
     record_count <= max_record_count && !is_above_total
+}
+
+/// A single line of text labels no columns.
+fn is_title(header: &[GridLine]) -> bool {
+    matches!(header, [line] if line.fragments.len() == 1)
 }
 
 fn has_undivided_span(header: &[GridLine], next: &GridLine) -> bool {
@@ -83,12 +96,29 @@ fn count_unruled_header_lines(page: &PageIndex, layout: &Layout, lines: &[GridLi
             .fragments
             .iter()
             .any(|fragment| fragment.first_column > 0 && page.is_quantity(&fragment.phrase));
-        if is_section_label || is_record(page, layout, line) || (has_quantity && follows_full_line) {
+        let has_amount =
+            line.fragments.iter().any(|fragment| text::is_amount(page.get_text(fragment.phrase.end - 1)));
+        if is_section_label
+            || is_record(page, layout, line)
+            || (has_quantity && follows_full_line)
+            || (has_amount && index > 0)
+        {
             return false;
         }
         let is_wrapped = index > 0 && line.measure_pitch_em(&lines[index - 1]) < MAX_LEADING_EM;
+        if follows_full_line && !is_wrapped && is_cell_text(layout, line) {
+            return false;
+        }
         is_bold(line) || (has_values && (!follows_full_line || (is_wrapped && !is_bold(&lines[index - 1]))))
     };
     let count = (0..lines.len().min(MAX_HEADER_LINE_COUNT + 1)).take_while(|&index| is_header(index)).count();
-    if count < lines.len() && count <= MAX_HEADER_LINE_COUNT { count } else { 0 }
+    // At the top of a page, a continued table can start with the wrapped lines of one cell.
+    let has_labels = !lines[..count].iter().all(|line| is_cell_text(layout, line));
+    if has_labels && count < lines.len() && count <= MAX_HEADER_LINE_COUNT { count } else { 0 }
+}
+
+/// Whether `line` has text only in one column of text, other than the first.
+fn is_cell_text(layout: &Layout, line: &GridLine) -> bool {
+    let [fragment] = line.fragments[..] else { return false };
+    !line.has_stub() && !fragment.is_spanning() && !layout.columns[fragment.first_column].has_values
 }

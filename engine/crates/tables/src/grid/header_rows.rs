@@ -72,3 +72,22 @@ pub fn build_header_rows(layout: &Layout, lines: &[GridLine], separators: &[Sepa
     }
     rows
 }
+
+/// Moves into the header the remaining lines of each label whose cell reaches down into the first row of the body.
+/// `separator`, the ruling between header and body, leaves out such a cell.
+pub fn join_labels_beside_rule(rows: &mut [Row], header_row_count: usize, separator: &Separator) {
+    let (header, [first_row, ..]) = rows.split_at_mut(header_row_count) else { return };
+    for (column, cell) in first_row.iter_mut().enumerate() {
+        let label = header.iter_mut().map(|row| &mut row[column]).rfind(|label| !label.is_empty());
+        let (Some(label), Some(below)) = (label, cell.first()) else { continue };
+        let above = &label[label.len() - 1].phrase;
+        let is_next_line = if above.is_rotated {
+            below.phrase.is_rotated
+        } else {
+            !below.is_value && below.phrase.baseline - above.baseline < above.font_size * MAX_LEADING_EM
+        };
+        if separator.is_present() && !separator.covers(column) && is_next_line {
+            label.append(cell);
+        }
+    }
+}

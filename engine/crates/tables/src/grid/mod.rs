@@ -1,6 +1,7 @@
 //! Divides the lines of a candidate into columns, rows and cells.
 
 mod blank_rows;
+mod cell_order;
 mod centering;
 mod columns;
 mod continuation;
@@ -8,7 +9,6 @@ mod fragments;
 mod gutters;
 mod header;
 mod header_rows;
-
 mod rows;
 mod separators;
 mod spacing;
@@ -16,8 +16,10 @@ mod spans;
 #[cfg(test)]
 mod tests;
 mod wrapping;
+#[cfg(test)]
+mod wrapping_tests;
 
-use plainleaf_model::{PageMethod, Rect};
+use plainleaf_model::Rect;
 
 use crate::TableRegion;
 use crate::framed::Frame;
@@ -66,12 +68,16 @@ impl Grid {
             .iter()
             .map(|line| fragments::split_line(page, line, &layout.edges, &layout.columns))
             .collect();
-        if page.content.method == PageMethod::Ocr {
+        if page.is_recognized() {
             fragments::equalize_font_sizes(&mut lines);
         }
         let separators = separators::find_separators(page, &lines, &layout.columns);
         if layout.is_framed {
-            for band in rows::split_before(0..lines.len(), |index| separators[index].is_present()) {
+            let starts_band = |index: usize| {
+                separators[index].is_present()
+                    || (index == 1 && spans::starts_ruling(page, &layout, &lines[0], &lines[1]))
+            };
+            for band in rows::split_before(0..lines.len(), starts_band) {
                 spans::widen_to_rulings(page, &layout, &mut lines[band]);
             }
         }
@@ -79,8 +85,8 @@ impl Grid {
         let header_line_count = header::count_header_lines(page, &layout, &lines, &separators);
         if layout.edges.iter().any(|edge| !edge.is_ruled) {
             for index in (1..header_line_count).rev() {
-                let (above, below) = lines.split_at_mut(index);
-                spans::widen_header(&layout, &mut above[index - 1], &below[0], &separators[index]);
+                let (above, below) = lines[..header_line_count].split_at_mut(index);
+                spans::widen_header(&layout, &mut above[index - 1], below, &separators[index]);
             }
         }
         let (header_lines, body_lines) = lines.split_at(header_line_count);
@@ -89,6 +95,9 @@ impl Grid {
         let header_row_count = rows.len();
         rows.extend(rows::build_rows(page, &layout, body_lines, body_separators));
         if let Some(frame) = frame {
+            if let Some(separator) = body_separators.first() {
+                header_rows::join_labels_beside_rule(&mut rows, header_row_count, separator);
+            }
             blank_rows::insert_blank_rows(page, frame, page_lines, &mut rows);
         }
         let separator_count = separators.iter().filter(|separator| separator.covers_all_columns).count();
@@ -117,7 +126,13 @@ impl Grid {
 
     pub fn into_region(self, page: &PageIndex) -> TableRegion {
         let list_words = |cell: &Cell| -> Vec<u32> {
-            cell.iter().flat_map(|fragment| page.get_word_indexes(&fragment.phrase)).copied().collect()
+            let mut indexes: Vec<u32> =
+                cell.iter().flat_map(|fragment| page.get_word_indexes(&fragment.phrase)).copied().collect();
+            // The lines of rotated text stand side by side, so only the drawing order tells which is first.
+            if cell.iter().all(|fragment| fragment.phrase.is_rotated) {
+                indexes.sort_unstable();
+            }
+            indexes
         };
         let inner_edges = self.layout.edges.iter().map(Edge::center);
         TableRegion {

@@ -20,7 +20,7 @@ pub fn build_rows(
     lines: &[GridLine],
     separators: &[Separator],
 ) -> Vec<Row> {
-    let spacing = Spacing::measure(lines, layout.columns.len(), page.content.method);
+    let spacing = Spacing::measure(lines, layout.columns.len(), page.is_recognized());
     let bands = split_before(0..lines.len(), |index| separators[index].is_present());
     let mut row_ranges = Vec::new();
     for band in &bands {
@@ -98,7 +98,8 @@ fn merge_cells(layout: &Layout, rows: &mut [Row], separators: &[&Separator], col
                 let pitch_em = (below.phrase.baseline - above.phrase.baseline) / above.phrase.font_size;
                 layout.is_framed
                     && !is_unruled
-                    && pitch_em < MAX_MERGED_PITCH_EM
+                    && (pitch_em < MAX_MERGED_PITCH_EM
+                        || (above.phrase.is_rotated && below.phrase.is_rotated))
                     && !(above.is_value && below.is_value)
             });
             if is_same_cell {

@@ -1,9 +1,7 @@
 //! Measures the vertical rhythm of a table's body.
 
-use plainleaf_model::PageMethod;
-
 use super::fragments::GridLine;
-use crate::statistics::compute_median;
+use crate::statistics::{compute_median, compute_share};
 
 /// Lines closer than this overlap, so they are cells of one row that are centered vertically.
 pub const MAX_OVERLAP_PITCH_EM: f32 = 0.85;
@@ -13,16 +11,24 @@ pub const MAX_LEADING_EM: f32 = 1.6;
 const MIN_PADDING_EM: f32 = 0.15;
 const MIN_OCR_PADDING_EM: f32 = 0.3;
 
+/// Cells that wrap differ in length, so fewer of their lines than this share have text in every column.
+const MIN_SINGLE_LINE_ROW_SHARE: f32 = 0.85;
+const MIN_SINGLE_LINE_ROW_COUNT: usize = 5;
+/// A line of wrapped prose has more words than this.
+const MAX_SHORT_LABEL_WORD_COUNT: usize = 2;
+
 pub struct Spacing {
     /// A greater pitch than this separates rows.
     pub max_leading_em: f32,
     /// Whether the rows are farther apart than the lines of a cell, so that the pitch alone tells them apart.
     pub is_padded: bool,
+    /// Whether nearly every line has a short entry and fills all columns, so that the cells do not wrap.
+    pub has_single_line_rows: bool,
 }
 
 impl Spacing {
-    pub fn measure(lines: &[GridLine], column_count: usize, method: PageMethod) -> Self {
-        let padding_em = if method == PageMethod::Ocr { MIN_OCR_PADDING_EM } else { MIN_PADDING_EM };
+    pub fn measure(lines: &[GridLine], column_count: usize, is_recognized: bool) -> Self {
+        let padding_em = if is_recognized { MIN_OCR_PADDING_EM } else { MIN_PADDING_EM };
         let pitches = collect_column_pitches(lines, column_count);
         let tightest = pitches.iter().copied().fold(MAX_LEADING_EM, f32::min);
         let leading = compute_median(
@@ -47,7 +53,19 @@ impl Spacing {
                 tight_count += 1;
             }
         }
-        Self { max_leading_em, is_padded: padded_count > tight_count * 2 }
+        let is_complete_row = |line: &GridLine| {
+            line.fragments.len() == column_count
+                && line
+                    .fragments
+                    .iter()
+                    .any(|fragment| fragment.phrase.word_count() <= MAX_SHORT_LABEL_WORD_COUNT)
+        };
+        Self {
+            max_leading_em,
+            is_padded: padded_count > tight_count * 2,
+            has_single_line_rows: lines.len() >= MIN_SINGLE_LINE_ROW_COUNT
+                && compute_share(lines, is_complete_row) >= MIN_SINGLE_LINE_ROW_SHARE,
+        }
     }
 }
 

@@ -1,5 +1,7 @@
 //! Finds the columns that a merged cell covers beyond those its text reaches.
 
+use plainleaf_model::Rect;
+
 use super::Layout;
 use super::fragments::{Fragment, GridLine};
 use super::separators::Separator;
@@ -7,18 +9,21 @@ use crate::page::PageIndex;
 
 /// A centered header is within this distance of the middle of its columns.
 const CENTERING_TOLERANCE_EM: f32 = 1.2;
+/// The entries of one centered column share their center more exactly.
+const COLUMN_CENTER_TOLERANCE_EM: f32 = 0.4;
 
 /// Extends the fragments of `band`, the lines between two horizontal rulings, across the ruled edges that are
 /// interrupted there.
 pub fn widen_to_rulings(page: &PageIndex, layout: &Layout, band: &mut [GridLine]) {
     let middle = band[band.len() / 2].middle;
+    let is_ruled: Vec<bool> = layout.edges.iter().map(|edge| edge.is_ruled_at(page, middle)).collect();
     let mut is_open: Vec<bool> =
-        layout.edges.iter().map(|edge| edge.is_ruled && !edge.is_ruled_at(page, middle)).collect();
+        layout.edges.iter().zip(&is_ruled).map(|(edge, is_ruled)| edge.is_ruled && !is_ruled).collect();
     // Text side by side in one box shows that the band has columns without rulings.
     for pair in band.iter().flat_map(|line| line.fragments.windows(2)) {
         let box_start =
-            is_open[..pair[0].first_column].iter().rposition(|&open| !open).map_or(0, |edge| edge + 1);
-        let box_end = box_start + is_open[box_start..].iter().take_while(|&&open| open).count();
+            is_ruled[..pair[0].first_column].iter().rposition(|&ruled| ruled).map_or(0, |edge| edge + 1);
+        let box_end = box_start + is_ruled[box_start..].iter().take_while(|&&ruled| !ruled).count();
         if pair[1].first_column <= box_end {
             is_open[box_start..box_end].fill(false);
         }
@@ -30,11 +35,19 @@ pub fn widen_to_rulings(page: &PageIndex, layout: &Layout, band: &mut [GridLine]
     }
 }
 
+/// Whether a vertical ruling starts between the lines `above` and `below`, as it does under a spanning header.
+pub fn starts_ruling(page: &PageIndex, layout: &Layout, above: &GridLine, below: &GridLine) -> bool {
+    layout
+        .edges
+        .iter()
+        .any(|edge| !edge.is_ruled_at(page, above.middle) && edge.is_ruled_at(page, below.middle))
+}
+
 /// Extends each fragment of the header line `line` to the columns that it is ruled off from or centered over.
 pub fn widen_header(
     layout: &Layout,
     line: &mut GridLine,
-    line_below: &GridLine,
+    lines_below: &[GridLine],
     separator_below: &Separator,
 ) {
     for index in 0..line.fragments.len() {
@@ -56,11 +69,12 @@ pub fn widen_header(
             // A rule under the whole header also covers the row labels, which no spanning header does.
             (first > 0).then(|| (first, covered.next_back().unwrap_or(first)))
         });
-        let is_over_span = line_below
+        let is_over_span = lines_below[0]
             .fragments
             .iter()
             .any(|below| below.is_spanning() && below.shares_column_with(&fragment));
-        let can_span = fragment.is_spanning() || is_over_span || !is_aligned_with_column(layout, &fragment);
+        let can_span =
+            fragment.is_spanning() || is_over_span || !is_aligned_with_column(layout, &fragment, lines_below);
         let span = ruled_span.or_else(|| {
             find_centered_span(layout, &fragment, min_column.max(1), max_column).filter(|_| can_span)
         });
@@ -78,8 +92,19 @@ fn find_free_columns(fragments: &[Fragment], index: usize, column_count: usize) 
     (min_column, max_column)
 }
 
-fn is_aligned_with_column(layout: &Layout, fragment: &Fragment) -> bool {
+/// Where the column's label in `lines_below` is centered, the other lines of that label share its center.
+fn is_aligned_with_column(layout: &Layout, fragment: &Fragment, lines_below: &[GridLine]) -> bool {
     let column = &layout.columns[fragment.first_column];
+    let tolerance = fragment.phrase.font_size * COLUMN_CENTER_TOLERANCE_EM;
+    let is_centered = |bounds: Rect| (bounds.center_x() - column.center()).abs() < tolerance;
+    let label = lines_below.iter().find_map(|line| line.get_fragment(fragment.first_column));
+    let has_centered_label = label.map(|label| label.phrase.bounds).is_some_and(|bounds| {
+        is_centered(bounds)
+            && (bounds.left - column.left).abs().min((bounds.right - column.right).abs()) > tolerance
+    });
+    if has_centered_label {
+        return is_centered(fragment.phrase.bounds);
+    }
     fragment.phrase.measure_misalignment_em(column.left, column.right) < CENTERING_TOLERANCE_EM
 }
 

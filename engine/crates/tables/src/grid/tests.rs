@@ -234,3 +234,66 @@ fn a_value_does_not_move_into_an_empty_cell_that_has_no_top_ruling() {
         ";
     assert_table(picture, &["Item|Count|Price", "Tiles|12|120.00", "Nails||8.00", "Glue|3|6.00"]);
 }
+
+#[test]
+fn a_label_off_the_center_of_a_centered_column_spans_its_neighbors() {
+    let picture = "
+                            Test
+        Model    Simple   Complex   Every
+        EDD       91.1      8.7     89.9
+        GTE       98.5      5.0     96.7
+        TAB       86.0      6.1     86.0
+        ";
+    let page = TestPage::new(picture).with_moved_word("Test", -8.0);
+    let expected = [
+        "Model|Test||",
+        "|Simple|Complex|Every",
+        "EDD|91.1|8.7|89.9",
+        "GTE|98.5|5.0|96.7",
+        "TAB|86.0|6.1|86.0",
+    ];
+    assert_eq!(page.read_tables(), [expected]);
+}
+
+#[test]
+fn labels_with_narrow_equal_gaps_head_their_own_columns() {
+    let picture = "
+        Region    Amount Percent Change
+        North         12      21      4
+        South          7      27      9
+        ";
+    let page = TestPage::new(picture).with_moved_word("Amount", -4.0).with_moved_word("Percent", -2.0);
+    let expected = ["Region|Amount|Percent|Change", "North|12|21|4", "South|7|27|9"];
+    assert_eq!(page.read_tables(), [expected]);
+}
+
+#[test]
+fn cell_padding_separates_a_number_from_the_label_after_it() {
+    let picture = "
+        Date       No.  Type    Amount
+        13/05       38 BP       400.00
+        25/06       50 JV        12.50
+        19/08        1 BP        80.00
+        ";
+    let page =
+        TestPage::new(picture).with_moved_word("No.", -5.0).with_words(|word| word.follows_space = false);
+    let expected = ["Date|No.|Type|Amount", "13/05|38|BP|400.00", "25/06|50|JV|12.50", "19/08|1|BP|80.00"];
+    assert_eq!(page.read_tables(), [expected]);
+}
+
+#[test]
+fn the_digit_groups_of_a_typed_number_are_one_cell() {
+    let picture = "
+        Date    Number        Cost
+        01/11   07700 900894  1.20
+        02/11   07700 900807  0.40
+        03/11   07700 900755  2.10
+        ";
+    let page = TestPage::new(picture).with_words(|word| {
+        word.style.is_code = true;
+        word.font_size = 8.3;
+    });
+    let expected =
+        ["Date|Number|Cost", "01/11|07700 900894|1.20", "02/11|07700 900807|0.40", "03/11|07700 900755|2.10"];
+    assert_eq!(page.read_tables(), [expected]);
+}

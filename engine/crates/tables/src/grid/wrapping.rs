@@ -1,8 +1,9 @@
 //! Decides which lines start a row where no ruling tells.
 
 use super::Layout;
+use super::cell_order::find_row_starts;
 use super::centering::find_centered_row_starts;
-use super::continuation::{Continuation, OpenCell, weigh_continuation};
+use super::continuation::{Continuation, OpenCell, completes_date, weigh_continuation};
 use super::fragments::{Fragment, GridLine};
 use super::spacing::{MAX_OVERLAP_PITCH_EM, Spacing};
 use crate::page::PageIndex;
@@ -43,14 +44,22 @@ pub fn find_row_breaks(
             |(index, starts_row)| if starts_row && index > 0 { RowBreak::Record } else { RowBreak::None };
         return starts.into_iter().enumerate().map(to_break).collect();
     }
-    let mut row = OpenRow { page, layout, spacing, cells: vec![None; layout.columns.len()] };
+    let mut row = OpenRow { page, layout, spacing, cells: vec![None; layout.columns.len()], is_first: true };
+    let drawn_starts = find_row_starts(page, lines);
     let mut breaks = Vec::with_capacity(lines.len());
     for (index, line) in lines.iter().enumerate() {
         let row_break = index.checked_sub(1).map_or(RowBreak::None, |above| {
-            row.classify_break(line, line.measure_pitch_em(&lines[above]), lines.get(index + 1))
+            let row_break =
+                row.classify_break(line, line.measure_pitch_em(&lines[above]), lines.get(index + 1));
+            match (row_break, drawn_starts[index]) {
+                (RowBreak::Record, _) | (_, Some(true)) => RowBreak::Record,
+                (_, Some(false)) => RowBreak::None,
+                (_, None) => row_break,
+            }
         });
         if row_break != RowBreak::None {
             row.cells.fill(None);
+            row.is_first = false;
         }
         for fragment in &line.fragments {
             row.cells[fragment.first_column]
@@ -81,6 +90,7 @@ struct OpenRow<'a> {
     layout: &'a Layout,
     spacing: &'a Spacing,
     cells: Vec<Option<OpenCell<'a>>>,
+    is_first: bool,
 }
 
 impl OpenRow<'_> {
@@ -94,7 +104,9 @@ impl OpenRow<'_> {
         fragment.is_value
             && self.layout.columns[fragment.first_column].has_values
             && self.cells[fragment.first_column].is_some_and(|cell| {
-                cell.last.is_value && !text::ends_incomplete(self.page.get_text(cell.last.phrase.end - 1))
+                cell.last.is_value
+                    && !completes_date(self.page, cell.last, fragment)
+                    && !text::ends_incomplete(self.page.get_text(cell.last.phrase.end - 1))
             })
     }
 
@@ -134,7 +146,7 @@ impl OpenRow<'_> {
                 return RowBreak::Record;
             }
             if !self.spacing.is_padded {
-                return RowBreak::Weak;
+                return if self.is_single_line_row(line) { RowBreak::Labeled } else { RowBreak::Weak };
             }
         }
         let starts_record = (has_new_label && self.has_second_amount(line)) || self.is_next_field(line);
@@ -168,9 +180,16 @@ impl OpenRow<'_> {
         if self.spacing.is_padded {
             return true;
         }
+        if self.is_single_line_row(line) {
+            return false;
+        }
         let cell_count = self.cells.iter().flatten().count();
         let is_label_only = line.fragments.len() == 1 || cell_count == 1;
         match stub_evidence {
+            // Unlabeled lines at the top of a page more often end the previous page's row than start this one.
+            None if line.has_stub() && self.is_first => {
+                other_evidence().all(|evidence| evidence >= Continuation::Likely)
+            }
             None if line.has_stub() => other_evidence().all(|evidence| evidence >= Continuation::Possible),
             None => {
                 other_evidence().count() * 2 <= self.cells.len()
@@ -196,6 +215,11 @@ impl OpenRow<'_> {
                     && (is_wrapped_stub || other_evidence().any(|evidence| evidence == Continuation::Certain))
             }
         }
+    }
+
+    /// Whether `line` fills all columns of a table whose cells do not wrap.
+    fn is_single_line_row(&self, line: &GridLine) -> bool {
+        self.spacing.has_single_line_rows && line.fragments.len() == self.cells.len()
     }
 
     /// Whether the row's label is long enough to have wrapped.

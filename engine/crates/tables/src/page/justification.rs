@@ -1,8 +1,8 @@
 //! Rejoins justified lines whose spaces are stretched as wide as a gutter.
 
-use plainleaf_model::{PageContent, PageMethod};
+use plainleaf_model::PageContent;
 
-use super::{Phrase, Rulings};
+use super::{Phrase, Rulings, is_recognized};
 use crate::text;
 
 /// Even a narrow column with long words stretches its spaces no further.
@@ -19,8 +19,7 @@ pub fn join_stretched_lines(
     chains: &[Phrase],
     vertical_rulings: &Rulings,
 ) -> Vec<Phrase> {
-    let tolerance =
-        if content.method == PageMethod::Ocr { OCR_SPACE_TOLERANCE_EM } else { SPACE_TOLERANCE_EM };
+    let tolerance = if is_recognized(content) { OCR_SPACE_TOLERANCE_EM } else { SPACE_TOLERANCE_EM };
     let mut joined = Vec::with_capacity(chains.len());
     let mut remaining = chains;
     while let Some(&(mut chain)) = remaining.first() {

@@ -5,18 +5,26 @@ mod lines;
 mod phrases;
 mod pieces;
 mod rulings;
+pub mod scan_layer;
+#[cfg(test)]
+mod scan_layer_tests;
 mod shading;
+
+fn is_recognized(content: &PageContent) -> bool {
+    content.method == PageMethod::Ocr || content.is_text_invisible
+}
+
 #[cfg(test)]
 mod tests;
 
 use std::ops::Range;
 
-use plainleaf_model::{PageContent, Rect, StructureRole, Word};
+use plainleaf_model::{PageContent, PageMethod, Rect, StructureRole, Word};
 
 use crate::{TableRegion, text};
 pub use lines::{Line, compute_bounds, group_lines};
-pub use phrases::Phrase;
-pub use pieces::split_at_narrow_gutters;
+pub use phrases::{MAX_MONOSPACED_SPACE_EM, Phrase};
+pub use pieces::{split_at_narrow_gutters, split_before_values};
 pub use rulings::{RULING_TOLERANCE, Rulings, Segment};
 
 /// A line of running text has at least this many words and this width. Most cells have fewer.
@@ -29,6 +37,9 @@ const MIN_RULE_COVERAGE: f32 = 0.8;
 const MIN_UNSPACED_PROSE_BYTE_COUNT: usize = 30;
 /// A typed rule above or below a table takes one line of its own.
 const TYPED_RULE_MARGIN_EM: f32 = 1.5;
+
+/// Running headers and footers lie within this share of the page's height from its edge.
+const PAGE_MARGIN_SHARE: f32 = 0.13;
 
 pub struct PageIndex<'a> {
     pub content: &'a PageContent,
@@ -51,6 +62,17 @@ impl<'a> PageIndex<'a> {
         let get_baseline = |index: &u32| content.words[*index as usize].baseline;
         filler_words.sort_by(|first, second| get_baseline(first).total_cmp(&get_baseline(second)));
         (Self { content, horizontal_rulings, vertical_rulings, word_order, filler_words }, lines)
+    }
+
+    /// Whether sizes and positions are a recognizer's estimates, from OCR or from the text layer of a scan.
+    pub fn is_recognized(&self) -> bool {
+        is_recognized(self.content)
+    }
+
+    /// Whether `bounds` reach into the top or bottom margin, where running headers and footers are.
+    pub fn is_in_margin(&self, bounds: Rect) -> bool {
+        let margin = self.content.height * PAGE_MARGIN_SHARE;
+        bounds.top < margin || bounds.bottom > self.content.height - margin
     }
 
     pub fn get_word_indexes(&self, phrase: &Phrase) -> &[u32] {

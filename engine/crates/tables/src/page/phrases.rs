@@ -24,6 +24,9 @@ const MIN_FONT_SIZE: f32 = 1.0;
 /// A superscript or subscript is at most this far from the baseline.
 const MAX_SCRIPT_OFFSET_EM: f32 = 0.6;
 
+/// The bars that a recognizer reads in one vertical rule are within this distance of each other.
+const MAX_BAR_OFFSET_EM: f32 = 0.5;
+
 /// Words on one baseline with no gutter between them.
 #[derive(Debug, Clone, Copy)]
 pub struct Phrase {
@@ -90,7 +93,26 @@ pub fn find_filler_words(content: &PageContent) -> Vec<u32> {
         }
         index = end;
     }
+    if content.is_text_invisible {
+        filler_words.extend(find_recognized_rules(content));
+        filler_words.sort_unstable();
+    }
     filler_words
+}
+
+/// Returns the indexes of the bars that a recognizer read in a vertical rule. A bar that is not in line with
+/// another one may stand for "I" or "1".
+fn find_recognized_rules(content: &PageContent) -> Vec<u32> {
+    let get_word = |index: u32| &content.words[index as usize];
+    let get_x = |index: u32| get_word(index).bounds.center_x();
+    let mut bars: Vec<u32> = (0..content.words.len() as u32)
+        .filter(|&index| text::is_bar(content.get_word_text(get_word(index))))
+        .collect();
+    bars.sort_by(|&first, &second| get_x(first).total_cmp(&get_x(second)));
+    let is_in_line = |&first: &u32, &second: &u32| {
+        get_x(second) - get_x(first) < get_word(first).font_size * MAX_BAR_OFFSET_EM
+    };
+    bars.chunk_by(is_in_line).filter(|rule| rule.len() > 1).flatten().copied().collect()
 }
 
 /// Returns how many of the leading `words` are dots that follow each other closely, and how many dots they hold.

@@ -101,19 +101,23 @@ impl Rulings {
 pub fn collect_rulings(content: &PageContent, filler_words: &[u32]) -> (Rulings, Rulings) {
     let to_horizontal =
         |bounds: Rect| Segment { position: bounds.center_y(), start: bounds.left, end: bounds.right };
+    let to_vertical =
+        |bounds: Rect| Segment { position: bounds.center_x(), start: bounds.top, end: bounds.bottom };
     let (mut horizontal, mut vertical) = shading::find_visible_edges(&content.shapes);
     for rule in &content.rules {
         let bounds = rule.bounds;
         if rule.is_horizontal() {
             horizontal.push(to_horizontal(bounds));
         } else {
-            vertical.push(Segment { position: bounds.center_x(), start: bounds.top, end: bounds.bottom });
+            vertical.push(to_vertical(bounds));
         }
     }
-    let typed_rules = filler_words
-        .iter()
-        .map(|&index| &content.words[index as usize])
-        .filter(|word| text::is_typed_rule(content.get_word_text(word)));
-    horizontal.extend(typed_rules.map(|word| to_horizontal(word.bounds)));
+    for word in filler_words.iter().map(|&index| &content.words[index as usize]) {
+        match content.get_word_text(word) {
+            text if text::is_typed_rule(text) => horizontal.push(to_horizontal(word.bounds)),
+            text if text::is_bar(text) => vertical.push(to_vertical(word.bounds)),
+            _ => {}
+        }
+    }
     (Rulings::merge(horizontal, RULING_TOLERANCE), Rulings::merge(vertical, RULING_TOLERANCE))
 }

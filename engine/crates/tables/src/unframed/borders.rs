@@ -11,6 +11,8 @@ const MAX_RULE_DISTANCE_EM: f32 = 1.8;
 const MAX_WRAP_GAP_EM: f32 = 0.6;
 /// The blank height under a spanning header that is alone in its line. A title stands farther off.
 const MAX_LONE_HEADER_GAP_EM: f32 = 1.0;
+/// The lines of a column's label have the usual leading.
+const MAX_LABEL_WRAP_GAP_EM: f32 = 0.4;
 
 impl Growth<'_> {
     /// Returns how many of the lines above the rows `first..=last`, which have `roles`, belong to the header.
@@ -41,8 +43,11 @@ impl Growth<'_> {
             if is_title || gap_em > MAX_ROW_GAP_EM {
                 break;
             }
-            is_attached &=
-                line.has_gutter() || (!fit.has_stub && !is_ruled_off && gap_em < MAX_LONE_HEADER_GAP_EM);
+            // The end of a row from the previous page is ruled off from the first record, as any row is.
+            let ends_row = fit.aligned_count > 0 && self.is_record(&self.lines[first]);
+            is_attached &= line.has_gutter()
+                || (!fit.has_stub && (!is_ruled_off || ends_row) && gap_em < MAX_LONE_HEADER_GAP_EM)
+                || (*role == Role::Partial && self.starts_first_label(line, below));
             if is_attached || is_under_rule {
                 count = offset + 1;
             }
@@ -74,6 +79,20 @@ impl Growth<'_> {
         count
     }
 
+    fn is_record(&self, line: &Line) -> bool {
+        line.phrases[1..].iter().any(|phrase| self.page.is_quantity(phrase))
+    }
+
+    /// Whether `line` starts the bold label of the first column, which wraps into the line `below`.
+    /// A title stands farther off or is larger.
+    fn starts_first_label(&self, line: &Line, below: &Line) -> bool {
+        below.has_gutter()
+            && line.font_size == below.font_size
+            && line.measure_gap_em(below) < MAX_LABEL_WRAP_GAP_EM
+            && !self.page.get_text(line.phrases[0].end - 1).ends_with(':')
+            && line.phrases.iter().chain(&below.phrases).all(|phrase| self.page.is_bold(phrase))
+    }
+
     /// Whether `line` is a label, possibly across columns, with a value in a column.
     fn is_total(&self, line: &Line, fit: &Fit) -> bool {
         line.has_gutter()
@@ -84,9 +103,13 @@ impl Growth<'_> {
     /// Whether `line` continues a cell of the line `above`. A note also starts under the first column, but is
     /// smaller or wider than the labels.
     fn is_wrapped_text(&self, above: &Line, line: &Line, fit: &Fit) -> bool {
+        // Values that are centered beside a wrapped label are on a line without a label.
+        let first_band = self.profile.bands[0];
+        let label_left =
+            if above.bounds.left > first_band.right { first_band.left } else { above.bounds.left };
         let fits_first_column = line.font_size == above.font_size
-            && above.bounds.left <= line.bounds.left + line.font_size / 2.0
-            && line.bounds.right <= self.profile.bands[0].right;
+            && label_left <= line.bounds.left + line.font_size / 2.0
+            && line.bounds.right <= first_band.right;
         line.measure_gap_em(above) < MAX_WRAP_GAP_EM
             && fit.outside_count == 0
             && (!fit.has_stub

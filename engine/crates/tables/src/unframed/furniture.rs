@@ -2,9 +2,7 @@
 
 use crate::page::{Line, PageIndex};
 
-/// Running headers and footers lie within this share of the page's height from its edge.
-const PAGE_MARGIN_SHARE: f32 = 0.13;
-/// They have a left, a center and a right part at most.
+/// Running headers and footers have a left, a center and a right part at most.
 const MAX_PART_COUNT: usize = 3;
 /// They stand at least this far from the body, and this much farther than its rows from each other.
 const MIN_GAP_EM: f32 = 1.0;
@@ -12,20 +10,22 @@ const MIN_EXTRA_GAP_EM: f32 = 0.6;
 
 /// Returns `lines` without a first or last line that is page furniture.
 pub fn trim_page_furniture<'a>(page: &PageIndex, mut lines: &'a [Line]) -> &'a [Line] {
-    let margin = page.content.height * PAGE_MARGIN_SHARE;
     let is_set_apart = |line: &Line, neighbor: &Line, next: &Line| {
-        line.phrases.len() <= MAX_PART_COUNT
+        page.is_in_margin(line.bounds)
+            && line.phrases.len() <= MAX_PART_COUNT
             && line.measure_gap_em(neighbor)
                 > MIN_GAP_EM.max(neighbor.measure_gap_em(next) + MIN_EXTRA_GAP_EM)
     };
     if let [first, second, third, ..] = lines
-        && first.bounds.top < margin
         && is_set_apart(first, second, third)
     {
-        lines = &lines[1..];
+        // A heading under the running header was only between two lines with gutters.
+        let rows = lines[1..].iter().filter(|line| line.has_gutter());
+        let left = rows.map(|row| row.bounds.left).fold(f32::MAX, f32::min);
+        let is_heading = |line: &&Line| !line.has_gutter() && line.bounds.left <= left + line.font_size;
+        lines = &lines[1 + lines[1..].iter().take_while(is_heading).count()..];
     }
     if let [.., third, second, last] = lines
-        && last.bounds.bottom > page.content.height - margin
         && is_set_apart(last, second, third)
     {
         lines = &lines[..lines.len() - 1];

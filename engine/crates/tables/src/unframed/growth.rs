@@ -4,7 +4,8 @@ use std::borrow::Cow;
 use std::ops::Range;
 
 use super::profile::{Fit, Profile};
-use crate::page::{Line, PageIndex, split_at_narrow_gutters};
+use crate::page::{Line, PageIndex, split_at_narrow_gutters, split_before_values};
+use crate::text;
 
 /// Rows follow each other within about one blank line.
 pub const MAX_ROW_GAP_EM: f32 = 1.7;
@@ -66,6 +67,12 @@ impl Growth<'_> {
             let (line, fit) = self.fit_line(&self.lines[index]);
             let line = line.as_ref();
             let Some(role) = self.classify_line(line, &self.lines[previous], &fit) else { break };
+            if let Some(&(previous_role, _)) = pending.last()
+                && self.is_heading_with_paragraph((previous, previous_role), (index, role))
+            {
+                pending.pop();
+                break;
+            }
             spanning_count += usize::from(role == Role::Spanning);
             if spanning_count > MAX_SPANNING_LINE_COUNT + usize::from(index < self.seed) {
                 break;
@@ -86,17 +93,36 @@ impl Growth<'_> {
         (last_row, pending)
     }
 
+    /// Whether the lines at two adjacent indexes, each with its role, are a bold heading and the start of its
+    /// paragraph, in either order. A section label in a table is followed by rows.
+    fn is_heading_with_paragraph(&self, first: (usize, Role), second: (usize, Role)) -> bool {
+        let ((upper, _), (lower, lower_role)) =
+            if first.0 < second.0 { (first, second) } else { (second, first) };
+        let ([heading], [text]) = (&self.lines[upper].phrases[..], &self.lines[lower].phrases[..]) else {
+            return false;
+        };
+        self.page.is_bold(heading)
+            && !self.page.is_bold(text)
+            && text.bounds.left <= self.profile.bands[0].right
+            && (lower_role == Role::Spanning || text::ends_sentence(self.page.get_text(text.end - 1)))
+    }
+
     /// Divides `line` further when its cells are so full that only narrow gaps are left on the run's gutters.
     fn fit_line<'b>(&self, line: &'b Line) -> (Cow<'b, Line>, Fit) {
         let fit = self.profile.measure_fit(line);
-        if fit.closed_gutter_count > 0 {
-            let divided = split_at_narrow_gutters(self.page, line);
-            let divided_fit = self.profile.measure_fit(&divided);
-            if divided_fit.closed_gutter_count == 0 && divided_fit.aligned_count == divided.phrases.len() {
-                return (Cow::Owned(divided), divided_fit);
-            }
+        if fit.closed_gutter_count == 0 {
+            return (Cow::Borrowed(line), fit);
         }
-        (Cow::Borrowed(line), fit)
+        let try_fit = |divided: Line| {
+            let fit = self.profile.measure_fit(&divided);
+            (fit.closed_gutter_count == 0 && fit.aligned_count == divided.phrases.len())
+                .then_some((Cow::Owned(divided), fit))
+        };
+        let ends_with_value =
+            || line.phrases.last().is_some_and(|phrase| text::is_value([self.page.get_text(phrase.end - 1)]));
+        try_fit(split_at_narrow_gutters(self.page, line))
+            .or_else(|| ends_with_value().then(|| split_before_values(self.page, line)).and_then(try_fit))
+            .unwrap_or((Cow::Borrowed(line), fit))
     }
 
     pub fn has_rule_between(&self, top: f32, bottom: f32) -> bool {

@@ -2,7 +2,7 @@
 
 use std::ops::Range;
 
-use plainleaf_model::{PageMethod, Rect};
+use plainleaf_model::Rect;
 
 use super::drawing_order::{MAX_COLUMN_ORDER_INTERLEAVING, MIN_ROW_ORDER_INTERLEAVING, measure_interleaving};
 use super::profile::Profile;
@@ -53,11 +53,15 @@ pub fn find_page_gutter(page: &PageIndex, lines: &[Line], profile: &Profile) -> 
         let neighbors = || lines.iter().map(|line| line.find_neighbors(x));
         let left = Side::new(
             page,
-            neighbors().filter_map(|(before, _)| before).filter(|phrase| phrase.bounds.right > bands[0].left),
+            neighbors()
+                .filter_map(|(before, _)| before)
+                .filter(|phrase| (bands[0].left..bands[1].left).contains(&phrase.bounds.right)),
         );
         let right = Side::new(
             page,
-            neighbors().filter_map(|(_, after)| after).filter(|phrase| phrase.bounds.left < bands[1].right),
+            neighbors()
+                .filter_map(|(_, after)| after)
+                .filter(|phrase| (bands[0].right..bands[1].right).contains(&phrase.bounds.left)),
         );
         let is_tied_by_rule = match (left.is_prose, right.is_prose) {
             (false, false) => is_ruled,
@@ -66,7 +70,7 @@ pub fn find_page_gutter(page: &PageIndex, lines: &[Line], profile: &Profile) -> 
         };
         let is_independent = if is_tied_by_rule && page.horizontal_rulings.crosses(top, bottom, x) {
             false
-        } else if page.content.method == PageMethod::Ocr {
+        } else if page.is_recognized() {
             (left.is_prose || right.is_prose) && !do_entries_start_together(page, &left, &right)
         } else if interleaving < MAX_COLUMN_ORDER_INTERLEAVING {
             // A gutter in column order between gutters in row order lies between two tables.

@@ -51,7 +51,7 @@ fn is_header(page: &PageIndex, previous: &[Line], lines: &[Line]) -> bool {
         |above: &Line, below: &Line| page.has_rule(above.middle()..below.middle(), bounds.left..bounds.right);
     let is_set_apart = (is_bold(first) && !is_bold(second))
         || (is_ruled_off(first, second)
-            && !is_ruled_off(&previous[previous.len() - 2], &previous[previous.len() - 1]));
+            && !is_ruled_off(&previous[(previous.len() - 1) / 2], &previous[previous.len() - 1]));
     let labels_quantities = compute_share(lines[1..].iter().take(3), has_quantity) > 0.5
         && first.phrases.len() >= second.phrases.len().max(3);
     repeats_label || (!has_quantity(first) && (is_set_apart || labels_quantities))

@@ -105,3 +105,126 @@ fn a_title_between_the_rules_is_the_first_row() {
         ";
     assert_table(picture, &["Fish at risk|", "Pupfish|Mexico", "Skiffia|Jalisco"]);
 }
+
+#[test]
+fn the_longest_label_keeps_its_amount_in_the_column_of_amounts() {
+    let picture = "
+        Opening balance 2,400.00
+        Payments in     5,120.40
+        Payments out    4,980.13
+        Charges         1,149.47
+        ";
+    assert_table(
+        picture,
+        &["Opening balance|2,400.00", "Payments in|5,120.40", "Payments out|4,980.13", "Charges|1,149.47"],
+    );
+}
+
+#[test]
+fn the_first_label_can_start_above_the_other_labels() {
+    let picture = "
+        *Trans.
+        *date      Merchant    Amount
+        Jul 1     Bakery       12.50
+        Jul 2     Garage       80.00
+        ";
+    assert_table(picture, &["Trans. date|Merchant|Amount", "Jul 1|Bakery|12.50", "Jul 2|Garage|80.00"]);
+}
+
+#[test]
+fn the_ruled_off_end_of_a_row_belongs_to_a_continued_table() {
+    let picture = "
+                Card 4293
+        --------------------------
+        01/06   Bakery       12.50
+                Card 6636
+        --------------------------
+        02/06   Garage       80.00
+        --------------------------
+        ";
+    assert_table(picture, &["|Card 4293|", "01/06|Bakery Card 6636|12.50", "02/06|Garage|80.00"]);
+}
+
+#[test]
+fn the_last_line_of_a_label_beside_centered_values_is_kept() {
+    let picture = "
+        *Security         Price   Value
+        Apple Inc         4.20   12.50
+        Garden Centre     2.00   80.00
+        ~
+        US Treasury
+        ^
+                          9.70   37.10
+        ^
+        Note 2034
+        ";
+    assert_table(
+        picture,
+        &[
+            "Security|Price|Value",
+            "Apple Inc|4.20|12.50",
+            "Garden Centre|2.00|80.00",
+            "US Treasury Note 2034|9.70|37.10",
+        ],
+    );
+}
+
+#[test]
+fn a_heading_with_its_paragraph_ends_a_table() {
+    let picture = "
+        Item             Price
+        Red apples        1.20
+        Pears             4.80
+        *Notes
+        Sold here.
+        Tel              12345
+        ";
+    assert_table(picture, &["Item|Price", "Red apples|1.20", "Pears|4.80"]);
+}
+
+#[test]
+fn a_heading_under_a_running_header_is_not_a_row() {
+    let picture = "
+        Manual             1527
+        ~
+        ~
+        ~
+        *Fruit
+        Item     Count    Price
+        Apples       3     1.20
+        Pears       12     4.80
+        ";
+    let mut page = TestPage::new(picture);
+    page.content.height = 1600.0;
+    let expected = ["Item|Count|Price", "Apples|3|1.20", "Pears|12|4.80"];
+    assert_eq!(page.read_tables(), [expected]);
+}
+
+#[test]
+fn a_ruled_row_after_a_wrapped_row_starts_no_new_table() {
+    let picture = "
+        *Name    Role       Status
+        -------------------------
+        Ann     Clerk      Active
+        -------------------------
+        Bo      Head of    Left
+                sales
+        ~
+        ~
+        -------------------------
+        Cy      Driver     Active
+        -------------------------
+        Di      Cook       Left
+        -------------------------
+        ";
+    assert_table(
+        picture,
+        &[
+            "Name|Role|Status",
+            "Ann|Clerk|Active",
+            "Bo|Head of sales|Left",
+            "Cy|Driver|Active",
+            "Di|Cook|Left",
+        ],
+    );
+}

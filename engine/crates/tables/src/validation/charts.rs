@@ -2,6 +2,7 @@
 
 use plainleaf_model::{Rect, ShapeKind};
 
+use crate::framed::Frame;
 use crate::grid::{Fragment, Grid};
 use crate::page::PageIndex;
 use crate::text;
@@ -17,10 +18,35 @@ const MIN_TICK_COUNT: usize = 4;
 const MIN_DRAWING_AREA_RATIO: f32 = 2.0;
 /// A rounded card behind a row is as wide as the table.
 const MIN_CARD_WIDTH_SHARE: f32 = 0.95;
+/// Rows are as tall as their text and padding. The segments of a bar are as tall as their values.
+const MAX_BAR_TEXT_HEIGHT_SHARE: f32 = 0.4;
 const WHITE: u32 = 0xFF_FF_FF;
 
 /// `is_dense` tells that nearly every cell of `grid` has text.
 pub fn is_chart(page: &PageIndex, grid: &Grid, is_dense: bool) -> bool {
+    let (curves, fills) = collect_graphics(page, grid);
+    let is_sparse = !is_dense;
+    // The curves of a scan are pixels, so only a header speaks for a table there.
+    let has_hidden_curves = page.content.is_text_invisible && grid.header_row_count == 0;
+    ((is_sparse || has_hidden_curves || !curves.is_empty()) && has_axis(page, grid))
+        || is_drawing(grid, &curves, grid.font_size, is_sparse)
+        || has_bars(grid, &fills)
+}
+
+/// Whether all text of `grid` labels a chart, and `frame` is not a border around a chart and a table.
+pub fn is_whole_chart(page: &PageIndex, grid: &Grid, frame: &Frame) -> bool {
+    let (curves, fills) = collect_graphics(page, grid);
+    curves.len() > grid.iter_fragments().count()
+        || (!has_full_rule(page, frame, &frame.row_edges) && has_bars(grid, &fills))
+}
+
+/// Whether a ruling at one of the `edges` of `frame` runs across all of it.
+fn has_full_rule(page: &PageIndex, frame: &Frame, edges: &[f32]) -> bool {
+    edges.iter().any(|&y| page.has_rule(y..y, frame.bounds.left..frame.bounds.right))
+}
+
+/// Returns the bounds of the curves and of the colored rectangles among the text of `grid`.
+fn collect_graphics(page: &PageIndex, grid: &Grid) -> (Vec<Rect>, Vec<Rect>) {
     let font_size = grid.font_size;
     let (mut curves, mut fills) = (Vec::new(), Vec::new());
     for shape in &page.content.shapes {
@@ -39,10 +65,7 @@ pub fn is_chart(page: &PageIndex, grid: &Grid, is_dense: bool) -> bool {
             _ => {}
         }
     }
-    let is_sparse = !is_dense;
-    ((is_sparse || !curves.is_empty()) && has_axis(page, grid))
-        || is_drawing(grid, &curves, font_size, is_sparse)
-        || has_bars(grid, &fills)
+    (curves, fills)
 }
 
 /// Whether an outer column counts down, or the last row counts up, in equal steps.
@@ -102,4 +125,16 @@ fn has_bars(grid: &Grid, fills: &[Rect]) -> bool {
         || is_series(|bar| [bar.top, bar.width(), bar.height()])
         || (grid.column_count() <= 3 || grid.header_row_count == 0)
             && is_series(|bar| [bar.left, bar.height(), bar.width()])
+}
+
+/// Whether the rulings inside `frame` divide single columns into segments that are far taller than their labels.
+pub fn is_stacked_bar(page: &PageIndex, grid: &Grid, frame: &Frame) -> bool {
+    let [_, inner_edges @ .., _] = frame.row_edges.as_slice() else { return false };
+    let has_little_text = |column: usize| {
+        let line_count = grid.iter_column(column).flatten().count();
+        line_count as f32 * grid.font_size < frame.bounds.height() * MAX_BAR_TEXT_HEIGHT_SHARE
+    };
+    !inner_edges.is_empty()
+        && !has_full_rule(page, frame, inner_edges)
+        && (0..grid.column_count()).all(has_little_text)
 }

@@ -5,14 +5,17 @@ use crate::page::{Line, PageIndex, Phrase, compute_bounds};
 use crate::statistics::compute_share;
 use crate::text;
 
-/// Words that head a column of page numbers.
-const PAGE_LABELS: [&str; 6] = ["page", "pages", "seite", "página", "pagina", "p."];
+/// Words that stand above a column of page numbers, as its label or as the running header.
+const PAGE_LABELS: [&str; 7] = ["contents", "page", "pages", "seite", "página", "pagina", "p."];
 /// This share of the entries has a leader. Chapter titles often have none.
 const MIN_LEADER_SHARE: f32 = 0.4;
 /// This share of the last column is page numbers. The rest is the ends of long titles.
 const MIN_PAGE_NUMBER_SHARE: f32 = 0.7;
 /// Page numbers ascend, except where the numbering restarts.
 const MIN_ASCENDING_SHARE: f32 = 0.8;
+
+/// This share of an index's lines ends with page numbers. The rest are main entries and cross-references.
+const MIN_INDEX_ENTRY_SHARE: f32 = 0.7;
 
 /// Whether dot leaders run from most entries of `lines` to a page number.
 pub fn has_page_references(page: &PageIndex, lines: &[Line]) -> bool {
@@ -58,4 +61,17 @@ pub fn is_contents(page: &PageIndex, grid: &Grid) -> bool {
     let numbers: Vec<u32> =
         entries.iter().filter_map(|phrase| page.get_text(phrase.start).parse().ok()).collect();
     numbers.len() < 2 || compute_share(numbers.windows(2), |pair| pair[0] <= pair[1]) >= MIN_ASCENDING_SHARE
+}
+
+/// Whether the cells are entries of an index: a term, a comma and page numbers.
+pub fn is_index(page: &PageIndex, grid: &Grid) -> bool {
+    let is_entry = |phrase: &Phrase| {
+        let last_word = page.get_text(phrase.end - 1);
+        phrase.word_count() > 1
+            && page.get_text(phrase.end - 2).ends_with(',')
+            && text::is_page_number(last_word)
+            && !text::is_year(last_word)
+            && !page.is_value(phrase)
+    };
+    compute_share(grid.iter_fragments(), |fragment| is_entry(&fragment.phrase)) >= MIN_INDEX_ENTRY_SHARE
 }

@@ -1,6 +1,6 @@
 //! Measures how regular a grid is. The labels of a drawing and stray text line up only here and there.
 
-use crate::grid::{Cell, Grid};
+use crate::grid::{Cell, Grid, Row};
 use crate::statistics::{compute_median, compute_share};
 
 /// Entries of one column share their left edge, right edge or center within this distance.
@@ -42,22 +42,36 @@ pub fn is_aligned(grid: &Grid) -> bool {
 /// Whether a grid without rulings repeats one kind of row.
 pub fn is_regular(grid: &Grid) -> bool {
     let body = &grid.rows[grid.header_row_count..];
-    let min_cell_count = (grid.column_count() / 2 + 1).min(DENSE_CELL_COUNT);
+    let has_full_header = has_full_header(grid);
+    let min_cell_count = (grid.column_count() / 2 + 1).min(DENSE_CELL_COUNT - usize::from(has_full_header));
     let dense_row_count = body.iter().filter(|row| count_cells(row) >= min_cell_count).count();
     let lone_entry_count =
         (1..grid.column_count()).filter(|&column| grid.iter_column(column).nth(1).is_none()).count();
     let has_labels = grid.layout.columns.iter().any(|column| !column.has_values);
     let can_be_sparse = grid.header_row_count > 0 || (has_labels && body.len() >= MIN_SPARSE_ROW_COUNT);
     dense_row_count >= grid.header_row_count.max(body.len() / 3).max(1)
-        && lone_entry_count * 3 <= grid.column_count()
+        && (has_full_header || lone_entry_count * 3 <= grid.column_count())
         && compute_fill_share(grid) >= if can_be_sparse { MIN_FILL_SHARE } else { MIN_UNEXPLAINED_FILL_SHARE }
         && has_first_column(grid)
         && compute_aligned_share(grid) >= MIN_ALIGNED_SHARE
 }
 
-/// Whether the first column is more than one stray label. Its header cell is often empty.
+/// Whether a label over each of several columns, with a value under the last, explains that others are empty.
+/// The last page of a statement can have a single row.
+fn has_full_header(grid: &Grid) -> bool {
+    let last_cell = grid.rows.last().and_then(|row| row.last());
+    grid.header_row_count == 1
+        && grid.column_count() >= DENSE_CELL_COUNT
+        && count_cells(&grid.rows[0]) == grid.column_count()
+        && last_cell.into_iter().flatten().any(|fragment| fragment.is_value)
+}
+
+/// Whether the first column is more than one stray label, or labels a total. Its header cell is often empty.
 fn has_first_column(grid: &Grid) -> bool {
+    let is_total =
+        |row: &Row| !row[0].is_empty() && row[1..].iter().flatten().any(|fragment| fragment.is_value);
     grid.iter_column(0).count() >= (grid.rows.len() - grid.header_row_count).min(2)
+        || (grid.rows.len() >= MIN_SPARSE_ROW_COUNT && grid.rows.last().is_some_and(is_total))
 }
 
 /// Returns the share of body cells, after the first column, that line up with the next cell of their column.

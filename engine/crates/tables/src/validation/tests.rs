@@ -125,3 +125,154 @@ fn wide_spaces_that_line_up_in_a_paragraph_are_not_a_gutter() {
         ";
     assert_no_table(&TestPage::new(picture));
 }
+
+#[test]
+fn an_index_in_two_columns_is_not_a_table() {
+    let picture = "
+        Atlas, 10       Lemma, 3
+        Basis, 9, 12    Metric, 86
+        Chart, 41       Norm, 14
+        Cover, 101      Path, 17
+        ";
+    assert_no_table(&TestPage::new(picture));
+}
+
+#[test]
+fn contents_under_a_running_header_are_not_a_table() {
+    let picture = "
+        20    Manual    Contents
+        Bugs                 303
+        Limits               303
+        Index                304
+        ";
+    assert_no_table(&TestPage::new(picture));
+}
+
+#[test]
+fn expressions_with_brackets_across_columns_are_not_a_table() {
+    let picture = "
+        sum(first,     second,    10)
+        max(height,    width,     20)
+        min(left,      right,     30)
+        ";
+    assert_no_table(&TestPage::new(picture));
+}
+
+#[test]
+fn a_listing_with_line_numbers_is_not_a_table() {
+    let picture = "
+        1320  write(stream)
+        1321  close(stream)
+        1322  flush(buffer)
+        1323  return
+        This ends the program, as the next section explains.
+        ";
+    let page = TestPage::new(picture).with_words(|word| {
+        word.style.is_code = word.bounds.left > 0.0 && word.baseline < TOP + LINE_HEIGHT * 4.0
+    });
+    assert_no_table(&page);
+}
+
+#[test]
+fn a_typed_statement_under_a_proportional_running_header_is_a_table() {
+    let picture = "
+        Northgate Ltd
+        ~
+        ~
+        ~
+        Date    Details   Amount
+        01/02   Bakery     12.50
+        02/02   Garage     80.00
+        ";
+    let mut page =
+        TestPage::new(picture).with_words(|word| word.style.is_code = word.baseline > TOP + LINE_HEIGHT);
+    page.content.height = 1600.0;
+    let expected = ["Date|Details|Amount", "01/02|Bakery|12.50", "02/02|Garage|80.00"];
+    assert_eq!(page.read_tables(), [expected]);
+}
+
+#[test]
+fn sentences_that_run_on_into_the_next_column_are_not_a_table() {
+    let picture = "
+        The survey team has looked | at the estimate once again
+        ---------------------------+---------------------------
+        The harbour office checked | the budget for the coming
+        each of the piers and then | year before it was sent on
+        asked the town council for | to the members for a vote
+        more time to go over all   | at their meeting in spring.
+        ";
+    assert_no_table(&TestPage::new(picture));
+}
+
+#[test]
+fn lines_of_text_between_two_lists_are_not_a_table() {
+    let picture = "
+        *Name     Meaning
+        -------------------------------
+        sort     Order
+        print(x, digits = 2)
+        print(x, right = TRUE)
+        x        A matrix
+        p        The power
+        format(x, width = 10)
+        format(x, trim = TRUE)
+        m        An object
+        n        A count
+        -------------------------------
+        ";
+    assert_no_table(&TestPage::new(picture));
+}
+
+#[test]
+fn three_labeled_numbers_and_dates_are_a_table() {
+    let picture = "
+        Invoice number      INV-20418
+        Invoice date     3 March 2026
+        Due date         2 April 2026
+        ";
+    assert_table(
+        picture,
+        &["Invoice number|INV-20418", "Invoice date|3 March 2026", "Due date|2 April 2026"],
+    );
+}
+
+#[test]
+fn descriptions_with_a_short_entry_on_every_line_are_a_table() {
+    let rows = ["bool", "int", "real", "pair", "path", "pen"]
+        .map(|name| format!("the type that is known as {name:<4}   {name}\n"));
+    let tables = TestPage::new(&rows.concat()).read_tables();
+    assert_eq!(tables.concat().len(), rows.len());
+    assert_eq!(tables[0][0], "the type that is known as bool|bool");
+}
+
+#[test]
+fn one_sparse_row_under_a_full_header_is_a_table() {
+    let picture = "
+        *Security      Symbol   Units   Price    Value     Gain
+        Total bonds                           904.96    66.46
+        ";
+    assert_table(picture, &["Security|Symbol|Units|Price|Value|Gain", "Total bonds||||904.96|66.46"]);
+}
+
+#[test]
+fn the_label_of_a_total_can_be_alone_in_the_first_column() {
+    let picture = "
+                North    30.00    2015
+                South    20.00    2016
+                Coast    27.00    2015
+                Hills    31.00    2017
+                Lakes    12.00    2016
+        Total   Five    120.00
+        ";
+    assert_table(
+        picture,
+        &[
+            "|North|30.00|2015",
+            "|South|20.00|2016",
+            "|Coast|27.00|2015",
+            "|Hills|31.00|2017",
+            "|Lakes|12.00|2016",
+            "Total|Five|120.00|",
+        ],
+    );
+}

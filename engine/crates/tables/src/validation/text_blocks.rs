@@ -1,5 +1,6 @@
 //! Recognizes text that is set in columns without being a table.
 
+use super::regularity::count_cells;
 use crate::grid::{Cell, Fragment, Grid};
 use crate::page::PageIndex;
 use crate::statistics::compute_share;
@@ -12,12 +13,19 @@ const MIN_COLUMN_SHARE: f32 = 0.7;
 const MAX_CELL_PROSE_LINE_COUNT: usize = 12;
 /// The first column of a table holds labels, which take fewer lines than this between two rules.
 const MIN_PROSE_LINES_PER_RULE: usize = 3;
-/// A typed page has another font only in its page number or stamp.
+/// Between its running header and footer, a typed page has another font only in a stamp.
 const MIN_TYPED_PAGE_SHARE: f32 = 0.98;
 /// This share of a formula's rows has an operator. The others hold numerators, limits and indices.
 const MIN_FORMULA_ROW_SHARE: f32 = 0.3;
 /// This share of a formula's words are variables and signs. The others name functions or conditions.
 const MIN_VARIABLE_SHARE: f32 = 0.6;
+
+/// A table divides a bracket in fewer rows than this share, where a long entry is cut off.
+const MIN_DIVIDED_BRACKET_ROW_SHARE: f32 = 0.5;
+
+/// Section labels and overlong entries cross the first gutter in fewer lines than this count or this share.
+const MIN_PARAGRAPH_LINE_COUNT: usize = 4;
+const MAX_SPANNING_STUB_SHARE: f32 = 0.3;
 
 /// Whether `column` holds the labels of list items, clauses or notes.
 fn is_label_column(page: &PageIndex, grid: &Grid, column: usize) -> bool {
@@ -47,6 +55,10 @@ pub fn is_code(page: &PageIndex, grid: &Grid) -> bool {
     let is_monospaced = |fragment: &Fragment| page.get_word(fragment.phrase.start).style.is_code;
     let is_comment =
         |fragment: &Fragment| matches!(page.get_text(fragment.phrase.start), "#" | "##" | "//" | "/*");
+    // Line numbers and section numbers are in a font of their own.
+    let starts_with_number = |fragment: &Fragment| {
+        fragment.first_column == 0 && text::is_number(page.get_text(fragment.phrase.start))
+    };
     let code_fragments = grid.rows.iter().flat_map(|row| {
         row.iter()
             .take_while(|cell| {
@@ -54,15 +66,20 @@ pub fn is_code(page: &PageIndex, grid: &Grid) -> bool {
             })
             .flatten()
     });
-    if compute_share(code_fragments, is_monospaced) < MIN_COLUMN_SHARE
+    if compute_share(
+        code_fragments.filter(|fragment| is_monospaced(fragment) || !starts_with_number(fragment)),
+        is_monospaced,
+    ) < MIN_COLUMN_SHARE
         && compute_share(&grid.rows, |row| row.iter().flatten().any(is_comment)) < MIN_COLUMN_SHARE
     {
         return false;
     }
     let header = || grid.rows[0].iter().flatten();
     let has_proportional_header = !header().any(is_comment)
-        && header().filter(|fragment| !is_monospaced(fragment)).count() * 2 >= grid.column_count().max(3);
-    let is_typed_page = compute_share(&page.content.words, |word| word.style.is_code) > MIN_TYPED_PAGE_SHARE;
+        && header().filter(|fragment| !is_monospaced(fragment) && !starts_with_number(fragment)).count() * 2
+            >= grid.column_count().max(3);
+    let body_words = page.content.words.iter().filter(|word| !page.is_in_margin(word.bounds));
+    let is_typed_page = compute_share(body_words, |word| word.style.is_code) > MIN_TYPED_PAGE_SHARE;
     let has_values = grid.layout.columns[1..].iter().any(|column| column.has_values);
     !(has_proportional_header || is_typed_page && has_values)
 }
@@ -94,6 +111,26 @@ pub fn is_formula(page: &PageIndex, grid: &Grid) -> bool {
         && compute_share(words(), text::is_number) < 0.5
 }
 
+/// Whether expressions open a bracket in one cell and close it in another, as formulas and code do.
+/// An interval of two numbers can take two columns of a table.
+pub fn has_divided_brackets(page: &PageIndex, grid: &Grid) -> bool {
+    let leaves_bracket_open = |cell: &Cell| {
+        let (mut depth, mut has_letter) = (0_usize, false);
+        for character in
+            cell.iter().flat_map(|fragment| page.iter_texts(&fragment.phrase)).flat_map(str::chars)
+        {
+            match character {
+                '(' => depth += 1,
+                ')' => depth = depth.saturating_sub(1),
+                _ => has_letter |= depth > 0 && character.is_alphabetic(),
+            }
+        }
+        depth > 0 && has_letter
+    };
+    let full_rows = grid.rows.iter().filter(|row| count_cells(row) >= 2);
+    compute_share(full_rows, |row| row.iter().any(leaves_bracket_open)) >= MIN_DIVIDED_BRACKET_ROW_SHARE
+}
+
 /// Whether the grid holds symbols and variables only, as a matrix or the labels of a drawing do.
 /// A table has words in it, or else numbers in nearly every cell.
 pub fn is_symbolic(page: &PageIndex, grid: &Grid) -> bool {
@@ -112,6 +149,14 @@ pub fn is_symbolic(page: &PageIndex, grid: &Grid) -> bool {
     !has_full_row || (word_cell_count < 2 && !(grid.rows.len() >= 3 && is_numeric()))
 }
 
+/// Whether many lines of the body run from the first column into the next, as paragraphs between lists do.
+pub fn has_paragraphs(grid: &Grid) -> bool {
+    let stubs = grid.rows[grid.header_row_count..].iter().flat_map(|row| &row[0]);
+    !grid.layout.columns.iter().any(|column| column.has_values)
+        && stubs.clone().filter(|stub| stub.is_spanning()).count() >= MIN_PARAGRAPH_LINE_COUNT
+        && compute_share(stubs, Fragment::is_spanning) > MAX_SPANNING_STUB_SHARE
+}
+
 /// Whether the second of two columns repeats one tag, such as "[Function]" beside each definition.
 pub fn has_repeated_tag(page: &PageIndex, grid: &Grid) -> bool {
     let mut tags = grid.iter_column(1).flatten().map(|fragment| page.get_text(fragment.phrase.start));
@@ -127,12 +172,26 @@ pub fn is_prose_in_columns(page: &PageIndex, grid: &Grid) -> bool {
     if has_border && grid.separator_count > 2 {
         return false;
     }
-    let min_line_count = MAX_CELL_PROSE_LINE_COUNT.max(grid.separator_count * MIN_PROSE_LINES_PER_RULE);
-    (0..grid.column_count()).all(|column| {
-        grid.iter_column(column)
-            .flatten()
-            .filter(|fragment| page.is_prose(&fragment.phrase))
-            .nth(min_line_count)
-            .is_some()
-    })
+    let has_prose_columns = |min_line_count: usize| {
+        (0..grid.column_count()).all(|column| {
+            let mut prose =
+                grid.iter_column(column).flatten().filter(|fragment| page.is_prose(&fragment.phrase));
+            prose.nth(min_line_count).is_some()
+        })
+    };
+    has_prose_columns(MIN_PROSE_LINES_PER_RULE)
+        && (has_prose_columns(MAX_CELL_PROSE_LINE_COUNT.max(grid.separator_count * MIN_PROSE_LINES_PER_RULE))
+            || has_flowing_text(page, grid))
+}
+
+/// Whether sentences run on from the end of one cell to the start of the next in the same row.
+fn has_flowing_text(page: &PageIndex, grid: &Grid) -> bool {
+    let pairs = grid.rows.iter().flat_map(|row| row.windows(2));
+    let long_pairs = pairs.filter(|pair| pair.iter().all(|cell| cell.len() >= MIN_PROSE_LINES_PER_RULE));
+    let runs_on = |pair: &[Cell]| {
+        let (last, first) = (&pair[0][pair[0].len() - 1].phrase, &pair[1][0].phrase);
+        !text::ends_sentence(page.get_text(last.end - 1))
+            && text::starts_lowercase(page.get_text(first.start))
+    };
+    compute_share(long_pairs, runs_on) >= 0.5
 }

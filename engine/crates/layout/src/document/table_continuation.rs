@@ -10,6 +10,9 @@ const EDGE_TOLERANCE_FRACTION: f32 = 0.06;
 /// The outer edges of any two full-width tables agree, so two matching columns prove nothing.
 const MIN_MATCHED_COLUMN_COUNT: usize = 3;
 
+/// A currency code or a unit beside a number has at most this many letters.
+const MAX_UNIT_LETTER_COUNT: usize = 3;
+
 /// Moves the rows of `next`, without its repeated header, to the end of `table` if their columns agree.
 /// Without a repeated header, `table` must also end its page and `next` start one, as `is_at_page_break` states.
 pub fn try_append_table(
@@ -93,6 +96,7 @@ fn has_same_text(first: &[RichText], second: &[RichText]) -> bool {
 }
 
 /// Compares the edges relative to the first, since left and right pages have different margins.
+/// The last edge is left out, since it follows the longest entry of a borderless table.
 fn have_same_columns(first: &[f32], second: &[f32]) -> bool {
     let (Some(first_left), Some(first_right), Some(second_left)) =
         (first.first(), first.last(), second.first())
@@ -100,26 +104,45 @@ fn have_same_columns(first: &[f32], second: &[f32]) -> bool {
         return false;
     };
     let tolerance = EDGE_TOLERANCE_FRACTION * (first_right - first_left);
-    first
+    first[..first.len() - 1]
         .iter()
         .zip(second)
         .all(|(first, second)| ((first - first_left) - (second - second_left)).abs() <= tolerance)
 }
 
-/// Whether `next` starts with a bold row, which the last row of `table` is not.
+/// Whether `next` starts with a row of bold labels, which the last row of `table` is not.
 fn has_own_header(table: &Table, next: &Table) -> bool {
-    let is_bold_row = |row: &Vec<RichText>| {
-        row.iter()
-            .filter(|cell| !cell.text.is_empty())
-            .all(|cell| cell.spans.iter().any(|span| span.style.is_bold))
+    let is_header = |row: &Vec<RichText>| {
+        !is_lone_inner_cell(row) && row.iter().filter(|cell| !cell.text.is_empty()).all(is_bold)
     };
-    next.rows.first().is_some_and(is_bold_row) && !table.rows.last().is_some_and(is_bold_row)
+    next.rows.first().is_some_and(is_header) && !table.rows.last().is_some_and(is_header)
+}
+
+fn is_bold(cell: &RichText) -> bool {
+    cell.spans.iter().any(|span| span.style.is_bold)
+}
+
+/// Whether `row` has text in one cell, which is not its first.
+fn is_lone_inner_cell(row: &[RichText]) -> bool {
+    row.first().is_some_and(|cell| cell.text.is_empty())
+        && row.iter().filter(|cell| !cell.text.is_empty()).count() == 1
+}
+
+fn is_number(cell: &RichText) -> bool {
+    cell.text.contains(|character: char| character.is_ascii_digit())
+        && cell.text.chars().filter(|character| character.is_alphabetic()).count() <= MAX_UNIT_LETTER_COUNT
 }
 
 /// Whether `row` holds only the remaining lines of cells in `last_row`.
+/// A number does not wrap, so one under another belongs to the next record.
 fn continues_row(last_row: &[RichText], row: &[RichText]) -> bool {
     let mut pairs = last_row.iter().zip(row).filter(|(_, cell)| !cell.text.is_empty());
+    let is_next_line = |(above, cell): (&RichText, &RichText)| {
+        // A cell that is alone in its row is no record, but it is a section label if it turns bold.
+        (is_lone_inner_cell(row) && (is_bold(above) || !is_bold(cell)))
+            || (!ends_sentence(&above.text) && starts_lowercase(&cell.text))
+    };
     row.first().is_some_and(|cell| cell.text.is_empty())
-        && pairs.clone().all(|(above, _)| !above.text.is_empty())
-        && pairs.any(|(above, cell)| !ends_sentence(&above.text) && starts_lowercase(&cell.text))
+        && !pairs.clone().any(|(above, cell)| above.text.is_empty() || (is_number(above) && is_number(cell)))
+        && pairs.any(is_next_line)
 }

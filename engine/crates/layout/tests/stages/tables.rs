@@ -63,3 +63,38 @@ fn dashed_items_in_a_cell_keep_their_lines() {
     let page = TestPage::new().draw_table(260.0, &[HEADER, &["– Tiles\n– Slates", "120"], &["Nails", "8"]]);
     assert!(page.into_markdown().contains("| – Tiles<br>– Slates | 120 |"));
 }
+
+/// Returns the Markdown of a statement whose second page has `rows`.
+fn convert_statement(rows: &[&[&str]]) -> String {
+    let first: [&[&str]; 3] =
+        [&["Date", "Details", "Amount"], &["1 May", "Rent", "400.00"], &["2 May", "Interest", "46.82"]];
+    convert_to_markdown([TestPage::new().draw_table(600.0, &first), TestPage::new().draw_table(100.0, rows)])
+}
+
+#[test]
+fn a_lone_cell_after_a_page_break_ends_the_previous_row() {
+    let markdown = convert_statement(&[
+        &["", "Ref AB", ""],
+        &["3 May", "Bakery", "12.50"],
+        &["4 May", "Garage", "80.00"],
+    ]);
+    assert!(markdown.contains("| 2 May | Interest Ref AB | 46.82 |\n| 3 May |"), "{markdown}");
+}
+
+#[test]
+fn an_amount_after_a_page_break_starts_a_row() {
+    let markdown = convert_statement(&[&["", "amazon.co.uk", "75.69"], &["3 May", "Bakery", "12.50"]]);
+    assert!(markdown.contains("| 2 May | Interest | 46.82 |\n| | amazon.co.uk | 75.69 |"), "{markdown}");
+}
+
+#[test]
+fn a_table_continues_with_a_narrower_last_column() {
+    let mut second = TestPage::new().draw_table(100.0, &[&["Paint", "45"], &["Glue", "6"]]);
+    let right = second.content.rules.iter().map(|rule| rule.bounds.right).fold(0.0, f32::max) - 80.0;
+    for rule in &mut second.content.rules {
+        rule.bounds.left = rule.bounds.left.min(right);
+        rule.bounds.right = rule.bounds.right.min(right);
+    }
+    let markdown = convert_to_markdown([TestPage::new().draw_table(600.0, &FIRST_ROWS), second]);
+    assert_eq!(markdown, format!("{FIRST_MARKDOWN}\n| Paint | 45 |\n| Glue | 6 |"));
+}

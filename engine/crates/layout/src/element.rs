@@ -24,6 +24,8 @@ pub struct PageLayout {
     pub(crate) method: PageMethod,
     pub(crate) width: f32,
     pub(crate) height: f32,
+    /// The page has no justified text. OCR positions are too coarse to tell.
+    pub(crate) is_ragged: bool,
     /// In reading order.
     pub(crate) elements: Vec<Element>,
 }

@@ -22,6 +22,13 @@ const SUFFIXES: [&str; 9] = ["er", "est", "ing", "ly", "ness", "ish", "es", "en"
 const COMPOUND_TAILS: [&str; 10] =
     ["based", "related", "specific", "oriented", "driven", "level", "scale", "free", "known", "owned"];
 
+/// Word processors divide no words by default, so their line-end hyphens are rare and belong to compounds.
+/// Automatic hyphenation is more frequent than once in this many bytes, above all in justified text.
+const MIN_RAGGED_LENGTH_PER_HYPHEN: usize = 1000;
+const MIN_JUSTIFIED_LENGTH_PER_HYPHEN: usize = 5000;
+/// With automatic hyphenation, more than this share of the broken words also occur whole.
+const MIN_DIVIDED_SHARE: f32 = 0.1;
+
 /// The table of 16 KB stays in the first-level cache.
 const FILTER_BIT_COUNT: u32 = 14;
 
@@ -29,19 +36,34 @@ const FILTER_BIT_COUNT: u32 = 14;
 type Vocabulary = FxHashMap<u64, AtomicBool>;
 
 pub fn resolve_hyphens(pages: &mut [PageLayout]) {
-    let mut vocabulary = Vocabulary::default();
+    let mut word_hashes = Vec::new();
+    let mut text_length = 0;
     visit_texts(pages, |text| {
-        for (offset, _) in text.text.match_indices(LINE_END_HYPHEN) {
-            vocabulary.extend(
-                BrokenWord::read(&text.text, offset).get_hashes().map(|hash| (hash, AtomicBool::new(false))),
-            );
-        }
+        text_length += text.text.len();
+        let offsets = text.text.match_indices(LINE_END_HYPHEN);
+        word_hashes.extend(offsets.map(|(offset, _)| BrokenWord::read(&text.text, offset).get_hashes()));
     });
-    if vocabulary.is_empty() {
+    if word_hashes.is_empty() {
         return;
     }
+    let vocabulary: Vocabulary =
+        word_hashes.iter().flatten().map(|&hash| (hash, AtomicBool::new(false))).collect();
     mark_seen_words(pages, &vocabulary);
-    visit_texts_in_parallel(pages, |text| replace_hyphens(text, &vocabulary));
+
+    let divided_count =
+        word_hashes.iter().filter(|[closed_hash, ..]| is_seen(&vocabulary, *closed_hash)).count();
+    let min_length = if pages.iter().all(|page| page.is_ragged) {
+        MIN_RAGGED_LENGTH_PER_HYPHEN
+    } else {
+        MIN_JUSTIFIED_LENGTH_PER_HYPHEN
+    };
+    let is_hyphenation_off = text_length >= min_length * word_hashes.len()
+        && (divided_count as f32) < MIN_DIVIDED_SHARE * word_hashes.len() as f32;
+    visit_texts_in_parallel(pages, |text| replace_hyphens(text, &vocabulary, is_hyphenation_off));
+}
+
+fn is_seen(vocabulary: &Vocabulary, hash: u64) -> bool {
+    vocabulary.get(&hash).is_some_and(|is_seen| is_seen.load(Ordering::Relaxed))
 }
 
 /// Hashes every word of the document as it scans. A table of the hashes' top bits spares most lookups.
@@ -83,7 +105,7 @@ fn visit_texts(pages: &mut [PageLayout], mut visit: impl FnMut(&mut RichText)) {
     }
 }
 
-fn replace_hyphens(text: &mut RichText, vocabulary: &Vocabulary) {
+fn replace_hyphens(text: &mut RichText, vocabulary: &Vocabulary, is_hyphenation_off: bool) {
     if text.text.is_ascii() || !text.text.contains(LINE_END_HYPHEN) {
         return;
     }
@@ -93,7 +115,7 @@ fn replace_hyphens(text: &mut RichText, vocabulary: &Vocabulary) {
     let mut start = 0;
     for (offset, hyphen) in text.text.match_indices(LINE_END_HYPHEN) {
         result.push_str(&text.text[start..offset]);
-        if BrokenWord::read(&text.text, offset).is_compound(vocabulary) {
+        if BrokenWord::read(&text.text, offset).is_compound(vocabulary, is_hyphenation_off) {
             result.push('-');
         }
         start = offset + hyphen.len();
@@ -138,10 +160,9 @@ impl<'a> BrokenWord<'a> {
         ]
     }
 
-    fn is_compound(&self, vocabulary: &Vocabulary) -> bool {
-        let [is_closed_seen, is_hyphenated_seen, is_head_seen, is_tail_seen] = self
-            .get_hashes()
-            .map(|hash| vocabulary.get(&hash).is_some_and(|is_seen| is_seen.load(Ordering::Relaxed)));
+    fn is_compound(&self, vocabulary: &Vocabulary, is_hyphenation_off: bool) -> bool {
+        let [is_closed_seen, is_hyphenated_seen, is_head_seen, is_tail_seen] =
+            self.get_hashes().map(|hash| is_seen(vocabulary, hash));
         if is_closed_seen || is_hyphenated_seen {
             return is_hyphenated_seen;
         }
@@ -154,7 +175,8 @@ impl<'a> BrokenWord<'a> {
         let has_compound_tail = COMPOUND_TAILS.contains(&tail) && head.len() >= MIN_COMPOUND_PART_LENGTH;
         // Hyphenation leaves at least two letters on each line, unlike "e-mail".
         let has_single_letter = [head, tail].iter().any(|part| part.chars().nth(1).is_none());
-        changes_case
+        is_hyphenation_off
+            || changes_case
             || has_single_letter
             || has_other_hyphen
             || has_compound_head

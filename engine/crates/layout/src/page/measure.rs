@@ -27,6 +27,10 @@ impl JustifiedEdges {
         )
     }
 
+    pub fn is_empty(&self) -> bool {
+        self.0.is_empty()
+    }
+
     /// Returns `bounds` without the part that runs over the nearest edge.
     pub fn trim_overrun(&self, bounds: Rect) -> Rect {
         let edges = &self.0[..self.0.partition_point(|&edge| edge <= bounds.right + EDGE_TOLERANCE)];

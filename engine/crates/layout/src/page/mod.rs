@@ -71,11 +71,18 @@ pub fn analyze_page(content: &PageContent) -> PageLayout {
         rotated_text::collect_rotated_text(content, &is_in_table).into_iter().map(Source::RotatedText),
     );
 
-    let elements = build_elements(&page_lines, sources);
-    PageLayout { method: content.method, width: content.width, height: content.height, elements }
+    let justified_edges = JustifiedEdges::find(&page_lines.lines);
+    let is_ragged =
+        justified_edges.is_empty() && content.method == PageMethod::Text && !content.is_text_invisible;
+    let elements = build_elements(&page_lines, sources, justified_edges);
+    PageLayout { method: content.method, width: content.width, height: content.height, is_ragged, elements }
 }
 
-fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Element> {
+fn build_elements(
+    page_lines: &PageLines,
+    mut sources: Vec<Source>,
+    justified_edges: JustifiedEdges,
+) -> Vec<Element> {
     let page = page_lines.page;
     let body_font = find_body_font(
         page_lines.lines.iter().map(|line| (&line.font, line.words.len())),
@@ -101,7 +108,7 @@ fn build_elements(page_lines: &PageLines, mut sources: Vec<Source>) -> Vec<Eleme
         page_lines,
         body_font,
         figures: figures::find_figures(page).into_iter().map(|bounds| page_lines.mirror(bounds)).collect(),
-        justified_edges: JustifiedEdges::find(&page_lines.lines),
+        justified_edges,
         is_code_marked: code::is_code_marked(page),
     };
     let mut elements = Vec::with_capacity(2 * sources.len());

@@ -1,4 +1,4 @@
-use crate::test_page::{LEFT, TestPage, convert_to_markdown};
+use crate::test_page::{LEFT, PROSE_LINES, TestPage, convert_to_markdown};
 
 /// Converts a paragraph whose first line ends in `head` and whose second line is `rest`.
 fn join_lines(head: &str, rest: &str) -> String {
@@ -55,4 +55,27 @@ fn a_compound_on_a_distant_page_keeps_its_hyphen() {
 fn a_hyphen_beside_a_single_letter_stays() {
     let lines = ["The committee reviewed the cost of the main-", "d’œuvre before the spring meeting."];
     assert!(TestPage::new().draw_lines(LEFT, 200.0, &lines).into_markdown().contains("main-d’œuvre"));
+}
+
+/// Converts a paragraph that breaks "heavy-duty", then 24 pages that each have `lines`.
+fn convert_long_document(lines: &[&str]) -> String {
+    let first = TestPage::new().draw_lines(
+        LEFT,
+        300.0,
+        &["The committee has now reviewed the heavy-", "duty crane."],
+    );
+    convert_to_markdown(
+        [first].into_iter().chain((0..24).map(|_| TestPage::new().draw_lines(LEFT, 300.0, lines))),
+    )
+}
+
+#[test]
+fn a_long_document_that_divides_no_word_keeps_its_hyphens() {
+    assert!(convert_long_document(&PROSE_LINES).contains("heavy-duty"));
+}
+
+#[test]
+fn a_long_document_that_divides_words_joins_them() {
+    let markdown = convert_long_document(&["The committee has now reviewed the time-", "table."]);
+    assert!(!markdown.contains("time-table"));
 }

@@ -8,7 +8,7 @@ mod spacing;
 mod strikethrough;
 mod vertical;
 
-use plainleaf_model::{PageContent, Rect, Word};
+use plainleaf_model::{PageContent, Rect, TextStyle, Word};
 
 pub use self::bidi::{convert_to_visual_order, is_right_to_left};
 pub use self::strikethrough::mark_struck_words;
@@ -139,7 +139,8 @@ impl WordWriter<'_> {
             font_size: run.font_size,
             font_id: run.font_id,
             color: run.color,
-            style: run.style,
+            // A font that only supplies bullets has a fixed pitch too.
+            style: TextStyle { is_code: run.style.is_code && glyphs[0].character != '•', ..run.style },
             is_attached: is_attached && self.content.words.last().is_some_and(touches_previous),
             follows_space: glyphs[0].follows_space,
             quarter_turns,

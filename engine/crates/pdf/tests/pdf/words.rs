@@ -215,3 +215,10 @@ fn a_listing_set_in_columns_has_spaces_only_at_empty_columns() {
         "ab.cd ef"
     );
 }
+
+#[test]
+fn a_bullet_in_a_fixed_pitch_font_is_no_code() {
+    let mut builder = PdfBuilder::default();
+    builder.set_font("/Subtype /Type1 /BaseFont /Courier /Encoding /WinAnsiEncoding");
+    assert!(!builder.read_content(&wrap_text("<95> Tj")).words[0].style.is_code);
+}

@@ -137,9 +137,12 @@ fn is_number(cell: &RichText) -> bool {
 /// A number does not wrap, so one under another belongs to the next record.
 fn continues_row(last_row: &[RichText], row: &[RichText]) -> bool {
     let mut pairs = last_row.iter().zip(row).filter(|(_, cell)| !cell.text.is_empty());
+    let lacks_amount =
+        last_row.last().is_some_and(is_number) && row.last().is_some_and(|cell| cell.text.is_empty());
+    let is_partial = is_lone_inner_cell(row) || lacks_amount;
     let is_next_line = |(above, cell): (&RichText, &RichText)| {
-        // A cell that is alone in its row is no record, but it is a section label if it turns bold.
-        (is_lone_inner_cell(row) && (is_bold(above) || !is_bold(cell)))
+        // A partial row is no record, but it is a section label if it turns bold.
+        (is_partial && (is_bold(above) || !is_bold(cell)))
             || (!ends_sentence(&above.text) && starts_lowercase(&cell.text))
     };
     row.first().is_some_and(|cell| cell.text.is_empty())

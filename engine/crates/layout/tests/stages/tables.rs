@@ -98,3 +98,15 @@ fn a_table_continues_with_a_narrower_last_column() {
     let markdown = convert_to_markdown([TestPage::new().draw_table(600.0, &FIRST_ROWS), second]);
     assert_eq!(markdown, format!("{FIRST_MARKDOWN}\n| Paint | 45 |\n| Glue | 6 |"));
 }
+
+#[test]
+fn several_cells_without_an_amount_after_a_page_break_end_the_previous_row() {
+    let first = TestPage::new().draw_table(
+        600.0,
+        &[&["Date", "Payee", "Reference", "Amount"], &["1 May", "Town", "Transfer", "46.82"]],
+    );
+    let second = TestPage::new()
+        .draw_table(100.0, &[&["", "Council", "AB", ""], &["3 May", "Bakery", "Card", "12.50"]]);
+    let markdown = convert_to_markdown([first, second]);
+    assert!(markdown.contains("| 1 May | Town Council | Transfer AB | 46.82 |"), "{markdown}");
+}

@@ -228,3 +228,19 @@ fn a_ruled_row_after_a_wrapped_row_starts_no_new_table() {
         ],
     );
 }
+
+#[test]
+fn a_row_with_an_amount_at_the_top_of_a_page_is_not_a_running_header() {
+    let picture = "
+        05/11   Bakery    12.50
+        ~
+        ~
+        05/12   Garage    80.00
+        05/13   Rent     400.00
+        05/14   Florist    9.20
+        ";
+    let mut page = TestPage::new(picture);
+    page.content.height = 1600.0;
+    let expected = ["05/11|Bakery|12.50", "05/12|Garage|80.00", "05/13|Rent|400.00", "05/14|Florist|9.20"];
+    assert_eq!(page.read_tables(), [expected]);
+}

@@ -78,8 +78,9 @@ pub fn is_code(page: &PageIndex, grid: &Grid) -> bool {
     let has_proportional_header = !header().any(is_comment)
         && header().filter(|fragment| !is_monospaced(fragment) && !starts_with_number(fragment)).count() * 2
             >= grid.column_count().max(3);
-    let body_words = page.content.words.iter().filter(|word| !page.is_in_margin(word.bounds));
-    let is_typed_page = compute_share(body_words, |word| word.style.is_code) > MIN_TYPED_PAGE_SHARE;
+    let is_typed_page =
+        compute_share(&page.content.words, |word| word.style.is_code || page.is_in_margin(word.bounds))
+            > MIN_TYPED_PAGE_SHARE;
     let has_values = grid.layout.columns[1..].iter().any(|column| column.has_values);
     !(has_proportional_header || is_typed_page && has_values)
 }

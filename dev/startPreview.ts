@@ -5,9 +5,7 @@ import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { startHost } from './host/startHost';
-import { startEngineProcess } from './node/engineProcess';
-import { createNodeImageConverter } from './node/imageConverter';
-import { createNodeFileSystem } from './node/nodeFileSystem';
+import { startPipelineServices } from './node/pipelineServices';
 import { createTesseractRecognizer } from './node/tesseractRecognizer';
 import { getPreviewDirectory } from './previewDirectory';
 
@@ -28,12 +26,8 @@ async function runPreview(): Promise<void> {
 
   const rootDirectory = getPreviewDirectory(PORT);
   mkdirSync(rootDirectory, { recursive: true, mode: 0o700 });
-  const services = {
-    engineTransport: startEngineProcess(),
-    fileSystem: createNodeFileSystem(rootDirectory),
-    imageConverter: createNodeImageConverter(),
-    textRecognizer: createTesseractRecognizer(),
-  };
+  const textRecognizer = createTesseractRecognizer();
+  const services = startPipelineServices(rootDirectory, textRecognizer);
   const host = await startHost({ rootDirectory, previewOrigin: `http://localhost:${PORT}`, services });
 
   const expoArguments = ['start', 'dev/preview', '--web', '--port', PORT];
@@ -47,7 +41,7 @@ async function runPreview(): Promise<void> {
   const [exitCode] = await once(expo, 'exit');
   host.stop();
   services.engineTransport.stop();
-  await services.textRecognizer.stop();
+  await textRecognizer.stop();
   process.exit(exitCode ?? 0);
 }
 

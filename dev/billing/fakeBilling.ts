@@ -32,7 +32,7 @@ export function createFakeBilling(
   clock: Clock,
   store: FakeStore = createStore(() => DEFAULT_STORE_STATE),
 ): Billing {
-  async function connect(): Promise<void> {
+  async function checkReachable(): Promise<void> {
     if (!store.getState().isStoreReachable) throw new Error('The fake store is unreachable');
   }
 
@@ -50,12 +50,12 @@ export function createFakeBilling(
   }
 
   return {
-    getProducts: () => connect().then(() => PRODUCTS),
-    restore: () => connect().then(getEntitlement),
-    currentEntitlement: () => connect().then(getEntitlement),
-    openSubscriptionManagement: connect,
+    getProducts: () => checkReachable().then(() => PRODUCTS),
+    restore: () => checkReachable().then(getEntitlement),
+    currentEntitlement: () => checkReachable().then(getEntitlement),
+    openSubscriptionManagement: checkReachable,
     async buy(productId) {
-      await connect();
+      await checkReachable();
       const { purchaseOutcome } = store.getState();
       if (purchaseOutcome === 'fail') throw new Error('The fake store refused the purchase');
       if (purchaseOutcome === 'cancel') return { status: 'cancelled' };

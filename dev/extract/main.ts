@@ -90,13 +90,13 @@ async function convertFiles(command: Command, extractor: NodeExtractor): Promise
   }
 }
 
-async function main(): Promise<void> {
+async function runCommand(): Promise<void> {
   const command = parseCommand();
   const extractor = startNodeExtractor();
   await convertFiles(command, extractor).finally(() => extractor.stop());
 }
 
-main().catch((error: Error) => {
+runCommand().catch((error: Error) => {
   console.error(`${error.message}\n${USAGE}`);
   process.exitCode = 2;
 });

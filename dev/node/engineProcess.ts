@@ -30,7 +30,7 @@ interface Connection {
   stop(): void;
 }
 
-export function getEnginePath(): string {
+function getEnginePath(): string {
   return process.env.PLAINLEAF_ENGINE ?? RELEASE_ENGINE_PATH;
 }
 

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { ExtractionError } from '@/domain/extractionError';
+import { join } from 'node:path';
 import { DEFAULT_SETTINGS } from '@/domain/model';
 import { runPipeline } from '@/features/extract/pipeline/runPipeline';
-import type { PipelineOptions, PipelineResult, PipelineServices } from '@/features/extract/pipeline/types';
-import { startEngineProcess } from './engineProcess';
-import { createNodeImageConverter } from './imageConverter';
-import { createNodeFileSystem } from './nodeFileSystem';
+import type { PipelineOptions, PipelineResult } from '@/features/extract/pipeline/types';
+import { startPipelineServices, toSourceFile } from './pipelineServices';
 import { createTesseractRecognizer } from './tesseractRecognizer';
 
 export interface NodeExtractor {
@@ -28,23 +24,14 @@ export function startNodeExtractor(
   textRecognizer = createTesseractRecognizer(),
 ): NodeExtractor {
   const rootDirectory = mkdtempSync(join(tmpdir(), 'plainleaf-extract-'));
-  const fileSystem = createNodeFileSystem(rootDirectory);
-  const engineTransport = startEngineProcess(enginePath);
-  const services: PipelineServices = {
-    createId: randomUUID,
-    engineTransport,
-    fileSystem,
-    imageConverter: createNodeImageConverter(),
-    textRecognizer,
-    webFetcher: { fetchPage: () => Promise.reject(new ExtractionError('OFFLINE')) },
-  };
+  const services = startPipelineServices(rootDirectory, textRecognizer, enginePath);
+  const { engineTransport, fileSystem } = services;
 
   return {
     async extractFile(path, options) {
       const workDirectory = `${fileSystem.cacheDirectory}${randomUUID()}/`;
-      const file = { uri: pathToFileURL(path).href, name: basename(path), byteCount: null };
       await fileSystem.makeDirectory(workDirectory);
-      return runPipeline({ kind: 'file', file }, services, {
+      return runPipeline({ kind: 'file', file: toSourceFile(path) }, services, {
         workDirectory,
         ocrDpi: DEFAULT_SETTINGS.ocrDpi,
         ocrLanguage: DEFAULT_SETTINGS.ocrLanguage,

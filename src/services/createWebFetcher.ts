@@ -27,16 +27,16 @@ export function createWebFetcher(
     async fetchPage(url, signal) {
       const controller = new AbortController();
       let abortCode: ExtractionErrorCode | undefined;
-      function abort(code: ExtractionErrorCode): void {
+      function abortRequest(code: ExtractionErrorCode): void {
         abortCode ??= code;
         controller.abort();
       }
-      const cancel = (): void => abort('CANCELLED');
+      const cancelRequest = (): void => abortRequest('CANCELLED');
 
-      if (signal.aborted) cancel();
-      signal.addEventListener('abort', cancel);
+      if (signal.aborted) cancelRequest();
+      signal.addEventListener('abort', cancelRequest);
       // On the phones, the `timeout` option is not a total timeout and `maxContentLength` is ignored.
-      const timer = setTimeout(() => abort('TIMEOUT'), FETCH_TIMEOUT_MS);
+      const timer = setTimeout(() => abortRequest('TIMEOUT'), FETCH_TIMEOUT_MS);
       const response = await client
         .get<ArrayBuffer>(url, {
           responseType: 'arraybuffer',
@@ -44,7 +44,7 @@ export function createWebFetcher(
           headers: REQUEST_HEADERS,
           signal: controller.signal,
           onDownloadProgress: ({ loaded, total = 0 }) => {
-            if (Math.max(loaded, total) > MAX_PAGE_BYTES) abort('PAGE_TOO_LARGE');
+            if (Math.max(loaded, total) > MAX_PAGE_BYTES) abortRequest('PAGE_TOO_LARGE');
           },
         })
         .catch(async (error: unknown) => {
@@ -52,7 +52,7 @@ export function createWebFetcher(
         })
         .finally(() => {
           clearTimeout(timer);
-          signal.removeEventListener('abort', cancel);
+          signal.removeEventListener('abort', cancelRequest);
         });
 
       const contentType = response.headers['content-type']?.toString() ?? null;

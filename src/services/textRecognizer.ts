@@ -1,23 +1,7 @@
 import type { OcrDpi } from '@/domain/model';
+import type { Point, RecognizedLine, RecognizedWord } from './generated/engineProtocol';
 
-/** Pixels of the image, from its top-left corner. */
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface RecognizedWord {
-  text: string;
-  /** Top-left, top-right, bottom-right and bottom-left of the word as it is read, so they give its angle. */
-  corners: [Point, Point, Point, Point];
-  /** From 0 to 1. */
-  confidence: number;
-}
-
-export interface RecognizedLine {
-  /** In reading order. */
-  words: RecognizedWord[];
-}
+export type { Point, RecognizedLine, RecognizedWord };
 
 export interface Recognition {
   text: string;

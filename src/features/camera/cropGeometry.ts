@@ -26,21 +26,21 @@ export function orderFromTopLeft(corners: PageCorners, quarterTurns: number): Pa
 }
 
 function isConvex([first, second, third, fourth]: PageCorners): boolean {
-  const turnsClockwise = (from: Corner, at: Corner, to: Corner): boolean =>
+  const isClockwise = (from: Corner, at: Corner, to: Corner): boolean =>
     (at.x - from.x) * (to.y - at.y) - (at.y - from.y) * (to.x - at.x) > MIN_CORNER_AREA;
   return (
-    turnsClockwise(first, second, third) &&
-    turnsClockwise(second, third, fourth) &&
-    turnsClockwise(third, fourth, first) &&
-    turnsClockwise(fourth, first, second)
+    isClockwise(first, second, third) &&
+    isClockwise(second, third, fourth) &&
+    isClockwise(third, fourth, first) &&
+    isClockwise(fourth, first, second)
   );
 }
 
 /** Moves one corner, within the photo. A move that would fold the outline changes nothing. */
 export function moveCorner(corners: PageCorners, index: number, { x, y }: Corner): PageCorners {
-  const clamp = (value: number): number => Math.min(1, Math.max(0, value));
+  const clampFraction = (value: number): number => Math.min(1, Math.max(0, value));
   const movedCorners: PageCorners = [...corners];
-  movedCorners[index] = { x: clamp(x), y: clamp(y) };
+  movedCorners[index] = { x: clampFraction(x), y: clampFraction(y) };
   return isConvex(movedCorners) ? movedCorners : corners;
 }
 

@@ -1,7 +1,7 @@
 import type { DOMProps } from 'expo/dom';
 
 /** The page's own script has loaded by the time this applies, so nothing else needs to. Editors set inline styles. */
-export const CONTENT_SECURITY_POLICY =
+const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'self' 'unsafe-inline'; base-uri 'none'; form-action 'none'";
 
 /** Expo generates the page's HTML, so the policy is added by script. */

@@ -61,7 +61,7 @@ test('no working file stays after a failure', async () => {
   expect(fileSystem.listUris(fileSystem.cacheDirectory)).toEqual([]);
 });
 
-test('a disk with room for only one of them costs the original, not the text', async () => {
+test('a disk with space for only one of them keeps the text, not the original', async () => {
   const { extract, readExtraction, fileSystem } = await setUp();
   fileSystem.beforeStep = (uri) => {
     const hasWorkingCopy = fileSystem.listUris(fileSystem.cacheDirectory).length > 0;

@@ -23,7 +23,7 @@ export function createProgressTracker(onChange: (snapshot: ProgressSnapshot) => 
   let pages: ProgressSnapshot['pages'] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function publish(): void {
+  function publishSnapshot(): void {
     timer = undefined;
     const unfinishedIndex = pages.findIndex((page) => page?.state !== 'done');
     onChange({
@@ -37,7 +37,7 @@ export function createProgressTracker(onChange: (snapshot: ProgressSnapshot) => 
     report(progress) {
       if (pages.length !== progress.pageCount) pages = new Array(progress.pageCount).fill(null);
       pages[progress.pageIndex] = progress;
-      timer ??= setTimeout(publish, UPDATE_INTERVAL_MS);
+      timer ??= setTimeout(publishSnapshot, UPDATE_INTERVAL_MS);
     },
     stop: () => clearTimeout(timer),
   };

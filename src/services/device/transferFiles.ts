@@ -1,13 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import type { SourceFile } from '@/domain/source';
+import { getCacheDirectory } from '@/storage/cacheDirectories';
 import { deviceFileSystem, prepareTarget, removeEntry } from './deviceFileSystem';
 import { getFileName } from './fileNames';
 
 /** Copies from pickers and other apps. Retry and the batch queue may read them until the app ends. */
-const INCOMING_DIRECTORY = `${deviceFileSystem.cacheDirectory}incoming/`;
+const INCOMING_DIRECTORY = getCacheDirectory(deviceFileSystem, 'incoming');
 /** Copies of shared exports. The receiving app may read them after the share sheet has closed. */
-const OUTGOING_DIRECTORY = `${deviceFileSystem.cacheDirectory}outgoing/`;
+const OUTGOING_DIRECTORY = getCacheDirectory(deviceFileSystem, 'outgoing');
 
 /** Safe only at launch, when nothing refers to these files. */
 export function removeTransferFiles(): void {

@@ -1,3 +1,5 @@
+import { rejectOnAbort } from '@/domain/rejectOnAbort';
+
 /** The longest time that an export keeps the JavaScript thread between two steps. */
 const TIME_SLICE_MILLISECONDS = 50;
 
@@ -39,14 +41,7 @@ export class Progress {
 
   /** Rejects on cancellation without waiting for `operation`, which may then never settle. */
   waitFor<Result>(operation: Promise<Result>): Promise<Result> {
-    return new Promise((resolve, reject) => {
-      const rejectAsAborted = (): void => reject(createAbortError());
-      if (this.signal?.aborted) rejectAsAborted();
-      this.signal?.addEventListener('abort', rejectAsAborted);
-      operation
-        .then(resolve, reject)
-        .finally(() => this.signal?.removeEventListener('abort', rejectAsAborted));
-    });
+    return rejectOnAbort(operation, this.signal, createAbortError);
   }
 
   finish(): Promise<void> {

@@ -1,4 +1,5 @@
 import { ExtractionError } from '@/domain/extractionError';
+import { rejectOnAbort } from '@/domain/rejectOnAbort';
 import type { PageQualities, PipelineContext } from './context';
 
 export interface PageImage {
@@ -15,16 +16,6 @@ export interface OcrTask {
   pageIndexes: number[];
   pageCount: number;
   createImage(pageIndex: number): Promise<PageImage>;
-}
-
-/** The phones' recognizers cannot be interrupted, so a cancelled run stops waiting for them. */
-function rejectOnAbort<T>(operation: Promise<T>, signal: AbortSignal): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const cancel = (): void => reject(new ExtractionError('CANCELLED'));
-    if (signal.aborted) cancel();
-    signal.addEventListener('abort', cancel);
-    operation.then(resolve, reject).finally(() => signal.removeEventListener('abort', cancel));
-  });
 }
 
 /** Runs `operation` with a new session ID, and frees the engine's session if it fails. */
@@ -53,7 +44,12 @@ export async function recognizePages(task: OcrTask, context: PipelineContext): P
     const nextPageIndex = pageIndexes[index + 1];
     nextImage = nextPageIndex === undefined ? null : task.createImage(nextPageIndex);
     context.onProgress({ pageIndex, pageCount, method: 'ocr', state: 'running' });
-    const recognition = rejectOnAbort(textRecognizer.recognize(uri, ocrDpi, ocrLanguage), signal);
+    // The phones' recognizers cannot be interrupted, so a cancelled run stops waiting for them.
+    const recognition = rejectOnAbort(
+      textRecognizer.recognize(uri, ocrDpi, ocrLanguage),
+      signal,
+      () => new ExtractionError('CANCELLED'),
+    );
     // Waiting for both keeps one image at a time in the engine's memory, and after a failure nothing is left
     // writing to the work directory.
     await Promise.allSettled([recognition, nextImage]);

@@ -1,5 +1,5 @@
 import { Mark, type Attrs, type Node, type Schema } from '@tiptap/pm/model';
-import type { Env, Token } from 'markdown-it';
+import type { Token } from 'markdown-it';
 import { createMarkdownParser } from '@/domain/markdown/parser';
 import { findRanges, type TextRange } from '../textRanges';
 
@@ -102,8 +102,7 @@ function convertBlock(schema: Schema, token: Token, children: Node[], isLoose: b
   }
 }
 
-/** `env` receives the link reference definitions of `source`, and may bring others. */
-export function parseMarkdown(schema: Schema, source: string, env: Env = {}): ParsedBlock[] {
+export function parseMarkdown(schema: Schema, source: string): ParsedBlock[] {
   const lineOffsets = [0, ...findRanges(source, /\r\n?|\n/g).map((lineBreak) => lineBreak.to)];
   const blocks: ParsedBlock[] = [];
   const stack: { token: Token; children: Node[]; isLoose: boolean }[] = [];
@@ -123,7 +122,7 @@ export function parseMarkdown(schema: Schema, source: string, env: Env = {}): Pa
     addBlock(node, start + skippedText.indexOf(text), end);
   }
 
-  for (const token of parser.parse(source, env)) {
+  for (const token of parser.parse(source, {})) {
     if (token.nesting === 1) {
       // A paragraph's grandparent is its list, and markdown-it hides the paragraphs of a tight list.
       const grandparent = stack.at(-2);

@@ -5,7 +5,7 @@ import { findRanges, type TextRange } from '../textRanges';
 const textByDoc = new WeakMap<Node, string>();
 
 /** Returns the visible text of `doc`, with line feeds as filler so that each index is a document position. */
-export function getSearchText(doc: Node): string {
+function getSearchText(doc: Node): string {
   let text = textByDoc.get(doc);
   if (text !== undefined) return text;
   const parts: string[] = [];

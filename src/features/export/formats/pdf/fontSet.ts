@@ -22,11 +22,12 @@ export class FontSet {
   async loadFonts(spans: Span[]): Promise<void> {
     for (const span of spans) {
       const primaryName = getPrimaryFontName(span);
-      if (!this.fonts.has(primaryName)) await this.load(primaryName);
+      if (!this.fonts.has(primaryName)) await this.openFont(primaryName);
       const fallbacks = this.fallbacks.get(primaryName) ?? new Map<string, EmbeddedFont | null>();
       this.fallbacks.set(primaryName, fallbacks);
       for (const character of span.text.match(NON_ASCII_CHARACTERS) ?? []) {
-        if (!fallbacks.has(character)) fallbacks.set(character, await this.resolve(character, primaryName));
+        if (!fallbacks.has(character))
+          fallbacks.set(character, await this.resolveFallback(character, primaryName));
       }
     }
   }
@@ -46,15 +47,15 @@ export class FontSet {
     return Array.from(this.fonts.values()).filter((font) => font.isUsed);
   }
 
-  private async resolve(character: string, primaryName: FontName): Promise<EmbeddedFont | null> {
+  private async resolveFallback(character: string, primaryName: FontName): Promise<EmbeddedFont | null> {
     for (const name of listCandidates(character, primaryName)) {
-      const font = this.fonts.get(name) ?? (await this.load(name));
+      const font = this.fonts.get(name) ?? (await this.openFont(name));
       if (font.hasCharacter(character)) return font;
     }
     return null;
   }
 
-  private async load(name: FontName): Promise<EmbeddedFont> {
+  private async openFont(name: FontName): Promise<EmbeddedFont> {
     const font = new EmbeddedFont(name, `F${this.fonts.size}`, await this.loadFont(name));
     this.fonts.set(name, font);
     return font;

@@ -72,16 +72,16 @@ export class AmountColumn {
     const comma = parseWithSeparator(match, ',');
     this.usesDot ||= dot !== null && comma === null;
     this.usesComma ||= comma !== null && dot === null;
-    this.hasAmounts ||= this.selectReading(dot, comma) !== null;
+    this.hasAmounts ||= this.selectAmount(dot, comma) !== null;
   }
 
   /** Returns null where `text` must stay text. */
   parseAmount(text: string): Amount | null {
     const match = matchAmount(text);
-    return match && this.selectReading(parseWithSeparator(match, '.'), parseWithSeparator(match, ','));
+    return match && this.selectAmount(parseWithSeparator(match, '.'), parseWithSeparator(match, ','));
   }
 
-  private selectReading(dot: Amount | null, comma: Amount | null): Amount | null {
+  private selectAmount(dot: Amount | null, comma: Amount | null): Amount | null {
     if (!dot || !comma || dot.value === comma.value) return dot ?? comma;
     if (this.usesDot === this.usesComma) return null;
     return this.usesDot ? dot : comma;

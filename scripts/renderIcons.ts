@@ -1,4 +1,4 @@
-/** Renders the PNG files in assets/icons from mark.svg. Usage: tsx scripts/native/render-icons.ts */
+/** Renders the PNG files in assets/icons from mark.svg. Usage: tsx scripts/renderIcons.ts */
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';

@@ -9,7 +9,7 @@ use crate::limits::{DocumentBudget, check_limit};
 use crate::optional_content::OptionalContent;
 use crate::outline::read_outline;
 use crate::preflight::{check_page_tree, check_structure_streams};
-use crate::source::Source;
+use crate::source::{ParserSource, Source};
 use crate::text_string::decode_single_line;
 
 /// An open PDF document.
@@ -32,7 +32,8 @@ impl PdfFile {
     fn load(source: Source, password: Option<&str>) -> Result<Self> {
         check_structure_streams(&source)?;
         let source = Arc::new(source);
-        let parse = |password| Pdf::new_with_password(Arc::clone(&source), password);
+        let parser_source = Arc::new(ParserSource::new(Arc::clone(&source)));
+        let parse = |password| Pdf::new_with_password(Arc::clone(&parser_source), password);
         // A file that only restricts printing or editing opens with the empty password, whichever one is given.
         let pdf =
             parse("").or_else(|error| password.map_or(Err(error), parse)).map_err(|error| match error {
@@ -45,13 +46,18 @@ impl PdfFile {
         }
         let file = Self { pdf, source, budget: DocumentBudget::default(), optional_content: OnceLock::new() };
         check_page_tree(&file.pdf, &file.get_catalog())?;
-        file.source.release_memory();
+        parser_source.finish_opening();
         Ok(file)
     }
 
     /// The parsed document, for rendering.
     pub fn get_pdf(&self) -> &Pdf {
         &self.pdf
+    }
+
+    /// Lets the system drop the parts of a large file that have been read.
+    pub fn release_memory(&self) {
+        self.source.release_memory();
     }
 
     pub fn get_page_count(&self) -> usize {

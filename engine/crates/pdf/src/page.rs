@@ -15,7 +15,7 @@ use crate::words::{build_words, mark_struck_words};
 
 /// The largest page side that PDF allows, in points.
 const MAX_PAGE_SIDE: f32 = 14_400.0;
-const PAGES_PER_MEMORY_RELEASE: usize = 32;
+const PAGES_PER_MEMORY_RELEASE: usize = 16;
 
 pub struct PdfPage {
     /// The text layer. A page that needs OCR keeps its few words, unless they do not decode.

@@ -13,7 +13,7 @@ use crate::stream::StreamDecoder;
 
 /// The dictionary of an object stream is shorter than this, and so is the end of a file from `startxref` on.
 const MAX_DICTIONARY_BYTES: usize = 2048;
-const SCAN_CHUNK_BYTES: usize = 8 << 20;
+const SCAN_CHUNK_BYTES: usize = 2 << 20;
 
 /// The parser inflates object streams and cross-reference streams without a bound, so they are measured first.
 pub fn check_structure_streams(source: &Source) -> Result<()> {

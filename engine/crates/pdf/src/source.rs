@@ -1,11 +1,14 @@
 use std::fs::File;
 use std::path::Path;
+use std::sync::Arc;
+use std::sync::atomic::{AtomicBool, AtomicUsize, Ordering};
 
 use memmap2::Mmap;
 use plainleaf_model::{EngineError, MAX_FILE_BYTES, Result};
 
 /// A smaller file can stay in memory in full.
 const MIN_RELEASED_FILE_BYTES: usize = 16 << 20;
+const OBJECTS_PER_MEMORY_RELEASE: usize = 4;
 
 /// The bytes of a PDF file.
 pub enum Source {
@@ -43,5 +46,36 @@ impl AsRef<[u8]> for Source {
             Self::Mapped(mapping) => mapping,
             Self::Owned(bytes) => bytes,
         }
+    }
+}
+
+/// The parser's view of a [`Source`]. While it opens a file, the parser reads every page's dictionary. In a scan
+/// those lie between the images, and Linux loads up to 2 MB around each, which adds up to the whole file.
+pub struct ParserSource {
+    source: Arc<Source>,
+    is_opening: AtomicBool,
+    read_count: AtomicUsize,
+}
+
+impl ParserSource {
+    pub fn new(source: Arc<Source>) -> Self {
+        Self { source, is_opening: AtomicBool::new(true), read_count: AtomicUsize::new(0) }
+    }
+
+    pub fn finish_opening(&self) {
+        self.is_opening.store(false, Ordering::Relaxed);
+        self.source.release_memory();
+    }
+}
+
+impl AsRef<[u8]> for ParserSource {
+    /// The parser calls this for each object that it reads.
+    fn as_ref(&self) -> &[u8] {
+        if self.is_opening.load(Ordering::Relaxed)
+            && self.read_count.fetch_add(1, Ordering::Relaxed).is_multiple_of(OBJECTS_PER_MEMORY_RELEASE)
+        {
+            self.source.release_memory();
+        }
+        (*self.source).as_ref()
     }
 }

@@ -7,16 +7,20 @@ mod edges;
 mod lines;
 mod outline;
 mod paper_map;
-mod photo;
 mod rectify;
 
 use std::path::Path;
 
+use plainleaf_bitmap::Bitmap;
 use plainleaf_model::Result;
 use serde::{Deserialize, Serialize};
 
-pub use photo::Photo;
 pub use rectify::rectify_photo;
+
+const JPEG_QUALITY: u8 = 90;
+
+/// An RGB image.
+pub type Photo = Bitmap<3>;
 
 /// A position in fractions of the photo's width and height, from its top-left corner.
 #[derive(Debug, Clone, Copy, PartialEq, Serialize, Deserialize)]
@@ -44,5 +48,5 @@ pub fn detect_page_corners(image_path: &Path) -> Result<Option<[Corner; 4]>> {
 
 /// Runs [`rectify_photo`] on the JPEG file at `image_path` and writes a JPEG file to `output_path`.
 pub fn rectify_page(image_path: &Path, corners: [Corner; 4], output_path: &Path) -> Result<()> {
-    rectify_photo(&Photo::read_jpeg(image_path)?, corners)?.write_jpeg(output_path)
+    rectify_photo(&Photo::read_jpeg(image_path)?, corners)?.write_jpeg(output_path, JPEG_QUALITY)
 }

@@ -36,23 +36,6 @@ fn is_convex_and_clockwise(corners: &[Position; 4]) -> bool {
     })
 }
 
-/// Interpolates between the four pixels around `(x, y)`.
-fn sample_photo(photo: &Photo, (x, y): Position) -> [u8; 3] {
-    let x = (x - 0.5).clamp(0.0, (photo.width - 1) as f32);
-    let y = (y - 0.5).clamp(0.0, (photo.height - 1) as f32);
-    let (left, top) = (x as usize, y as usize);
-    let (right, bottom) = ((left + 1).min(photo.width - 1), (top + 1).min(photo.height - 1));
-    let pixels =
-        [(left, top), (right, top), (left, bottom), (right, bottom)].map(|(x, y)| photo.get_pixel(x, y));
-    let interpolate = |from: f32, to: f32, fraction: f32| from + (to - from) * fraction;
-    std::array::from_fn(|channel| {
-        let values = pixels.map(|pixel| f32::from(pixel[channel]));
-        let upper = interpolate(values[0], values[1], x - left as f32);
-        let lower = interpolate(values[2], values[3], x - left as f32);
-        (interpolate(upper, lower, y - top as f32) + 0.5) as u8
-    })
-}
-
 /// Stretches the area within `corners` to a rectangle. They run clockwise, and the first becomes the top left,
 /// so starting at another corner rotates the page.
 pub fn rectify_photo(photo: &Photo, corners: [Corner; 4]) -> Result<Photo> {
@@ -69,6 +52,7 @@ pub fn rectify_photo(photo: &Photo, corners: [Corner; 4]) -> Result<Photo> {
     let (width, height) = (measure(0, 1).max(measure(3, 2)), measure(0, 3).max(measure(1, 2)));
     let homography = Homography::new(positions);
     Ok(Photo::from_fn(width as usize, height as usize, |x, y| {
-        sample_photo(photo, homography.map((x as f32 + 0.5) / width, (y as f32 + 0.5) / height))
+        let (source_x, source_y) = homography.map((x as f32 + 0.5) / width, (y as f32 + 0.5) / height);
+        photo.sample(source_x, source_y)
     }))
 }

@@ -77,7 +77,7 @@ fn rectifying_leaves_only_the_page() {
 #[test]
 fn rectifying_the_whole_photo_changes_no_pixel() {
     let photo = draw_shape(&TILTED_PAGE, PAPER, DARK_DESK);
-    assert!(rectify_photo(&photo, WHOLE_PHOTO).unwrap().pixels == photo.pixels);
+    assert!(rectify_photo(&photo, WHOLE_PHOTO).unwrap() == photo);
 }
 
 #[test]

@@ -4,15 +4,14 @@ use std::path::Path;
 use std::{fs, thread};
 
 use plainleaf_capture::{detect_page_corners, rectify_page};
-use plainleaf_imaging::render_page;
 use plainleaf_model::{EngineError, Job, MAX_FILE_BYTES, PageProgress, Result};
-use plainleaf_pdf::PdfFile;
 use serde::Serialize;
 
 use crate::format::detect_format;
 use crate::job_registry::register_job;
 use crate::ocr_session::{
-    add_recognized_page, discard_session, finish_session, start_image_session, start_pdf_session,
+    add_recognized_page, discard_session, finish_session, render_pdf_page, start_image_session,
+    start_pdf_session,
 };
 use crate::protocol::{EngineRequest, EngineResponse, PageEvent};
 use crate::{extract_html, extract_office, extract_pdf};
@@ -57,17 +56,14 @@ fn dispatch_request(request: EngineRequest, job: &Job) -> Result<String> {
             serialize_result(extract_pdf(&path, password.as_deref(), job)?)
         }
         EngineRequest::ExtractPdf { path, password, ocr: Some(ocr) } => {
-            let file = PdfFile::open(&path, password.as_deref())?;
-            serialize_result(start_pdf_session(ocr.session_id, &file, ocr.forces_ocr, job)?)
+            serialize_result(start_pdf_session(ocr, path, password.as_deref(), job)?)
         }
         EngineRequest::ExtractOffice { path } => serialize_result(extract_office(&read_file(&path)?, job)?),
         EngineRequest::ExtractHtml { path, content_type, url } => {
             serialize_result(extract_html(&read_file(&path)?, content_type.as_deref(), url.as_deref())?)
         }
         EngineRequest::RenderPdfPage { path, password, page_index, size, output_path } => {
-            let file = PdfFile::open(&path, password.as_deref())?;
-            let page = file.get_pdf().pages().get(page_index).ok_or(EngineError::Corrupt)?;
-            serialize_result(render_page(page, size, &output_path)?)
+            serialize_result(render_pdf_page(&path, password.as_deref(), page_index, size, &output_path)?)
         }
         EngineRequest::DetectPageCorners { image_path } => {
             serialize_result(detect_page_corners(&image_path)?)
@@ -102,7 +98,7 @@ fn serialize_result(result: impl Serialize) -> Result<String> {
     Ok(serialize_json(&EngineResponse::Result(result)))
 }
 
-pub(crate) fn serialize_json(message: &impl Serialize) -> String {
+fn serialize_json(message: &impl Serialize) -> String {
     serde_json::to_string(message).expect("protocol messages have string keys only")
 }
 

@@ -13,7 +13,8 @@ use serde::{Deserialize, Serialize};
 pub enum EngineRequest {
     /// Returns a `SourceFormat`. `extension` decides only where the content does not.
     DetectFormat { path: PathBuf, extension: Option<String> },
-    /// Returns a `DocumentResult`. With `ocr`, it starts a session if any page needs OCR.
+    /// Returns a `DocumentResult`. With `ocr`, it starts a session if any page needs OCR, and the result then
+    /// holds only each page's method.
     ExtractPdf { path: PathBuf, password: Option<String>, ocr: Option<PdfOcrOptions> },
     /// Returns a `DocumentResult`.
     ExtractOffice { path: PathBuf },

@@ -1,12 +1,14 @@
 //! The transport of the development tools: one JSON message a line on the standard streams.
 
-use std::io::{self, Write};
-use std::thread;
+use std::io::{self, BufWriter, Write};
 
+use rayon::ThreadPoolBuilder;
 use serde::{Deserialize, Serialize};
 
-use crate::dispatch::serialize_json;
 use crate::{cancel_job, run_job};
+
+/// The app runs an extraction, a render beside it, and the pages of the Original view. Further jobs wait.
+const MAX_RUNNING_JOB_COUNT: usize = 8;
 
 #[derive(Deserialize)]
 #[serde(tag = "type", rename_all = "camelCase", rename_all_fields = "camelCase")]
@@ -23,8 +25,11 @@ enum Output<'a> {
 }
 
 fn write_output(output: &Output) {
+    // Streaming spares a second copy of a large response.
+    let mut writer = BufWriter::new(io::stdout().lock());
     // A write fails only once the client has exited, and then standard input ends too.
-    let _ = writeln!(io::stdout().lock(), "{}", serialize_json(output));
+    let _ = serde_json::to_writer(&mut writer, output);
+    let _ = writeln!(writer);
 }
 
 fn respond_to_job(job_id: &str, request_json: &str) {
@@ -35,10 +40,14 @@ fn respond_to_job(job_id: &str, request_json: &str) {
 
 /// Runs the jobs on standard input concurrently, until it ends and they have finished.
 pub fn serve_stdio() -> io::Result<()> {
-    thread::scope(|scope| {
+    // A thread for each job would still be exiting when the client's next request starts another. glibc then gives
+    // that job a different arena, and each arena that has held a page image keeps its memory.
+    let pool =
+        ThreadPoolBuilder::new().num_threads(MAX_RUNNING_JOB_COUNT).build().map_err(io::Error::other)?;
+    pool.in_place_scope_fifo(|scope| {
         for line in io::stdin().lines() {
             match serde_json::from_str(&line?)? {
-                Input::Run { job_id, json } => drop(scope.spawn(move || respond_to_job(&job_id, &json))),
+                Input::Run { job_id, json } => scope.spawn_fifo(move |_| respond_to_job(&job_id, &json)),
                 Input::Cancel { job_id } => cancel_job(&job_id),
             }
         }

@@ -5,21 +5,23 @@
 
 mod bullets;
 mod glyph_extent;
-mod gray_image;
 mod ink;
 mod noise;
 mod orientation;
+mod placement;
 mod recognition;
 mod render;
 mod rules;
 mod run_order;
 mod scan;
 mod shapes;
+mod single_image;
 mod statistics;
 mod text_runs;
 mod typography;
 
-pub use gray_image::GrayImage;
 pub use recognition::{DoubtfulWord, PageQuality, Point, RecognizedLine, RecognizedWord};
 pub use render::{RenderSize, RenderedPage, render_page};
 pub use scan::{Scan, analyze_scan};
+
+pub type GrayImage = plainleaf_bitmap::Bitmap<1>;

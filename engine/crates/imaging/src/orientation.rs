@@ -103,18 +103,17 @@ impl Orientation {
             return image;
         }
         let (sine, cosine) = self.angle.sin_cos();
-        let (width, height) = (self.upright_width as usize, self.upright_height as usize);
-        let mut levels = Vec::with_capacity(width * height);
-        for row_index in 0..height {
-            let y = row_index as f32 + 0.5 - self.upright_height / 2.0;
-            levels.extend((0..width).map(|column_index| {
+        GrayImage::from_fn(
+            self.upright_width as usize,
+            self.upright_height as usize,
+            |column_index, row_index| {
                 let x = column_index as f32 + 0.5 - self.upright_width / 2.0;
+                let y = row_index as f32 + 0.5 - self.upright_height / 2.0;
                 image.sample(
                     x * cosine - y * sine + self.source_center.x,
                     x * sine + y * cosine + self.source_center.y,
                 )
-            }));
-        }
-        GrayImage { width, height, levels }
+            },
+        )
     }
 }

@@ -1,26 +1,29 @@
 //! Renders a PDF page to a JPEG file, for OCR and for display.
 
+use std::collections::HashSet;
 use std::path::Path;
 use std::sync::Arc;
 use std::sync::atomic::{AtomicBool, Ordering};
 
 use hayro::hayro_interpret::{InterpreterSettings, InterpreterWarning};
-use hayro::hayro_syntax::object::dict::keys::{HEIGHT, WIDTH};
-use hayro::hayro_syntax::page::Page;
-use hayro::vello_cpu::Pixmap;
+use hayro::hayro_syntax::object::dict::keys::RESOURCES;
+use hayro::hayro_syntax::page::{Page, Resources};
 use hayro::vello_cpu::color::palette::css::WHITE;
+use hayro::vello_cpu::peniko::ImageAlphaType;
 use hayro::{PixmapSettings, RenderCache, RenderSettings};
-use jpeg_encoder::{ColorType, Encoder};
+use plainleaf_bitmap::{Bitmap, MAX_SIDE_PIXELS};
 use plainleaf_model::{EngineError, Result};
 use serde::{Deserialize, Serialize};
+
+use crate::single_image::{PageBitmap, get_image_size, render_single_image};
 
 pub(crate) const POINTS_PER_INCH: f32 = 72.0;
 /// US Legal at 300 DPI fits. Larger pages get a lower resolution.
 const MAX_PAGE_PIXEL_COUNT: f32 = 12_000_000.0;
-/// The largest texture that the phones' recognizers and image views accept.
-const MAX_SIDE_PIXELS: f32 = 8192.0;
 /// The renderer decodes an embedded image whole. A3 at 600 DPI fits, and so does A4 at 1,200 DPI.
 const MAX_EMBEDDED_PIXEL_COUNT: u64 = 150_000_000;
+/// A6 at 100 DPI. A page whose images are smaller is not a scan, and is not inspected for being one.
+const MIN_SCAN_PIXEL_COUNT: u64 = 240_000;
 const JPEG_QUALITY: u8 = 88;
 
 #[derive(Debug, Clone, Copy, Deserialize)]
@@ -44,8 +47,33 @@ pub struct RenderedPage {
 }
 
 pub fn render_page<'a>(page: &'a Page<'a>, size: RenderSize, output_path: &Path) -> Result<RenderedPage> {
-    check_embedded_images(page)?;
-    let scale = compute_scale(page.render_dimensions(), size);
+    let image_pixel_count = measure_largest_image(page);
+    if image_pixel_count > MAX_EMBEDDED_PIXEL_COUNT {
+        return Err(EngineError::TooLarge);
+    }
+    let (width_points, height_points) = page.render_dimensions();
+    let scale = compute_scale((width_points, height_points), size);
+    let (width, height) = ((width_points * scale) as u16, (height_points * scale) as u16);
+    if width == 0 || height == 0 {
+        return Err(EngineError::Corrupt);
+    }
+
+    let may_be_scan = image_pixel_count >= MIN_SCAN_PIXEL_COUNT;
+    let mut has_unreadable_image = false;
+    match may_be_scan.then(|| render_single_image(page, scale, (width, height))).flatten() {
+        Some(PageBitmap::Gray(bitmap)) => bitmap.write_jpeg(output_path, JPEG_QUALITY)?,
+        Some(PageBitmap::Color(bitmap)) => bitmap.write_jpeg(output_path, JPEG_QUALITY)?,
+        None => {
+            let bitmap;
+            (bitmap, has_unreadable_image) = rasterize_page(page, scale);
+            bitmap.write_jpeg(output_path, JPEG_QUALITY)?;
+        }
+    }
+    Ok(RenderedPage { width, height, dpi: scale * POINTS_PER_INCH, has_unreadable_image })
+}
+
+/// The general renderer. Returns the page, and whether an image on it did not decode.
+pub(crate) fn rasterize_page<'a>(page: &'a Page<'a>, scale: f32) -> (Bitmap<4>, bool) {
     let has_unreadable_image = Arc::new(AtomicBool::new(false));
     let sink_flag = Arc::clone(&has_unreadable_image);
     let interpreter_settings = InterpreterSettings {
@@ -61,16 +89,9 @@ pub fn render_page<'a>(page: &'a Page<'a>, size: RenderSize, output_path: &Path)
         &RenderSettings::default(),
         &PixmapSettings { x_scale: scale, y_scale: scale, bg_color: WHITE },
     );
-    if pixmap.data().is_empty() {
-        return Err(EngineError::Corrupt);
-    }
-    std::fs::write(output_path, encode_jpeg(&pixmap)?).map_err(|_| EngineError::WriteFailed)?;
-    Ok(RenderedPage {
-        width: pixmap.width(),
-        height: pixmap.height(),
-        dpi: scale * POINTS_PER_INCH,
-        has_unreadable_image: has_unreadable_image.load(Ordering::Relaxed),
-    })
+    let (width, height) = (pixmap.width().into(), pixmap.height().into());
+    let levels = pixmap.take_rgba8(ImageAlphaType::AlphaPremultiplied);
+    (Bitmap { width, height, levels }, has_unreadable_image.load(Ordering::Relaxed))
 }
 
 /// Returns pixels per point.
@@ -83,31 +104,21 @@ fn compute_scale((width, height): (f32, f32), size: RenderSize) -> f32 {
     };
     (requested_scale * ROUNDING_MARGIN)
         .min((MAX_PAGE_PIXEL_COUNT / (width * height)).sqrt())
-        .min(MAX_SIDE_PIXELS / width.max(height))
+        .min(MAX_SIDE_PIXELS as f32 / width.max(height))
 }
 
-fn check_embedded_images(page: &Page) -> Result<()> {
-    let resources = page.resources();
-    let is_too_large =
-        resources.x_objects.keys().filter_map(|name| resources.get_x_object(&name)).any(|stream| {
-            let get_side = |key| u64::from(stream.dict().get::<u32>(key).unwrap_or(0));
-            get_side(WIDTH) * get_side(HEIGHT) > MAX_EMBEDDED_PIXEL_COUNT
-        });
-    if is_too_large { Err(EngineError::TooLarge) } else { Ok(()) }
-}
-
-/// A page without colour gets one channel, which encodes and decodes faster.
-fn encode_jpeg(pixmap: &Pixmap) -> Result<Vec<u8>> {
-    let mut jpeg = Vec::new();
-    let encoder = Encoder::new(&mut jpeg, JPEG_QUALITY);
-    let (width, height) = (pixmap.width(), pixmap.height());
-    let is_gray = pixmap.data().iter().all(|pixel| pixel.r == pixel.g && pixel.g == pixel.b);
-    if is_gray {
-        let levels: Vec<u8> = pixmap.data().iter().map(|pixel| pixel.r).collect();
-        encoder.encode(&levels, width, height, ColorType::Luma)
-    } else {
-        encoder.encode(pixmap.data_as_u8_slice(), width, height, ColorType::Rgba)
+/// Returns the pixel count of the largest image that the page's resources name, directly or through forms.
+fn measure_largest_image(page: &Page) -> u64 {
+    let mut pending_resources = vec![page.resources().clone()];
+    let mut visited_ids = HashSet::new();
+    let mut max_pixel_count = 0;
+    while let Some(resources) = pending_resources.pop() {
+        let streams = resources.x_objects.keys().filter_map(|name| resources.get_x_object(&name));
+        for stream in streams.filter(|stream| visited_ids.insert(stream.obj_id())) {
+            let (width, height) = get_image_size(stream.dict());
+            max_pixel_count = max_pixel_count.max(u64::from(width) * u64::from(height));
+            pending_resources.extend(stream.dict().get(RESOURCES).map(Resources::new));
+        }
     }
-    .map_err(|_| EngineError::WriteFailed)?;
-    Ok(jpeg)
+    max_pixel_count
 }

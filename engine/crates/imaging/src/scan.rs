@@ -3,7 +3,6 @@
 use plainleaf_model::{PageContent, PageMethod, Rect, Rule, Shape, TextStyle, Word};
 
 use crate::bullets::find_bullets;
-use crate::gray_image::scale_rect;
 use crate::noise::{
     is_picture_noise, is_suspect, remove_misread_marks, remove_misread_rules, reset_unreliable_sizes,
 };
@@ -25,12 +24,17 @@ pub struct Scan {
     pub quality: PageQuality,
 }
 
+/// Converts `rect` between pixels and another unit.
+pub(crate) fn scale_rect(rect: &Rect, scale: f32) -> Rect {
+    Rect::new(rect.left * scale, rect.top * scale, rect.right * scale, rect.bottom * scale)
+}
+
 /// Paints each word, with its detached dots and accents, in its background's level.
 fn erase_words(image: &mut GrayImage, runs: &[TextRun], body_font_size: f32) {
     for run in runs.iter().filter(|run| !is_suspect(run, body_font_size)) {
         for ink in run.words.iter().filter_map(|word| word.ink) {
             let top = ink.bounds.top.min(run.baseline - 0.75 * run.font_size);
-            image.fill(&Rect { top, ..ink.bounds }.expand(2.0), ink.background_level);
+            image.fill(&Rect { top, ..ink.bounds }.expand(2.0), [ink.background_level]);
         }
     }
 }

@@ -3,7 +3,7 @@
 use plainleaf_model::{Rect, Shape, ShapeKind};
 
 use crate::GrayImage;
-use crate::gray_image::scale_rect;
+use crate::scan::scale_rect;
 
 /// In font sizes. The image is analyzed as a grid of square tiles of this size.
 const TILE_SIZE: f32 = 0.25;

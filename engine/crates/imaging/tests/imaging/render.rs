@@ -61,3 +61,36 @@ fn refuses_an_embedded_image_that_would_exhaust_memory() {
         Some(EngineError::TooLarge)
     );
 }
+
+#[test]
+fn reports_a_full_page_scan_that_does_not_decode() {
+    let (page, _) = render_to_image(&build_image_pdf(1000), RenderSize::Dpi(10)).unwrap();
+
+    assert!(page.has_unreadable_image);
+}
+
+#[test]
+fn refuses_an_oversized_image_inside_a_form_that_names_itself() {
+    let form = "<</Subtype/Form/BBox[0 0 1 1]/Resources<</XObject<</Form 5 0 R/Scan 6 0 R>>>>/Length 8>> \
+                stream\n/Scan Do\nendstream endobj\n\
+                6 0 obj <</Subtype/Image/Width 60000/Height 60000/Length 0>> stream\n\nendstream";
+    let file = build_pdf(LETTER_BOX, "/XObject<</Form 5 0 R>>", "/Form Do", form);
+
+    assert_eq!(render_to_image(&file, RenderSize::Dpi(10)).err(), Some(EngineError::TooLarge));
+}
+
+#[test]
+fn writes_a_full_page_scan_at_the_requested_resolution() {
+    let data = ["00".repeat(40), "FF".repeat(40)].concat().repeat(400);
+    let image = format!(
+        "<</Subtype/Image/Width 640/Height 400/ColorSpace/DeviceGray/BitsPerComponent 1/Filter/ASCIIHexDecode\
+         /Length {}>> stream\n{data}\nendstream",
+        data.len()
+    );
+    let file = build_pdf("0 0 160 100", "/XObject<</Scan 5 0 R>>", "160 0 0 100 0 0 cm /Scan Do", &image);
+
+    let (page, image) = render_to_image(&file, RenderSize::Dpi(144)).unwrap();
+
+    assert_eq!((page.width, page.height, image.width, image.height), (320, 200, 320, 200));
+    assert_eq!((image.get_pixel(80, 100), image.get_pixel(240, 100)), ([0], [255]));
+}

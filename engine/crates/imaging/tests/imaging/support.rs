@@ -26,7 +26,7 @@ pub fn build_pdf(media_box: &str, resources: &str, operators: &str, extra_object
 pub fn render_to_image(file: &PdfFile, size: RenderSize) -> Result<(RenderedPage, GrayImage)> {
     let output = tempfile::NamedTempFile::new().unwrap();
     let rendered = render_page(&file.get_pdf().pages()[0], size, output.path())?;
-    Ok((rendered, GrayImage::decode_jpeg(&std::fs::read(output.path()).unwrap())?))
+    Ok((rendered, GrayImage::read_jpeg(output.path())?))
 }
 
 fn build_text_pdf(operators: &str) -> PdfFile {

@@ -89,6 +89,7 @@ export async function createStrips(
             keepsWithNext: isHeader,
             headerIndex: header && !isHeader ? firstIndex : null,
           });
+          await progress.advance(0);
         }
       }
     } else {

@@ -26,15 +26,16 @@ export async function writeImages(
   const items = await flattenBlocks(await parseWithProgress(markdown, progress), progress);
   const strips = await createStrips(items, width - 2 * PAGE_MARGIN, progress);
 
-  const heights: number[] = [];
+  const measuredStrips: (Strip & { height: number })[] = [];
   progress.startPhase(0.35, strips.length);
-  while (heights.length < strips.length) {
-    const batch = strips.slice(heights.length, heights.length + MEASURED_STRIP_COUNT);
-    heights.push(...(await progress.waitFor(renderer.measureHeights(batch, paperSize))));
+  for (let startIndex = 0; startIndex < strips.length; startIndex += MEASURED_STRIP_COUNT) {
+    const batch = strips.slice(startIndex, startIndex + MEASURED_STRIP_COUNT);
+    const heights = await progress.waitFor(renderer.measureHeights(batch, paperSize));
+    measuredStrips.push(...batch.map((strip, index) => ({ ...strip, height: heights[index] ?? 0 })));
     await progress.advance(batch.length);
   }
 
-  const measuredStrips = strips.map((strip, index) => ({ ...strip, height: heights[index] ?? 0 }));
+  await progress.yieldToEventLoop();
   const pages = paginate(measuredStrips, height - 2 * PAGE_MARGIN);
   const uris: string[] = [];
   progress.startPhase(1, pages.length);

@@ -16,7 +16,7 @@ const TABLE_END = '</w:tbl>';
 
 /* A cost is the time that `docx` takes to pack something, in units of one character of text. */
 const ELEMENT_COST = 45;
-const TEMPLATE_CELL_COST = 2;
+const TEMPLATE_CELL_COST = 4;
 const LIST_DEFINITION_COST = 1500;
 /** About 70 ms without a JIT compiler. */
 const MAX_CHUNK_COST = 14_000;

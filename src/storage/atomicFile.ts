@@ -41,6 +41,15 @@ export async function writeJsonFile(fileSystem: FileSystem, uri: string, value: 
   await fileSystem.move(temporaryUri, uri);
 }
 
+/** Rejects when `uri` is missing, unreadable, or does not match `schema`. It changes no file. */
+export async function parseJsonFile<T>(
+  fileSystem: FileSystem,
+  uri: string,
+  schema: z.ZodType<T>,
+): Promise<T> {
+  return schema.parse(JSON.parse(await fileSystem.readText(uri)));
+}
+
 /** Returns null when `uri` is missing, unreadable, or does not match `schema`. */
 export async function readJsonFile<T>(
   fileSystem: FileSystem,
@@ -49,7 +58,7 @@ export async function readJsonFile<T>(
 ): Promise<T | null> {
   try {
     await recoverJsonFile(fileSystem, uri);
-    return schema.parse(JSON.parse(await fileSystem.readText(uri)));
+    return await parseJsonFile(fileSystem, uri, schema);
   } catch {
     return null;
   }

@@ -1,5 +1,12 @@
 import type { FileSystem } from '@/services/fileSystem';
-import { readJsonFile, recoverJsonFile, removeJsonFile, TEMPORARY_SUFFIX, writeJsonFile } from './atomicFile';
+import {
+  parseJsonFile,
+  readJsonFile,
+  recoverJsonFile,
+  removeJsonFile,
+  TEMPORARY_SUFFIX,
+  writeJsonFile,
+} from './atomicFile';
 import {
   bodyFileSchema,
   extractionFileSchema,
@@ -61,9 +68,10 @@ export class ExtractionDirectory {
     return readJsonFile(this.fileSystem, this.getUri(id, FILE_SUFFIX), extractionFileSchema);
   }
 
-  async readMarkdown(id: string): Promise<string | null> {
-    const file = await readJsonFile(this.fileSystem, this.getUri(id, FILE_SUFFIX), bodyFileSchema);
-    return file && file.extraction.markdown;
+  /** Safe beside any other operation, but rejects while the file is being replaced. */
+  async readMarkdown(id: string): Promise<string> {
+    const file = await parseJsonFile(this.fileSystem, this.getUri(id, FILE_SUFFIX), bodyFileSchema);
+    return file.extraction.markdown;
   }
 
   writeFile(file: ExtractionFile): Promise<void> {

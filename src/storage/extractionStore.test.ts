@@ -143,3 +143,15 @@ test('removing all extractions leaves no file', async () => {
   await extractions.removeAll();
   expect([...fileSystem.files]).toEqual([]);
 });
+
+test('a body that is read after a save was requested is the saved one', async () => {
+  const { extractions } = await createStoreWithTwoExtractions();
+  void extractions.saveEdit('first', { title: 'Lease', markdown: 'Edited' });
+  expect(await extractions.readMarkdown('first')).toBe('Edited');
+});
+
+test('a body is read while its only copy is the temporary file of a failed save', async () => {
+  const { fileSystem, extractions } = await createStoreWithTwoExtractions();
+  await fileSystem.move(FIRST_URI, `${FIRST_URI}.tmp`);
+  expect(await extractions.readMarkdown('first')).toBe(buildExtraction().markdown);
+});

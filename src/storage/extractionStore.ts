@@ -53,9 +53,15 @@ export class ExtractionStore {
     return this.enqueue(() => this.readCurrent(id));
   }
 
-  /** Returns an empty string when the file of `id` is missing or damaged. */
-  readMarkdown(id: string): Promise<string> {
-    return this.enqueue(async () => (await this.directory.readMarkdown(id)) ?? '');
+  /**
+   * Returns an empty string when the file of `id` is missing or damaged. It waits for the earlier operations but
+   * delays no later one, so that several files can be read at once.
+   */
+  async readMarkdown(id: string): Promise<string> {
+    await this.enqueue(async () => {});
+    return this.directory
+      .readMarkdown(id)
+      .catch(async () => (await this.read(id))?.extraction.markdown ?? '');
   }
 
   add(extraction: Extraction, pages: PageResult[]): Promise<void> {

@@ -1,15 +1,19 @@
 import type { ExtractionStore } from '@/storage/extractionStore';
 import type { ExtractionSummary } from '@/storage/fileFormats';
+import { createSerialQueue } from '@/storage/serialQueue';
 import { createExcerpt, type Excerpt } from './excerpt';
 import { foldDistinctWords, foldText, splitChunks, stripMarkers } from './searchText';
 
 /** Half a frame. */
 const TIME_SLICE_MS = 8;
+/** Waiting for one file at a time would take as long as folding the text. */
+const READ_AHEAD_COUNT = 8;
 
 /** Searches titles and bodies in short time slices. Each body is read once, on the first search that needs it. */
 export class HistorySearch {
   /** The distinct folded words of each chunk of each body, which take about half of the body's memory. */
   private readonly vocabularies = new Map<string, Promise<string>>();
+  private readonly enqueue = createSerialQueue();
   private sliceStart = 0;
 
   constructor(private readonly extractions: Pick<ExtractionStore, 'readMarkdown'>) {}
@@ -26,7 +30,10 @@ export class HistorySearch {
     signal: AbortSignal,
     onMatch: (summary: ExtractionSummary) => void,
   ): Promise<void> {
-    for (const summary of summaries) {
+    for (const [index, summary] of summaries.entries()) {
+      if (index % READ_AHEAD_COUNT === 0) {
+        for (const { id } of summaries.slice(index, index + READ_AHEAD_COUNT)) void this.getVocabulary(id);
+      }
       const title = foldText(summary.title);
       const missingTerms = terms.filter((term) => !title.includes(term));
       const vocabulary = missingTerms.length > 0 ? await this.getVocabulary(summary.id) : '';
@@ -51,14 +58,19 @@ export class HistorySearch {
   }
 
   private getVocabulary(id: string): Promise<string> {
-    const vocabulary = this.vocabularies.get(id) ?? this.buildVocabulary(id);
-    this.vocabularies.set(id, vocabulary);
+    let vocabulary = this.vocabularies.get(id);
+    if (!vocabulary) {
+      const markdown = this.extractions.readMarkdown(id);
+      // The reads overlap. The folding must not, or each body would take a time slice of its own.
+      vocabulary = this.enqueue(async () => this.buildVocabulary(await markdown));
+      this.vocabularies.set(id, vocabulary);
+    }
     return vocabulary;
   }
 
-  private async buildVocabulary(id: string): Promise<string> {
+  private async buildVocabulary(markdown: string): Promise<string> {
     const parts: string[] = [];
-    for (const chunk of splitChunks(await this.extractions.readMarkdown(id))) {
+    for (const chunk of splitChunks(markdown)) {
       await this.yieldIfBusy();
       parts.push(foldDistinctWords(chunk));
     }

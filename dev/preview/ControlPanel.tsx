@@ -15,6 +15,7 @@ const CHOICES: Choices = {
   areWritesFailing: { label: 'Writes fail', values: [false, true] },
   isSaveCancelled: { label: 'Cancel share and save', values: [false, true] },
   dayOffset: { label: 'Days ahead', values: [0, 1, 2, 31, 366] },
+  fontScale: { label: 'Text size (in device mode)', values: [1, 1.3, 1.5, 2, 3] },
 };
 
 const PANEL_STYLE: CSSProperties = {

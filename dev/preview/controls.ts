@@ -11,6 +11,8 @@ export interface PreviewControls extends FakeStoreState {
   isSaveCancelled: boolean;
   /** Days added to the computer's date. */
   dayOffset: number;
+  /** The system's text size. */
+  fontScale: number;
 }
 
 const DEFAULT_CONTROLS: PreviewControls = {
@@ -20,6 +22,7 @@ const DEFAULT_CONTROLS: PreviewControls = {
   areWritesFailing: false,
   isSaveCancelled: false,
   dayOffset: 0,
+  fontScale: 1,
 };
 
 export const controls = createStore<PreviewControls>(() => ({

@@ -1,6 +1,6 @@
 const PROFILE_KEY = 'previewProfileId';
 
-export const HOST_URL = process.env.EXPO_PUBLIC_HOST_URL;
+const HOST_URL = process.env.EXPO_PUBLIC_HOST_URL;
 
 function getProfileId(): string {
   const profileId = localStorage.getItem(PROFILE_KEY) ?? crypto.randomUUID();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useHasLargeText } from './fontScale';
 import { Icon, type IconGlyph } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -36,6 +37,7 @@ export function Button({
   containerStyle,
 }: ButtonProps): ReactElement {
   const color = CONTENT_COLORS[variant];
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       aria-label={label}
@@ -45,10 +47,17 @@ export function Button({
       containerStyle={containerStyle}
       style={[styles.button, styles[variant], isCompact && styles.compact, isDisabled && styles.disabled]}
     >
-      {isBusy ? <Spinner color={color} /> : icon && <Icon glyph={icon} size={20} color={color} />}
-      <Text variant="bodyStrong" color={color} isCentered style={styles.label}>
-        {label}
-      </Text>
+      <View style={[styles.content, isBusy && styles.invisible]}>
+        {icon && !hasLargeText && <Icon glyph={icon} size={20} color={color} />}
+        <Text variant="bodyStrong" color={color} isCentered style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      {isBusy && (
+        <View style={styles.spinner}>
+          <Spinner color={color} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -56,19 +65,24 @@ export function Button({
 const styles = StyleSheet.create((theme) => ({
   button: {
     minHeight: theme.sizes.button,
-    paddingHorizontal: theme.spacing.lg,
-    paddingVertical: theme.spacing.xs,
+    paddingHorizontal: theme.spacing.md,
+    paddingVertical: theme.spacing.sm,
     borderRadius: theme.radius.card,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: theme.spacing.sm,
   },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: theme.spacing.sm },
+  // The label keeps its space under the spinner, so that the button keeps its size.
+  invisible: { opacity: 0 },
+  spinner: { position: 'absolute', inset: 0, justifyContent: 'center' },
   primary: { backgroundColor: theme.colors.accent, boxShadow: theme.shadows.accent },
   secondary: { backgroundColor: theme.colors.surface, borderWidth: 1, borderColor: theme.colors.outline },
   danger: { backgroundColor: theme.colors.error },
   text: { minHeight: theme.sizes.touchTarget },
-  compact: { minHeight: theme.sizes.touchTarget, borderRadius: theme.radius.input },
+  compact: {
+    minHeight: theme.sizes.touchTarget,
+    paddingHorizontal: theme.spacing.lg,
+    borderRadius: theme.radius.input,
+  },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));

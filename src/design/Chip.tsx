@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useFontScale } from './fontScale';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tokens';
@@ -14,9 +15,10 @@ interface ChipProps {
 
 export function Chip({ label, tone = 'neutral', icon, isLarge = false }: ChipProps): ReactElement {
   const color = TONES[tone].content;
+  const iconSize = (isLarge ? 16 : 12) * useFontScale();
   return (
     <View style={[styles.chip(tone), isLarge && styles.large]}>
-      {icon && <Icon glyph={icon} size={isLarge ? 16 : 12} color={color} weight="bold" />}
+      {icon && <Icon glyph={icon} size={iconSize} color={color} weight="bold" />}
       <Text variant={isLarge ? 'metaStrong' : 'caption'} color={color}>
         {label}
       </Text>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useMessages } from '@/i18n';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
+import { PinnedRegion } from './fontScale';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -19,6 +21,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, onConfirm, onCancel } = props;
   const messages = useMessages();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -27,18 +30,22 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
       animationType="fade"
       onRequestClose={onCancel}
     >
-      <View style={styles.scrim}>
+      <View style={styles.scrim(Math.max(top, bottom))}>
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>
-          <Text variant="sheetTitle" role="heading">
-            {title}
-          </Text>
-          <Text color="onSurfaceMuted" style={styles.message}>
-            {message}
-          </Text>
-          <ButtonRow>
-            <Button variant="secondary" label={messages.common.cancel} onPress={onCancel} />
-            <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
-          </ButtonRow>
+          <ScrollView style={styles.texts}>
+            <Text variant="sheetTitle" role="heading">
+              {title}
+            </Text>
+            <Text color="onSurfaceMuted" style={styles.message}>
+              {message}
+            </Text>
+          </ScrollView>
+          <PinnedRegion>
+            <ButtonRow>
+              <Button variant="secondary" label={messages.common.cancel} onPress={onCancel} />
+              <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
+            </ButtonRow>
+          </PinnedRegion>
         </Card>
       </View>
     </Modal>
@@ -46,13 +53,22 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  scrim: {
+  scrim: (verticalInset: number) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: theme.spacing.gutter,
+    paddingHorizontal: theme.spacing.gutter,
+    paddingVertical: verticalInset + theme.spacing.gutter,
     backgroundColor: theme.colors.scrim,
+  }),
+  dialog: {
+    flexShrink: 1,
+    gap: theme.spacing.xl,
+    width: '100%',
+    maxWidth: 380,
+    padding: theme.spacing.xl,
+    borderRadius: theme.radius.sheet,
   },
-  dialog: { width: '100%', maxWidth: 380, padding: theme.spacing.xl, borderRadius: theme.radius.sheet },
-  message: { marginTop: theme.spacing.sm, marginBottom: theme.spacing.xl },
+  texts: { flexGrow: 0 },
+  message: { marginTop: theme.spacing.sm },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card, TouchableCard } from './Card';
+import { useHasLargeText } from './fontScale';
 import type { IconGlyph } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -32,19 +33,34 @@ export function DocumentCard({
   onPress,
   ...touchableProps
 }: DocumentCardProps): ReactElement {
-  const content = (
+  const hasLargeText = useHasLargeText();
+  const texts = (
+    <>
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {title}
+      </Text>
+      <Text variant="meta" color={subtitleColor}>
+        {subtitle}
+      </Text>
+    </>
+  );
+  const content = hasLargeText ? (
+    <View style={styles.texts}>
+      <View style={[styles.summary, styles.header]}>
+        <View style={styles.texts}>
+          <IconTile glyph={icon} size="small" />
+        </View>
+        {trailing}
+      </View>
+      {texts}
+      {detail}
+    </View>
+  ) : (
     <>
       <IconTile glyph={icon} />
       <View style={styles.texts}>
         <View style={styles.summary}>
-          <View style={styles.texts}>
-            <Text variant="bodyStrong" numberOfLines={1}>
-              {title}
-            </Text>
-            <Text variant="meta" color={subtitleColor}>
-              {subtitle}
-            </Text>
-          </View>
+          <View style={styles.texts}>{texts}</View>
           {trailing}
         </View>
         {detail}
@@ -63,4 +79,5 @@ const styles = StyleSheet.create((theme) => ({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: theme.spacing.md, padding: 14 },
   texts: { flex: 1, gap: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm, minHeight: 44 },
+  header: { minHeight: 0, marginBottom: theme.spacing.xs },
 }));

@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from './Button';
+import { useFontScale } from './fontScale';
 import type { IconGlyph } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tone } from './tokens';
+
+const MAX_MESSAGE_WIDTH = 300;
 
 interface EmptyStateProps {
   icon: IconGlyph;
@@ -17,13 +20,14 @@ interface EmptyStateProps {
 
 /** An empty, error or permission state, centred in the remaining space, with one next step. */
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  const fontScale = useFontScale();
   return (
     <View style={styles.container}>
       <IconTile glyph={icon} size="large" tone={tone} />
       <Text variant="title" role="heading" isCentered style={styles.title}>
         {title}
       </Text>
-      <Text color="onSurfaceMuted" isCentered style={styles.message}>
+      <Text color="onSurfaceMuted" isCentered style={styles.message(MAX_MESSAGE_WIDTH * fontScale)}>
         {message}
       </Text>
       {action && <Button label={action.label} onPress={action.onPress} containerStyle={styles.action} />}
@@ -32,8 +36,13 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: theme.spacing.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: theme.spacing.xl,
+  },
   title: { marginTop: theme.spacing.lg },
-  message: { marginTop: 6, maxWidth: 300 },
-  action: { marginTop: theme.spacing.xl, minWidth: 216 },
+  message: (maxWidth: number) => ({ marginTop: 6, maxWidth }),
+  action: { marginTop: theme.spacing.xl, minWidth: 216, maxWidth: '100%' },
 }));

@@ -15,6 +15,7 @@ interface IconButtonProps {
   /** Set for a toggle. */
   isActive?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -25,6 +26,7 @@ export function IconButton({
   isFilled = false,
   isActive,
   isDisabled = false,
+  isRepeatable = isActive !== undefined,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
@@ -32,6 +34,7 @@ export function IconButton({
       aria-label={label}
       aria-checked={isActive}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.button, isActive && styles.active, isDisabled && styles.disabled]}
     >

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useMessages } from '@/i18n';
+import { PinnedRegion } from './fontScale';
 import { IconButton } from './IconButton';
 import { goBack } from './navigation';
 import { Text } from './Text';
@@ -21,9 +22,11 @@ export function NavigationBar({ title, leading, trailing }: NavigationBarProps):
       {leading ?? <IconButton glyph={CaretLeftIcon} label={messages.common.back} onPress={goBack} />}
       <View style={styles.title}>
         {title !== undefined && (
-          <Text variant="title" role="heading" numberOfLines={1} isCentered>
-            {title}
-          </Text>
+          <PinnedRegion>
+            <Text variant="title" role="heading" numberOfLines={2} isCentered>
+              {title}
+            </Text>
+          </PinnedRegion>
         )}
       </View>
       <View style={styles.trailing}>{trailing}</View>

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { PinnedRegion } from './fontScale';
 import { spacing } from './tokens';
 
 const FILL = { flex: 1 } as const;
@@ -32,7 +33,7 @@ interface ScrollColumnProps {
 /** A `ContentColumn` that fills the remaining height, and scrolls. */
 export function ScrollColumn({ children, bottomPadding = spacing.lg }: ScrollColumnProps): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
       <View style={[styles.column, styles.scrollContent(bottomPadding)]}>{children}</View>
     </ScrollView>
   );
@@ -41,7 +42,11 @@ export function ScrollColumn({ children, bottomPadding = spacing.lg }: ScrollCol
 /** The actions at the bottom of a screen, clear of the home indicator. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  return <View style={[styles.column, styles.footer(Math.max(bottom, spacing.lg))]}>{children}</View>;
+  return (
+    <PinnedRegion>
+      <View style={[styles.column, styles.footer(Math.max(bottom, spacing.lg))]}>{children}</View>
+    </PinnedRegion>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

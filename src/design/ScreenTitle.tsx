@@ -23,6 +23,8 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'space-between',
     columnGap: theme.spacing.md,
     minHeight: theme.sizes.touchTarget,
+    rowGap: theme.spacing.xs,
     marginTop: theme.spacing.sm,
+    paddingVertical: theme.spacing.xs,
   },
 }));

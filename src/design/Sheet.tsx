@@ -1,5 +1,5 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -8,10 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useMessages } from '@/i18n';
+import { PinnedRegion } from './fontScale';
 import { IconButton } from './IconButton';
 import { goBack } from './navigation';
 import { Text } from './Text';
 import { motion, spacing } from './tokens';
+import { usePressGuard } from './usePressGuard';
 
 const DISMISS_DISTANCE = 120;
 const DISMISS_VELOCITY = 800;
@@ -23,14 +25,17 @@ interface SheetProps {
   children: ReactNode;
   /** Stays visible under the body and above the keyboard. */
   footer?: ReactNode;
-  onClose?: () => void;
 }
 
 /** The content of a `transparentModal` route. */
-export function Sheet({ title, children, footer, onClose = goBack }: SheetProps): ReactElement {
+export function Sheet({ title, children, footer }: SheetProps): ReactElement {
   const messages = useMessages();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const isBodyClipped = bodyHeight - viewportHeight >= 1;
+  const handleScrimPress = usePressGuard(goBack);
   const offset = useSharedValue(useWindowDimensions().height / 2);
   const slideStyle = useAnimatedStyle(() => ({ flexShrink: 1, transform: [{ translateY: offset.get() }] }));
 
@@ -40,13 +45,13 @@ export function Sheet({ title, children, footer, onClose = goBack }: SheetProps)
     .activeOffsetY(spacing.sm)
     .onChange((event) => offset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(goBack);
       else offset.set(withSpring(0, motion.spring));
     });
 
   return (
     <GestureHandlerRootView>
-      <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.scrim} />
+      <Pressable aria-hidden focusable={false} onPress={handleScrimPress} style={styles.scrim} />
       <View style={styles.statusBarClearance(insets.top + spacing.sm)} />
       <KeyboardAvoidingView behavior="padding" automaticOffset style={BOTTOM_ALIGNED}>
         <Animated.View style={slideStyle}>
@@ -54,7 +59,7 @@ export function Sheet({ title, children, footer, onClose = goBack }: SheetProps)
             role="dialog"
             aria-modal
             aria-label={title}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={goBack}
             style={styles.sheet(Math.max(isKeyboardVisible ? 0 : insets.bottom, spacing.lg))}
           >
             <GestureDetector gesture={dragGesture}>
@@ -64,14 +69,23 @@ export function Sheet({ title, children, footer, onClose = goBack }: SheetProps)
                   <Text variant="sheetTitle" role="heading" style={styles.title}>
                     {title}
                   </Text>
-                  <IconButton glyph={XIcon} label={messages.common.close} onPress={onClose} isFilled />
+                  <IconButton glyph={XIcon} label={messages.common.close} onPress={goBack} isFilled />
                 </View>
               </Animated.View>
             </GestureDetector>
-            <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_, height) => setBodyHeight(height)}
+              style={styles.scroll}
+            >
               <View style={styles.body}>{children}</View>
             </ScrollView>
-            {footer && <View style={[styles.body, styles.footer]}>{footer}</View>}
+            {footer && (
+              <PinnedRegion>
+                <View style={[styles.body, styles.footer(isBodyClipped)]}>{footer}</View>
+              </PinnedRegion>
+            )}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -110,5 +124,9 @@ const styles = StyleSheet.create((theme) => ({
   title: { flex: 1 },
   scroll: { flexGrow: 0 },
   body: { paddingHorizontal: theme.spacing.gutter, gap: theme.spacing.lg },
-  footer: { paddingTop: theme.spacing.lg },
+  footer: (hasDivider: boolean) => ({
+    paddingTop: theme.spacing.lg,
+    borderTopWidth: 1,
+    borderColor: hasDivider ? theme.colors.outline : theme.colors.surface,
+  }),
 }));

@@ -8,6 +8,8 @@ import { spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 const BAR_HEIGHT = 66;
+/** The longest label still fits a third of the narrowest bar. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface TabItem {
   label: string;
@@ -45,7 +47,12 @@ export function TabBar({ items }: { items: TabItem[] }): ReactElement {
               <View style={styles.pill(isSelected)}>
                 <Icon glyph={icon} color={color} weight={isSelected ? 'bold' : 'regular'} />
               </View>
-              <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="caption"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
                 {label}
               </Text>
             </Touchable>

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { ColorName, typography } from './tokens';
+import { useMaxFontScale } from './fontScale';
+import { typography, type ColorName } from './tokens';
+
+/** Large type grows less than body text, as it does in the system's own apps. */
+const MAX_FONT_SIZE = 36;
 
 type TextVariant = keyof typeof typography;
 
@@ -18,9 +22,10 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const maxFontScale = Math.min(useMaxFontScale(), MAX_FONT_SIZE / typography[variant].fontSize);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[styles.text(variant, color), isCentered && styles.centered, style]}
       {...props}
     />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useMaxFontScale } from './fontScale';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
 
@@ -25,6 +26,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { theme } = useUnistyles();
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
@@ -33,7 +35,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={theme.colors.onSurfaceMuted}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

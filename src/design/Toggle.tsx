@@ -15,6 +15,7 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactElement {
       role="switch"
       aria-label={label}
       aria-checked={isOn}
+      isRepeatable
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >

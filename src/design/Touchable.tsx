@@ -4,6 +4,7 @@ import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } 
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 import { motion } from './tokens';
+import { usePressGuard } from './usePressGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
@@ -13,6 +14,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   containerStyle?: StyleProp<ViewStyle>;
   /** Fills the height of the row that holds it. In a column, Yoga would give it all the free height. */
   isStretched?: boolean;
+  /** Acts on each of several rapid taps, as Undo does. Other controls take them as one. */
+  isRepeatable?: boolean;
   children: ReactNode;
 }
 
@@ -22,6 +25,7 @@ export function Touchable({
   style,
   containerStyle,
   isStretched = false,
+  isRepeatable,
   children,
   ...props
 }: TouchableProps): ReactElement {
@@ -29,11 +33,11 @@ export function Touchable({
   const flexGrow = isStretched ? 1 : 0;
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  function handlePress(): void {
+  const handlePress = usePressGuard(() => {
     // Haptics are decoration, so a phone without them is not an error.
     impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
     onPress();
-  }
+  }, isRepeatable);
 
   return (
     <Pressable

@@ -8,6 +8,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { StyleSheet } from 'react-native-unistyles';
 import { Card } from './Card';
+import { PinnedRegion } from './fontScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { spacing } from './tokens';
@@ -31,9 +32,11 @@ function ToastCard({ kind, message }: { kind: ToastKind; message?: string }): Re
   return (
     <Card style={styles.toast}>
       <Icon glyph={glyph} color={color} weight="fill" />
-      <Text variant="bodyMedium" style={styles.message}>
-        {message}
-      </Text>
+      <PinnedRegion>
+        <Text variant="bodyMedium" style={styles.message}>
+          {message}
+        </Text>
+      </PinnedRegion>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, gutter: 20 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 20 } as const;
 
 export const radius = {
   tile: 12,
@@ -13,9 +13,7 @@ export const radius = {
 export const sizes = { touchTarget: 44, button: 52, listRow: 54, contentWidth: 640 } as const;
 
 export const motion = {
-  fastMs: 160,
   normalMs: 240,
-  slowMs: 360,
   spring: { damping: 18, stiffness: 180, mass: 0.6 },
   pressedScale: 0.97,
 } as const;

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-export type LoadState<T> = { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; value: T };
+type LoadState<T> = { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; value: T };
 
 /** Calls `load`, which must be memoized, on mount and whenever it changes. */
 export function useLoadedValue<T>(load: () => Promise<T>): LoadState<T> & { reload(): void } {

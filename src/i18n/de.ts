@@ -112,7 +112,7 @@ export const de: Messages = {
   webUrl: {
     title: 'Webseite',
     label: 'Adresse',
-    placeholder: 'example.com/artikel',
+    placeholder: 'example.com',
     paste: 'Einfügen',
     nothingToPaste: 'Kopiere zuerst eine Adresse und füge sie dann hier ein.',
     hint: 'Plainleaf lädt nur diese Seite und behält den Artikel.',
@@ -167,7 +167,7 @@ export const de: Messages = {
     missingMessage: 'Es wurde entfernt, oder „Originale behalten“ war aus. Dein Text ist unverändert.',
   },
   history: {
-    search: 'Titel und Text durchsuchen',
+    search: 'Titel und Text suchen',
     clearSearch: 'Suche löschen',
     searching: 'Suche läuft',
     resultCount: createCountMessage('Treffer', 'Treffer'),
@@ -238,7 +238,7 @@ export const de: Messages = {
     clearHistory: 'Verlauf löschen',
     clearHistoryMessage:
       'Alle Einträge und ihre Originale werden endgültig aus Plainleaf entfernt. Exportierte Dateien bleiben erhalten.',
-    clearHistoryPrompt: (word) => `Zum Bestätigen ${word} eingeben`,
+    clearHistoryPrompt: (word) => `Zum Bestätigen „${word}“ eingeben`,
     clearHistoryAction: 'Alles löschen',
     historyCleared: 'Verlauf gelöscht',
     aboutSection: 'Info',

@@ -117,7 +117,7 @@ export const en = {
   webUrl: {
     title: 'Web URL',
     label: 'Address',
-    placeholder: 'example.com/article',
+    placeholder: 'example.com',
     paste: 'Paste',
     nothingToPaste: 'Copy an address first, then paste it here.',
     hint: 'Plainleaf loads this one page and keeps the article.',
@@ -239,7 +239,7 @@ export const en = {
     clearHistory: 'Clear all history',
     clearHistoryMessage:
       'This removes every extraction and its original from Plainleaf, and cannot be undone. Files you exported are kept.',
-    clearHistoryPrompt: (word: string) => `Type ${word} to confirm`,
+    clearHistoryPrompt: (word: string) => `Type “${word}” to confirm`,
     clearHistoryAction: 'Delete everything',
     historyCleared: 'History cleared',
     aboutSection: 'About',

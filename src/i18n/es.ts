@@ -115,7 +115,7 @@ export const es: Messages = {
   webUrl: {
     title: 'Página web',
     label: 'Dirección',
-    placeholder: 'example.com/articulo',
+    placeholder: 'example.com',
     paste: 'Pegar',
     nothingToPaste: 'Copia primero una dirección y luego pégala aquí.',
     hint: 'Plainleaf carga solo esta página y conserva el artículo.',
@@ -240,7 +240,7 @@ export const es: Messages = {
     clearHistory: 'Borrar todo el historial',
     clearHistoryMessage:
       'Esto elimina de Plainleaf todas las extracciones y sus originales, y no se puede deshacer. Los archivos exportados se conservan.',
-    clearHistoryPrompt: (word) => `Escribe ${word} para confirmar`,
+    clearHistoryPrompt: (word) => `Escribe «${word}» para confirmar`,
     clearHistoryAction: 'Eliminar todo',
     historyCleared: 'Historial borrado',
     aboutSection: 'Información',

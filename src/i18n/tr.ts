@@ -104,7 +104,7 @@ export const tr: Messages = {
   webUrl: {
     title: 'Web sayfası',
     label: 'Adres',
-    placeholder: 'example.com/makale',
+    placeholder: 'example.com',
     paste: 'Yapıştır',
     nothingToPaste: 'Önce bir adres kopyalayın, sonra buraya yapıştırın.',
     hint: 'Plainleaf yalnızca bu sayfayı yükler ve makaleyi alır.',
@@ -221,7 +221,7 @@ export const tr: Messages = {
     clearHistory: 'Tüm geçmişi temizle',
     clearHistoryMessage:
       'Tüm kayıtlar ve asılları Plainleaf’ten kaldırılır; bu işlem geri alınamaz. Dışa aktardığınız dosyalar korunur.',
-    clearHistoryPrompt: (word) => `Onaylamak için ${word} yazın`,
+    clearHistoryPrompt: (word) => `Onaylamak için “${word}” yazın`,
     clearHistoryAction: 'Tümünü sil',
     historyCleared: 'Geçmiş temizlendi',
     aboutSection: 'Hakkında',

@@ -4,19 +4,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { EmptyState } from '@/design/EmptyState';
+import { ScrollColumn } from '@/design/Screen';
 import { useMessages } from '@/i18n';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const messages = useMessages();
   return (
     <View style={styles.screen}>
-      <EmptyState
-        icon={WarningCircleIcon}
-        tone="error"
-        title={messages.startup.crashTitle}
-        message={messages.startup.crashMessage}
-        action={{ label: messages.common.retry, onPress: retry }}
-      />
+      <ScrollColumn>
+        <EmptyState
+          icon={WarningCircleIcon}
+          tone="error"
+          title={messages.startup.crashTitle}
+          message={messages.startup.crashMessage}
+          action={{ label: messages.common.retry, onPress: retry }}
+        />
+      </ScrollColumn>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { EmptyState } from '@/design/EmptyState';
-import { Screen } from '@/design/Screen';
+import { Screen, ScrollColumn } from '@/design/Screen';
 import { useMessages } from '@/i18n';
 import { useServices } from '@/services/services';
 import { openStorage, StorageContext, type Storage } from '@/storage/storage';
@@ -32,13 +32,15 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactEle
   if (hasFailed) {
     return (
       <Screen>
-        <EmptyState
-          icon={WarningCircleIcon}
-          tone="error"
-          title={messages.startup.failedTitle}
-          message={messages.startup.failedMessage}
-          action={{ label: messages.common.retry, onPress: () => setHasFailed(false) }}
-        />
+        <ScrollColumn>
+          <EmptyState
+            icon={WarningCircleIcon}
+            tone="error"
+            title={messages.startup.failedTitle}
+            message={messages.startup.failedMessage}
+            action={{ label: messages.common.retry, onPress: () => setHasFailed(false) }}
+          />
+        </ScrollColumn>
       </Screen>
     );
   }

@@ -45,7 +45,7 @@ export function BatchItemCard({ item }: { item: BatchItem }): ReactElement {
   );
   const canRetry = item.file !== undefined && (status === 'failed' || status === 'cancelled');
 
-  function retry(): void {
+  function retryItem(): void {
     if (!getPlan(entitlement.get(), clock.getNow()).allowsBatch) openUpgrade('batch');
     else if (item.errorCode === 'BAD_PASSWORD')
       router.navigate({ pathname: '/batch-password', params: { id } });
@@ -64,7 +64,7 @@ export function BatchItemCard({ item }: { item: BatchItem }): ReactElement {
             <IconButton
               glyph={ArrowClockwiseIcon}
               label={messages.batch.retryItem(sourceName)}
-              onPress={retry}
+              onPress={retryItem}
               isFilled
             />
           )}

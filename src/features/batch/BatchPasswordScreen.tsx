@@ -10,7 +10,7 @@ export function BatchPasswordScreen(): ReactElement {
   const item = useBatchItems().find((other) => other.id === id);
   if (!item) return <Redirect href="/" />;
 
-  function submit(password: string): void {
+  function retryWithPassword(password: string): void {
     queue.retry(id, password);
     goBack();
   }
@@ -19,7 +19,7 @@ export function BatchPasswordScreen(): ReactElement {
     <PasswordPrompt
       sourceName={item.sourceName}
       isIncorrect={item.password !== undefined}
-      onSubmit={submit}
+      onSubmit={retryWithPassword}
     />
   );
 }

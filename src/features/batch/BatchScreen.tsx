@@ -75,12 +75,14 @@ export function BatchScreen(): ReactElement {
       {items.length > 0 ? (
         <BatchContent items={items} />
       ) : (
-        <EmptyState
-          icon={StackIcon}
-          title={messages.batch.emptyTitle}
-          message={messages.batch.emptyMessage}
-          action={{ label: messages.history.emptyAction, onPress: goBack }}
-        />
+        <ScrollColumn>
+          <EmptyState
+            icon={StackIcon}
+            title={messages.batch.emptyTitle}
+            message={messages.batch.emptyMessage}
+            action={{ label: messages.history.emptyAction, onPress: goBack }}
+          />
+        </ScrollColumn>
       )}
     </Screen>
   );

@@ -9,10 +9,11 @@ import { Button } from '@/design/Button';
 import { ButtonRow } from '@/design/ButtonRow';
 import { ConfirmDialog } from '@/design/ConfirmDialog';
 import { EmptyState } from '@/design/EmptyState';
+import { PinnedRegion } from '@/design/fontScale';
 import { IconButton } from '@/design/IconButton';
 import { goBack } from '@/design/navigation';
 import { NavigationBar } from '@/design/NavigationBar';
-import { ContentColumn, Screen, ScreenFooter } from '@/design/Screen';
+import { ContentColumn, Screen, ScreenFooter, ScrollColumn } from '@/design/Screen';
 import { Spinner } from '@/design/Spinner';
 import { useDarkTheme } from '@/design/useDarkTheme';
 import { PermissionDeniedScreen } from '@/features/permissions/PermissionDeniedScreen';
@@ -27,7 +28,7 @@ export function CameraScreen(): ReactElement {
   const { camera: messages, common } = useMessages();
   const { session, isBusy, isPermissionDenied, addPage, retakePage, extractPages } = useCapture();
   const { pages, selectedIndex } = useStore(session.state);
-  const leaving = useLeaveConfirmation(pages.length > 0);
+  const leaveConfirmation = useLeaveConfirmation(pages.length > 0);
   const page = pages[selectedIndex];
   useDarkTheme(page !== undefined);
 
@@ -43,6 +44,7 @@ export function CameraScreen(): ReactElement {
             <IconButton
               glyph={ArrowClockwiseIcon}
               label={messages.rotate}
+              isRepeatable
               onPress={() => session.rotateSelectedPage()}
             />
           )
@@ -53,12 +55,14 @@ export function CameraScreen(): ReactElement {
           <CropEditor page={page} onChange={(corners) => session.setCorners(corners)} />
           <ContentColumn>
             <PageActions session={session} />
-            <PageStrip
-              pages={pages}
-              selectedIndex={selectedIndex}
-              onSelect={(index) => session.selectPage(index)}
-              onAdd={addPage}
-            />
+            <PinnedRegion>
+              <PageStrip
+                pages={pages}
+                selectedIndex={selectedIndex}
+                onSelect={(index) => session.selectPage(index)}
+                onAdd={addPage}
+              />
+            </PinnedRegion>
           </ContentColumn>
           <ScreenFooter>
             <ButtonRow>
@@ -74,20 +78,22 @@ export function CameraScreen(): ReactElement {
         </View>
       )}
       {!page && !isBusy && (
-        <EmptyState
-          icon={CameraIcon}
-          title={messages.emptyTitle}
-          message={messages.emptyMessage}
-          action={{ label: messages.takePhoto, onPress: addPage }}
-        />
+        <ScrollColumn>
+          <EmptyState
+            icon={CameraIcon}
+            title={messages.emptyTitle}
+            message={messages.emptyMessage}
+            action={{ label: messages.takePhoto, onPress: addPage }}
+          />
+        </ScrollColumn>
       )}
-      {leaving.isAsking && (
+      {leaveConfirmation.isConfirming && (
         <ConfirmDialog
           title={messages.discardTitle(pages.length)}
           message={messages.discardMessage}
           confirmLabel={messages.discard}
-          onConfirm={leaving.confirm}
-          onCancel={leaving.cancel}
+          onConfirm={leaveConfirmation.confirm}
+          onCancel={leaveConfirmation.cancel}
         />
       )}
     </Screen>

@@ -10,7 +10,7 @@ import type { PageCorners } from '@/services/documentEngine';
 import type { Corner } from '@/services/generated/engineProtocol';
 import type { CapturedPage } from './savedPages';
 import { moveCorner, turnCorner, turnSize, WHOLE_PHOTO } from './cropGeometry';
-import { TurnedPhoto } from './TurnedPhoto';
+import { RotatedPhoto } from './RotatedPhoto';
 
 const HANDLE_RADIUS = sizes.touchTarget / 2;
 /** Keeps a handle at the photo's edge clear of the system's back gesture. */
@@ -88,7 +88,7 @@ function CropCanvas({ page, onChange, size }: CropEditorProps & { size: Size }):
       onAccessibilityAction={() => onChange(WHOLE_PHOTO)}
       style={{ padding: PHOTO_MARGIN }}
     >
-      <TurnedPhoto page={page} size={size} />
+      <RotatedPhoto page={page} size={size} />
       <Svg {...size} style={{ position: 'absolute', left: PHOTO_MARGIN, top: PHOTO_MARGIN }}>
         <Path
           d={`M0,0 H${size.width} V${size.height} H0 Z M${points} Z`}

@@ -19,12 +19,14 @@ export function PageActions({ session }: { session: CaptureSession }): ReactElem
       <IconButton
         glyph={ArrowLeftIcon}
         label={messages.moveEarlier}
+        isRepeatable
         isDisabled={selectedIndex === 0}
         onPress={() => session.moveSelectedPage(-1)}
       />
       <IconButton
         glyph={ArrowRightIcon}
         label={messages.moveLater}
+        isRepeatable
         isDisabled={selectedIndex === pages.length - 1}
         onPress={() => session.moveSelectedPage(1)}
       />

@@ -8,7 +8,7 @@ import { Touchable } from '@/design/Touchable';
 import { MAX_CAMERA_PAGE_COUNT } from '@/domain/source';
 import { useMessages } from '@/i18n';
 import type { CapturedPage } from './savedPages';
-import { TurnedPhoto } from './TurnedPhoto';
+import { RotatedPhoto } from './RotatedPhoto';
 
 const THUMBNAIL_SIZE = { width: 52, height: 70 };
 
@@ -39,7 +39,7 @@ export function PageStrip({ pages, selectedIndex, onSelect, onAdd }: PageStripPr
             onPress={() => onSelect(index)}
             style={[styles.thumbnail, index === selectedIndex && styles.selected]}
           >
-            <TurnedPhoto page={page} size={THUMBNAIL_SIZE} />
+            <RotatedPhoto page={page} size={THUMBNAIL_SIZE} />
           </Touchable>
         ))}
         {pages.length < MAX_CAMERA_PAGE_COUNT && (

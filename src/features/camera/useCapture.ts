@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { goBack } from '@/design/navigation';
 import { showToast } from '@/design/toast';
@@ -20,12 +21,15 @@ interface Capture {
 /** Opens the camera on mount, and removes the photos on unmount. */
 export function useCapture(): Capture {
   const services = useServices();
-  const messages = useMessages().camera;
+  const navigation = useNavigation();
+  const { camera: messages, permissions: permissionMessages } = useMessages();
   const localeTag = useLocaleTag();
   const { launch } = useExtractionLauncher();
   const [session] = useState(() => new CaptureSession(services));
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
-  const { isRunning, run } = useSingleFlight(() => showToast('error', messages.captureFailed));
+  const { isRunning, run } = useSingleFlight(() => {
+    if (navigation.isFocused()) showToast('error', messages.captureFailed);
+  });
 
   async function capturePage(
     action: 'addPage' | 'replaceSelectedPage',
@@ -33,7 +37,11 @@ export function useCapture(): Capture {
   ): Promise<void> {
     const isGranted = await services.permissions.request('camera');
     setIsPermissionDenied(!isGranted);
-    if (!isGranted) return;
+    if (!isGranted) {
+      // The explanation fills the screen only while there is no page to show.
+      if (session.state.getState().pages.length > 0) showToast('error', permissionMessages.camera.message);
+      return;
+    }
     await session.save();
     const photo = await services.pickers.capturePhoto();
     if (photo) await session[action](photo);
@@ -50,6 +58,8 @@ export function useCapture(): Capture {
 
   async function extractPages(): Promise<void> {
     const imageUris = await session.rectifyPages();
+    // The user may have discarded the pages in the meantime.
+    if (!navigation.isFocused()) return;
     const time = services.clock
       .getNow()
       .toLocaleString(localeTag, { dateStyle: 'medium', timeStyle: 'short' });

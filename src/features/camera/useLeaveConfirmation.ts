@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState } from 'react';
 
 interface LeaveConfirmation {
-  isAsking: boolean;
+  isConfirming: boolean;
   confirm(): void;
   cancel(): void;
 }
@@ -20,7 +20,7 @@ export function useLeaveConfirmation(isEnabled: boolean): LeaveConfirmation {
   });
 
   return {
-    isAsking: blockedAction !== null,
+    isConfirming: blockedAction !== null,
     confirm() {
       setBlockedAction(null);
       if (blockedAction) navigation.dispatch(blockedAction);

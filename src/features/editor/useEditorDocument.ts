@@ -18,7 +18,7 @@ export interface EditorDocument {
   hasNoText: boolean;
 }
 
-export type DocumentState =
+type DocumentState =
   | { status: 'loading' | 'missing' | 'damaged' }
   | { status: 'failed'; retry: () => void }
   | { status: 'ready'; document: EditorDocument };

@@ -3,10 +3,11 @@ import { FolderSimpleIcon } from 'phosphor-react-native/src/icons/FolderSimple';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/design/Button';
 import { ButtonRow } from '@/design/ButtonRow';
+import { useIsNarrow } from '@/design/fontScale';
 import { Notice } from '@/design/Notice';
 import { ProgressBar } from '@/design/ProgressBar';
 import { Spinner } from '@/design/Spinner';
@@ -19,8 +20,6 @@ import type { Destination } from './runExport';
 import type { ExportState } from './useExport';
 
 const MAX_EXAMPLE_COUNT = 5;
-/** In a narrower window, an icon beside "Save to Files" would wrap the label. */
-const MIN_WIDTH_FOR_ICONS = 375;
 
 interface ExportActionsProps {
   state: ExportState;
@@ -54,7 +53,7 @@ export function ExportActions(props: ExportActionsProps): ReactElement {
   const { state, format, fileName, onChangeFileName, onStart, onCancel } = props;
   const { common, export: messages } = useMessages();
   const { permissions } = useServices();
-  const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const showsIcons = !useIsNarrow();
   // The buttons stay in place during an export, so that a double tap cannot land on Cancel.
   const isRunning = state.step === 'running';
 

@@ -1,8 +1,9 @@
 import { FileXIcon } from 'phosphor-react-native/src/icons/FileX';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { EmptyState } from '@/design/EmptyState';
 import { goBack } from '@/design/navigation';
 import { Sheet } from '@/design/Sheet';
+import { useLoadedValue } from '@/design/useLoadedValue';
 import type { ExportFormat } from '@/domain/model';
 import { getDefaultExportFormat } from '@/domain/plan';
 import { openUpgrade } from '@/features/upgrade/openUpgrade';
@@ -26,14 +27,14 @@ function ExportForm({ file: { extraction, tables } }: { file: ExtractionFile }):
   const [lockedFormat, setLockedFormat] = useState<ExportFormat | null>(null);
   const [fileName, setFileName] = useState(() => sanitizeFileName(extraction.title));
   const { pageRenderer, offscreenView } = usePageRenderer();
-  const { state, start, reset } = useExport(extraction, plan, pageRenderer);
+  const { state, startExport, resetExport } = useExport(extraction, plan, pageRenderer);
   const format =
     [lockedFormat, chosenFormat].find((other) => other && plan.exportFormats.includes(other)) ??
     defaultFormat;
 
   function chooseFormat(pressedFormat: ExportFormat): void {
     const isLocked = !plan.exportFormats.includes(pressedFormat);
-    reset();
+    resetExport();
     setLockedFormat(isLocked ? pressedFormat : null);
     if (isLocked) openUpgrade('format');
     else setChosenFormat(pressedFormat);
@@ -51,13 +52,13 @@ function ExportForm({ file: { extraction, tables } }: { file: ExtractionFile }):
             fileName={fileName}
             onChangeFileName={setFileName}
             onStart={(destination) =>
-              start({
+              startExport({
                 format,
                 destination,
                 baseName: getBaseName(fileName, format, messages.common.untitled),
               })
             }
-            onCancel={reset}
+            onCancel={resetExport}
           />
         }
       >
@@ -76,15 +77,11 @@ function ExportForm({ file: { extraction, tables } }: { file: ExtractionFile }):
 export function ExportSheet({ extractionId }: { extractionId: string }): ReactElement | null {
   const messages = useMessages();
   const { extractions } = useStorage();
-  const [file, setFile] = useState<ExtractionFile | null | 'loading'>('loading');
-
-  useEffect(() => {
-    extractions.read(extractionId).then(setFile, () => setFile(null));
-  }, [extractions, extractionId]);
+  const file = useLoadedValue(useCallback(() => extractions.read(extractionId), [extractions, extractionId]));
 
   // The sheet slides in once, at its final height.
-  if (file === 'loading') return null;
-  if (file) return <ExportForm file={file} />;
+  if (file.status === 'loading') return null;
+  if (file.status === 'loaded' && file.value) return <ExportForm file={file.value} />;
   return (
     <Sheet title={messages.export.title}>
       <EmptyState

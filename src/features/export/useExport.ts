@@ -24,11 +24,11 @@ interface ExportRequest {
   baseName: string;
 }
 
-export interface ExportControl {
+interface ExportControl {
   state: ExportState;
-  start: (request: ExportRequest) => Promise<void>;
+  startExport: (request: ExportRequest) => Promise<void>;
   /** Stops a running export, and clears the outcome of the last one. */
-  reset: () => void;
+  resetExport: () => void;
 }
 
 /** Runs one export at a time, records it, and closes the sheet when it succeeds. Unmounting cancels it. */
@@ -85,7 +85,7 @@ export function useExport(extraction: Extraction, plan: Plan, pageRenderer: Page
     return { step: 'idle' };
   }
 
-  async function start(request: ExportRequest): Promise<void> {
+  async function startExport(request: ExportRequest): Promise<void> {
     if (runningController.current) return;
     const controller = new AbortController();
     runningController.current = controller;
@@ -99,11 +99,11 @@ export function useExport(extraction: Extraction, plan: Plan, pageRenderer: Page
     setState(outcome);
   }
 
-  function reset(): void {
+  function resetExport(): void {
     runningController.current?.abort();
     runningController.current = null;
     setState({ step: 'idle' });
   }
 
-  return { state, start, reset };
+  return { state, startExport, resetExport };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Chip } from '@/design/Chip';
 import { DocumentCard } from '@/design/DocumentCard';
 import { getSourceIcon } from '@/design/sourceIcons';
-import { useLocaleTag, useMessages } from '@/i18n';
+import { useLocaleTag, useMessages, type Messages } from '@/i18n';
 import type { ExtractionSummary } from '@/storage/fileFormats';
 import { formatDate } from './formatDate';
 
@@ -15,6 +15,10 @@ interface ExtractionCardProps {
   isDisabled?: boolean;
   /** Offered to screen readers, which cannot swipe the row. */
   onDelete?: () => void;
+}
+
+export function getDisplayTitle({ title }: ExtractionSummary, messages: Messages): string {
+  return title.trim() || messages.common.untitled;
 }
 
 function FormatChip({ formatName }: { formatName: string }): ReactElement {
@@ -32,13 +36,14 @@ export function ExtractionCard({
   isDisabled,
   onDelete,
 }: ExtractionCardProps): ReactElement {
-  const { common } = useMessages();
+  const messages = useMessages();
+  const { common } = messages;
   const date = formatDate(new Date(summary.createdAt), now, useLocaleTag(), common);
   const formatName = summary.lastExportFormat?.toUpperCase();
   return (
     <DocumentCard
       icon={getSourceIcon(summary.sourceType, summary.sourceName)}
-      title={summary.title.trim() || common.untitled}
+      title={getDisplayTitle(summary, messages)}
       subtitle={`${date} · ${common.pageCount(summary.pageCount)}`}
       detail={excerpt}
       disabled={isDisabled}

@@ -7,7 +7,7 @@ import { useTabBarClearance } from '@/design/TabBar';
 import { useNow } from '@/features/upgrade/usePlan';
 import { useMessages } from '@/i18n';
 import type { ExtractionSummary } from '@/storage/fileFormats';
-import { ExtractionCard } from './ExtractionCard';
+import { ExtractionCard, getDisplayTitle } from './ExtractionCard';
 import { SearchExcerpt } from './search/SearchExcerpt';
 import type { SearchResults } from './search/useHistorySearch';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -32,17 +32,14 @@ export function HistoryList({ results }: { results: SearchResults }): ReactEleme
     return (
       <ContentColumn>
         <View style={styles.row}>
-          <SwipeToDelete
-            title={summary.title || messages.common.untitled}
-            onDelete={() => deleteExtractions([id])}
-          >
-            {({ askToDelete, isSwiped }) => (
+          <SwipeToDelete title={getDisplayTitle(summary, messages)} onDelete={() => deleteExtractions([id])}>
+            {({ openConfirmation, isSwiped }) => (
               <ExtractionCard
                 summary={summary}
                 now={now}
                 excerpt={excerpt}
                 isDisabled={isSwiped}
-                onDelete={askToDelete}
+                onDelete={openConfirmation}
               />
             )}
           </SwipeToDelete>

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 import { EmptyState } from '@/design/EmptyState';
+import { PinnedRegion } from '@/design/fontScale';
 import { Icon } from '@/design/Icon';
 import { IconButton } from '@/design/IconButton';
 import { ContentColumn, Screen, ScrollColumn } from '@/design/Screen';
@@ -32,37 +33,39 @@ function SearchableHistory({ summaries }: { summaries: ExtractionSummary[] }): R
 
   return (
     <>
-      <ContentColumn>
-        <View style={styles.searchField}>
-          <TextField
-            label={messages.search}
-            placeholder={messages.search}
-            isLabelHidden
-            isOnBackground
-            value={query}
-            onChangeText={setQuery}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
-            leading={<Icon glyph={MagnifyingGlassIcon} size={20} color="onSurfaceMuted" />}
-            trailing={
-              query === '' ? undefined : (
-                <IconButton
-                  glyph={XCircleIcon}
-                  color="onSurfaceMuted"
-                  label={messages.clearSearch}
-                  onPress={clearQuery}
-                />
-              )
-            }
-          />
-        </View>
-        {terms.length > 0 && !hasNoResults && (
-          <View aria-live="polite">
-            <SectionLabel label={isSearching ? messages.searching : messages.resultCount(matches.length)} />
+      <PinnedRegion>
+        <ContentColumn>
+          <View style={styles.searchField}>
+            <TextField
+              label={messages.search}
+              placeholder={messages.search}
+              isLabelHidden
+              isOnBackground
+              value={query}
+              onChangeText={setQuery}
+              autoCapitalize="none"
+              autoCorrect={false}
+              returnKeyType="search"
+              leading={<Icon glyph={MagnifyingGlassIcon} size={20} color="onSurfaceMuted" />}
+              trailing={
+                query === '' ? undefined : (
+                  <IconButton
+                    glyph={XCircleIcon}
+                    color="onSurfaceMuted"
+                    label={messages.clearSearch}
+                    onPress={clearQuery}
+                  />
+                )
+              }
+            />
           </View>
-        )}
-      </ContentColumn>
+          {terms.length > 0 && !hasNoResults && (
+            <View aria-live="polite">
+              <SectionLabel label={isSearching ? messages.searching : messages.resultCount(matches.length)} />
+            </View>
+          )}
+        </ContentColumn>
+      </PinnedRegion>
       {hasNoResults ? (
         <ScrollColumn bottomPadding={bottomPadding}>
           <EmptyState
@@ -89,7 +92,11 @@ export function HistoryScreen(): ReactElement {
     <Screen>
       <ContentColumn>
         <ScreenTitle title={messages.tabs.history} />
-        {damagedIds.length > 0 && <DamagedItemsNotice ids={damagedIds} />}
+        {damagedIds.length > 0 && (
+          <PinnedRegion>
+            <DamagedItemsNotice ids={damagedIds} />
+          </PinnedRegion>
+        )}
       </ContentColumn>
       {summaries.length > 0 ? (
         <SearchableHistory summaries={summaries} />

@@ -8,13 +8,14 @@ import { Icon } from '@/design/Icon';
 import { Text } from '@/design/Text';
 import { useMessages } from '@/i18n';
 
-const SHADOW_ROOM = { overflow: 'visible' } as const;
+/** Keeps the card's shadow from being clipped. */
+const VISIBLE_OVERFLOW = { overflow: 'visible' } as const;
 
 interface SwipeToDeleteProps {
   title: string;
   onDelete: () => void;
-  /** `askToDelete` opens the confirmation without a swipe. The row must ignore taps while `isSwiped`. */
-  children: (row: { askToDelete: () => void; isSwiped: boolean }) => ReactNode;
+  /** `openConfirmation` opens the confirmation without a swipe. The row must ignore taps while `isSwiped`. */
+  children: (row: { openConfirmation: () => void; isSwiped: boolean }) => ReactNode;
 }
 
 /** A row that asks whether to delete it once it is swiped to the left. */
@@ -24,7 +25,7 @@ export function SwipeToDelete({ title, onDelete, children }: SwipeToDeleteProps)
   const [isSwiped, setIsSwiped] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function close(): void {
+  function closeRow(): void {
     setIsConfirming(false);
     swipeable.current?.close();
   }
@@ -33,7 +34,7 @@ export function SwipeToDelete({ title, onDelete, children }: SwipeToDeleteProps)
     <>
       <Swipeable
         ref={swipeable}
-        containerStyle={SHADOW_ROOM}
+        containerStyle={VISIBLE_OVERFLOW}
         overshootRight={false}
         rightThreshold={48}
         onSwipeableOpenStartDrag={() => setIsSwiped(true)}
@@ -48,16 +49,16 @@ export function SwipeToDelete({ title, onDelete, children }: SwipeToDeleteProps)
           </View>
         )}
       >
-        {children({ askToDelete: () => setIsConfirming(true), isSwiped })}
+        {children({ openConfirmation: () => setIsConfirming(true), isSwiped })}
       </Swipeable>
       {isConfirming && (
         <ConfirmDialog
           title={messages.history.deleteTitle}
           message={messages.history.deleteMessage(title)}
           confirmLabel={messages.common.delete}
-          onCancel={close}
+          onCancel={closeRow}
           onConfirm={() => {
-            close();
+            closeRow();
             onDelete();
           }}
         />

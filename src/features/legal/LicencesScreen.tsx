@@ -1,14 +1,16 @@
 import { FlashList, useRecyclingState } from '@shopify/flash-list';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Divider } from '@/design/DividedList';
+import { EmptyState } from '@/design/EmptyState';
 import { Icon } from '@/design/Icon';
 import { ListRow } from '@/design/ListRow';
 import { NavigationBar } from '@/design/NavigationBar';
-import { ContentColumn, Screen } from '@/design/Screen';
+import { ContentColumn, Screen, ScrollColumn } from '@/design/Screen';
 import { Spinner } from '@/design/Spinner';
 import { Text } from '@/design/Text';
 import { useLoadedValue } from '@/design/useLoadedValue';
@@ -48,21 +50,31 @@ function ComponentRow({
 }
 
 export function LicencesScreen(): ReactElement {
-  const { settings, common } = useMessages();
+  const { settings, common, startup } = useMessages();
   const notices = useLoadedValue(loadLicenceNotices);
   const { bottom } = useSafeAreaInsets();
   return (
     <Screen>
       <NavigationBar title={settings.licences} />
-      {notices.status === 'loaded' ? (
+      {notices.status === 'loading' && <Spinner label={common.loading} />}
+      {notices.status === 'failed' && (
+        <ScrollColumn>
+          <EmptyState
+            icon={WarningCircleIcon}
+            tone="error"
+            title={startup.crashTitle}
+            message={startup.crashMessage}
+            action={{ label: common.retry, onPress: notices.reload }}
+          />
+        </ScrollColumn>
+      )}
+      {notices.status === 'loaded' && (
         <FlashList
           data={notices.value.components}
           keyExtractor={({ name }) => name}
           renderItem={({ item }) => <ComponentRow component={item} paragraphs={notices.value.paragraphs} />}
           contentContainerStyle={{ paddingBottom: bottom }}
         />
-      ) : (
-        <Spinner label={common.loading} />
       )}
     </Screen>
   );

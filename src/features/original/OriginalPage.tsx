@@ -3,6 +3,7 @@ import { ImageBrokenIcon } from 'phosphor-react-native/src/icons/ImageBroken';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { PinnedRegion } from '@/design/fontScale';
 import { IconTile } from '@/design/IconTile';
 import { Spinner } from '@/design/Spinner';
 import { Text } from '@/design/Text';
@@ -51,10 +52,12 @@ export function OriginalPage({
       <View style={[styles.paper, paperSize]}>
         {image.status === 'loading' && <Spinner label={messages.common.loading} />}
         {image.status === 'failed' && (
-          <>
+          <PinnedRegion>
             <IconTile glyph={ImageBrokenIcon} tone="neutral" />
-            <Text color="onSurfaceMuted">{messages.original.pageFailed}</Text>
-          </>
+            <Text color="onSurfaceMuted" isCentered style={styles.message}>
+              {messages.original.pageFailed}
+            </Text>
+          </PinnedRegion>
         )}
         {image.status === 'ready' && (
           <>
@@ -86,5 +89,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
     boxShadow: theme.shadows.floating,
   },
+  message: { paddingHorizontal: theme.spacing.md },
   mark: { position: 'absolute', borderRadius: 2, opacity: 0.4, backgroundColor: theme.colors.warning },
 }));

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { EmptyState } from '@/design/EmptyState';
 import { goBack } from '@/design/navigation';
 import { NavigationBar } from '@/design/NavigationBar';
-import { Screen } from '@/design/Screen';
+import { Screen, ScrollColumn } from '@/design/Screen';
 import { useLoadedValue } from '@/design/useLoadedValue';
 import { PasswordPrompt } from '@/features/extract/progress/PasswordPrompt';
 import { useExtractionLauncher } from '@/features/extract/useExtractionLauncher';
@@ -26,7 +26,7 @@ function KeptOriginal({ file, original, pageParameter }: KeptOriginalProps): Rea
   const [isLocked, setIsLocked] = useState(false);
   const { pages, extraction } = file;
 
-  function unlock(typedPassword: string): void {
+  function submitPassword(typedPassword: string): void {
     setPassword(typedPassword);
     setIsLocked(false);
   }
@@ -41,7 +41,7 @@ function KeptOriginal({ file, original, pageParameter }: KeptOriginalProps): Rea
       <PasswordPrompt
         sourceName={extraction.sourceName}
         isIncorrect={password !== undefined}
-        onSubmit={unlock}
+        onSubmit={submitPassword}
       />
     );
   }
@@ -69,12 +69,14 @@ export function OriginalScreen(): ReactElement {
     <Screen>
       <NavigationBar title={messages.title} />
       {stored.status !== 'loading' && (
-        <EmptyState
-          icon={FileDashedIcon}
-          title={messages.missingTitle}
-          message={messages.missingMessage}
-          action={{ label: common.back, onPress: goBack }}
-        />
+        <ScrollColumn>
+          <EmptyState
+            icon={FileDashedIcon}
+            title={messages.missingTitle}
+            message={messages.missingMessage}
+            action={{ label: common.back, onPress: goBack }}
+          />
+        </ScrollColumn>
       )}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/design/Button';
 import { Chip } from '@/design/Chip';
+import { PinnedRegion } from '@/design/fontScale';
 import { IconButton } from '@/design/IconButton';
 import { MeasuredArea } from '@/design/MeasuredArea';
 import { NavigationBar } from '@/design/NavigationBar';
@@ -47,14 +48,16 @@ export function OriginalViewer({
   return (
     <Screen>
       <NavigationBar title={messages.title} />
-      <View style={styles.chips}>
-        {page && (
-          <Chip label={messages.methods[page.method]} tone={page.method === 'ocr' ? 'accent' : 'plain'} />
-        )}
-        {page && page.doubtfulWords.length > 0 && (
-          <Chip label={messages.doubtfulWords(page.doubtfulWords.length)} tone="warning" />
-        )}
-      </View>
+      <PinnedRegion>
+        <View style={styles.chips}>
+          {page && (
+            <Chip label={messages.methods[page.method]} tone={page.method === 'ocr' ? 'accent' : 'plain'} />
+          )}
+          {page && page.doubtfulWords.length > 0 && (
+            <Chip label={messages.doubtfulWords(page.doubtfulWords.length)} tone="warning" />
+          )}
+        </View>
+      </PinnedRegion>
       <MeasuredArea>
         {(size) => (
           <FlatList
@@ -63,6 +66,7 @@ export function OriginalViewer({
             ref={list}
             style={size}
             data={pages}
+            tabIndex={0}
             horizontal
             pagingEnabled
             scrollEnabled={zoomedIndex !== pageIndex}
@@ -91,6 +95,7 @@ export function OriginalViewer({
           <IconButton
             glyph={CaretLeftIcon}
             label={messages.previousPage}
+            isRepeatable
             isDisabled={pageIndex === 0}
             onPress={() => showPage(pageIndex - 1)}
           />
@@ -98,6 +103,7 @@ export function OriginalViewer({
           <IconButton
             glyph={CaretRightIcon}
             label={messages.nextPage}
+            isRepeatable
             isDisabled={pageIndex === pages.length - 1}
             onPress={() => showPage(pageIndex + 1)}
           />

@@ -16,7 +16,7 @@ export function PageNumberField({ pageIndex, pageCount, onSubmit }: PageNumberFi
   const { original: messages, common } = useMessages();
   const [typedNumber, setTypedNumber] = useState<string | null>(null);
 
-  function submit(): void {
+  function submitNumber(): void {
     if (typedNumber) onSubmit(Number(typedNumber) - 1);
     setTypedNumber(null);
   }
@@ -32,15 +32,15 @@ export function PageNumberField({ pageIndex, pageCount, onSubmit }: PageNumberFi
       ) : (
         <TextField
           label={messages.goToPage}
-          placeholder={messages.goToPage}
+          placeholder={`1–${pageCount}`}
           isLabelHidden
           isOnBackground
           autoFocus
           inputMode="numeric"
           value={typedNumber}
           onChangeText={(text) => setTypedNumber(text.replace(/\D/g, ''))}
-          onSubmitEditing={submit}
-          trailing={<Button variant="text" label={messages.go} onPress={submit} />}
+          onSubmitEditing={submitNumber}
+          trailing={<Button variant="text" label={messages.go} onPress={submitNumber} />}
         />
       )}
     </View>

@@ -34,7 +34,7 @@ export function ZoomableView({
   }, [isZoomed, transform]);
 
   /** Keeps the content's edges from moving into view. */
-  function constrain(scale: number, x: number, y: number): { scale: number; x: number; y: number } {
+  function clampTransform(scale: number, x: number, y: number): { scale: number; x: number; y: number } {
     'worklet';
     const maxX = Math.max(0, (contentSize.width * scale - size.width) / 2);
     const maxY = Math.max(0, (contentSize.height * scale - size.height) / 2);
@@ -52,7 +52,7 @@ export function ZoomableView({
     const ratio = scale / current.scale;
     const x = current.x * ratio + (focalX - size.width / 2) * (1 - ratio);
     const y = current.y * ratio + (focalY - size.height / 2) * (1 - ratio);
-    return constrain(scale, x, y);
+    return clampTransform(scale, x, y);
   }
 
   const pinch = Gesture.Pinch()
@@ -64,7 +64,7 @@ export function ZoomableView({
     .enabled(isZoomed)
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = transform.get();
-      transform.set(constrain(scale, x + changeX, y + changeY));
+      transform.set(clampTransform(scale, x + changeX, y + changeY));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)

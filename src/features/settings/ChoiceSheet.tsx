@@ -44,7 +44,7 @@ export function ChoiceSheet<T>({
     if (unlockedValue !== undefined) selectUnlockedValue(unlockedValue);
   }, [unlockedValue]);
 
-  function choose({ value, upgradeReason }: Choice<T>): void {
+  function selectChoice({ value, upgradeReason }: Choice<T>): void {
     if (upgradeReason) {
       setRequestedValue(value);
       openUpgrade(upgradeReason);
@@ -66,7 +66,7 @@ export function ChoiceSheet<T>({
               icon={choice.icon}
               isSelected={choice.value === selectedValue}
               trailing={choice.upgradeReason && <ProBadge />}
-              onPress={() => choose(choice)}
+              onPress={() => selectChoice(choice)}
             />
           ))}
         </DividedList>

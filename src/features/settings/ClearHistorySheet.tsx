@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/design/Button';
 import { goBack } from '@/design/navigation';
@@ -18,6 +19,7 @@ export function ClearHistorySheet(): ReactElement {
   const { settings: messages, history } = useMessages();
   const { fileSystem } = useServices();
   const { extractions } = useStorage();
+  const navigation = useNavigation();
   const batchQueue = useBatchQueue();
   const [typedWord, setTypedWord] = useState('');
   const { isRunning, run } = useSingleFlight(() => showToast('error', history.deleteFailed));
@@ -27,7 +29,8 @@ export function ClearHistorySheet(): ReactElement {
     await extractions.removeAll();
     await clearAllCaches(fileSystem);
     showToast('success', messages.historyCleared);
-    goBack();
+    // The user may have closed the sheet in the meantime.
+    if (navigation.isFocused()) goBack();
   }
 
   return (

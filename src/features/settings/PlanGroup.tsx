@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/design/Button';
+import { useHasLargeText } from '@/design/fontScale';
 import { IconTile } from '@/design/IconTile';
 import { ListGroup } from '@/design/ListGroup';
 import { ListRow } from '@/design/ListRow';
@@ -23,6 +24,7 @@ export function PlanGroup(): ReactElement {
   const { billing } = useServices();
   const { isPro } = usePlan();
   const remainingCount = useRemainingCount();
+  const hasLargeText = useHasLargeText();
   const { isBusy, restore } = usePurchases();
 
   function manageSubscription(): void {
@@ -39,7 +41,14 @@ export function PlanGroup(): ReactElement {
             {remainingCount === null ? messages.proActive : home.remaining(remainingCount, FREE_DAILY_LIMIT)}
           </Text>
         </View>
-        {!isPro && <Button isCompact label={messages.upgrade} onPress={() => openUpgrade('general')} />}
+        {!isPro && (
+          <Button
+            isCompact
+            containerStyle={hasLargeText && styles.fullWidth}
+            label={messages.upgrade}
+            onPress={() => openUpgrade('general')}
+          />
+        )}
       </View>
       {isPro && (
         <ListRow icon={CreditCardIcon} title={messages.manageSubscription} onPress={manageSubscription} />
@@ -55,6 +64,13 @@ export function PlanGroup(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  status: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md, paddingVertical: 14 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingVertical: 14,
+  },
+  fullWidth: { width: '100%' },
   texts: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { TouchableCard } from '@/design/Card';
+import { useHasLargeText } from '@/design/fontScale';
 import { Text } from '@/design/Text';
 import { useMessages } from '@/i18n';
 import type { Product } from '@/services/billing';
@@ -23,8 +24,9 @@ interface PlanCardsProps {
 
 export function PlanCards({ products, selectedProduct, onSelect }: PlanCardsProps): ReactElement {
   const messages = useMessages().upgrade;
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="radiogroup" style={styles.plans}>
+    <View role="radiogroup" aria-label={messages.title} style={styles.plans(hasLargeText)}>
       {products.map((product) => {
         const isSelected = product.id === selectedProduct.id;
         const savingPercent = getSavingPercent(product, products);
@@ -34,8 +36,8 @@ export function PlanCards({ products, selectedProduct, onSelect }: PlanCardsProp
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(product)}
-            isStretched
-            containerStyle={styles.cell}
+            isStretched={!hasLargeText}
+            containerStyle={!hasLargeText && styles.cell}
             style={[styles.plan, isSelected && styles.selectedPlan]}
           >
             <Text variant="bodyStrong">{messages.planNames[product.period]}</Text>
@@ -60,7 +62,7 @@ export function PlanCards({ products, selectedProduct, onSelect }: PlanCardsProp
 }
 
 const styles = StyleSheet.create((theme) => ({
-  plans: { flexDirection: 'row', gap: theme.spacing.md },
+  plans: (isStacked: boolean) => ({ flexDirection: isStacked ? 'column' : 'row', gap: theme.spacing.md }),
   cell: { flex: 1 },
   plan: { padding: 14, gap: 2, borderWidth: 2 },
   selectedPlan: { borderColor: theme.colors.accent, backgroundColor: theme.colors.accentContainer },

@@ -2,38 +2,41 @@ import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
 import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/design/Button';
+import { PinnedRegion, useFontScale, useHasLargeText } from '@/design/fontScale';
 import { Notice } from '@/design/Notice';
 import { ScreenFooter, ScrollColumn } from '@/design/Screen';
 import { Spinner } from '@/design/Spinner';
-import { Text } from '@/design/Text';
-import { TextLink } from '@/design/TextLink';
 import { useLoadedValue } from '@/design/useLoadedValue';
-import { openLegalDocument } from '@/features/legal/LegalScreen';
 import { useMessages } from '@/i18n';
 import type { Billing, Product } from '@/services/billing';
 import { useServices } from '@/services/services';
 import { BenefitList } from './BenefitList';
 import { closeUpgradeWithPro, type UpgradeReason } from './openUpgrade';
 import { PlanCards } from './PlanCards';
+import { PurchaseTerms } from './PurchaseTerms';
 import { UpgradeHeader } from './UpgradeHeader';
 import { usePlan } from './usePlan';
 import { usePurchases } from './usePurchases';
 
+/** In a shorter window, at the default text size, the benefits would push the plans out of view. */
+const MIN_HEIGHT_FOR_BENEFITS_FIRST = 740;
+
 /** Returns the plans with the yearly one first. */
 async function loadProducts(billing: Billing): Promise<Product[]> {
   const products = await billing.getProducts();
-  if (products.length === 0) throw new Error('The store returned no products');
   return [...products].sort((left, right) => right.price - left.price);
 }
 
 export function UpgradeScreen(): ReactElement {
   const { reason } = useLocalSearchParams<{ reason: UpgradeReason }>();
-  const { upgrade: messages, common, legal } = useMessages();
+  const { upgrade: messages, common } = useMessages();
   const { billing } = useServices();
   const { isPro } = usePlan();
+  const showsBenefitsFirst = useWindowDimensions().height / useFontScale() >= MIN_HEIGHT_FOR_BENEFITS_FIRST;
+  const hasLargeText = useHasLargeText();
   const { isBusy, isPending, buy, restore } = usePurchases();
   const products = useLoadedValue(useCallback(() => loadProducts(billing), [billing]));
   const [chosenProduct, setChosenProduct] = useState<Product>();
@@ -47,10 +50,12 @@ export function UpgradeScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <UpgradeHeader subtitle={messages.reasons[reason] ?? messages.reasons.general} />
+      <PinnedRegion>
+        <UpgradeHeader subtitle={messages.reasons[reason] ?? messages.reasons.general} />
+      </PinnedRegion>
       <ScrollColumn>
         <View style={styles.offer}>
-          <BenefitList />
+          {showsBenefitsFirst && <BenefitList />}
           {products.status === 'loading' && <Spinner label={messages.loadingPlans} />}
           {products.status === 'failed' && (
             <Notice
@@ -62,6 +67,8 @@ export function UpgradeScreen(): ReactElement {
           {products.status === 'loaded' && product && (
             <PlanCards products={products.value} selectedProduct={product} onSelect={setChosenProduct} />
           )}
+          {!showsBenefitsFirst && <BenefitList />}
+          {hasLargeText && <PurchaseTerms onRestore={restore} />}
         </View>
       </ScrollColumn>
       <ScreenFooter>
@@ -73,22 +80,7 @@ export function UpgradeScreen(): ReactElement {
             onPress={() => buy(product.id)}
           />
         )}
-        <Text variant="meta" color="onSurfaceMuted" isCentered>
-          {messages.renewal}
-        </Text>
-        <View style={styles.links}>
-          <TextLink label={messages.restore} onPress={restore} />
-          <TextLink
-            label={legal.terms.title}
-            color="onSurfaceMuted"
-            onPress={() => openLegalDocument('terms')}
-          />
-          <TextLink
-            label={legal.privacy.title}
-            color="onSurfaceMuted"
-            onPress={() => openLegalDocument('privacy')}
-          />
-        </View>
+        {!hasLargeText && <PurchaseTerms onRestore={restore} />}
       </ScreenFooter>
     </View>
   );
@@ -96,12 +88,5 @@ export function UpgradeScreen(): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.background },
-  offer: { gap: theme.spacing.xxl, paddingTop: theme.spacing.lg },
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: theme.spacing.lg,
-    marginVertical: -theme.spacing.sm,
-  },
+  offer: { gap: theme.spacing.xxl, paddingTop: theme.spacing.xl },
 }));

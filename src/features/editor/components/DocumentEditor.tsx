@@ -3,11 +3,8 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
-import { showToast } from '@/design/toast';
-import type { EditorMode } from '@/domain/model';
-import { useMessages } from '@/i18n';
-import { useStorage } from '@/storage/storage';
-import { useStoredValue } from '@/storage/storedValue';
+import { useHasLargeText } from '@/design/fontScale';
+import { useSettings } from '@/features/settings/useSettings';
 import type { SurfaceCommand, SurfaceControl, SurfaceState } from '../surface/protocol';
 import type { EditorDocument } from '../useEditorDocument';
 import { DocumentNotice } from './DocumentNotice';
@@ -21,9 +18,8 @@ import { TitleBlock } from './TitleBlock';
 import { TopBar } from './TopBar';
 
 export function DocumentEditor({ document }: { document: EditorDocument }): ReactElement {
-  const messages = useMessages();
-  const { settings } = useStorage();
-  const mode = useStoredValue(settings).editorMode;
+  const [{ editorMode: mode }, updateSettings] = useSettings();
+  const hasLargeText = useHasLargeText();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const controlRef = useRef<SurfaceControl>(null);
   const [surfaceState, setSurfaceState] = useState<SurfaceState | null>(null);
@@ -36,12 +32,6 @@ export function DocumentEditor({ document }: { document: EditorDocument }): Reac
     [],
   );
 
-  function changeMode(editorMode: EditorMode): void {
-    settings
-      .set({ ...settings.get(), editorMode })
-      .catch(() => showToast('error', messages.settings.saveFailed));
-  }
-
   function toggleFind(): void {
     // The find bar replaces the title field, which reports no blur when it is removed.
     setIsTitleFocused(false);
@@ -51,7 +41,7 @@ export function DocumentEditor({ document }: { document: EditorDocument }): Reac
   function openOriginal(pageIndex?: number): void {
     void KeyboardController.dismiss();
     const pageParams = pageIndex === undefined ? {} : { page: pageIndex };
-    router.push({ pathname: '/original/[id]', params: { id: document.id, ...pageParams } });
+    router.navigate({ pathname: '/original/[id]', params: { id: document.id, ...pageParams } });
   }
 
   const onOpenOriginal = document.hasOriginal ? openOriginal : undefined;
@@ -67,9 +57,9 @@ export function DocumentEditor({ document }: { document: EditorDocument }): Reac
       <TopBar
         mode={mode}
         isFinding={isFinding}
-        onChangeMode={changeMode}
+        onChangeMode={(editorMode) => updateSettings({ editorMode })}
         onToggleFind={toggleFind}
-        onOpenOriginal={isTitleShown ? undefined : onOpenOriginal}
+        onOpenOriginal={isTitleShown || hasLargeText ? undefined : onOpenOriginal}
       />
       {isTitleShown && (
         <TitleBlock

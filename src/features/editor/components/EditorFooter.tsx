@@ -43,7 +43,7 @@ export const EditorFooter = memo(function EditorFooter({
     setIsSaving(true);
     const isSaved = await session.save();
     setIsSaving(false);
-    if (isSaved) router.push({ pathname: '/export/[id]', params: { id } });
+    if (isSaved) router.navigate({ pathname: '/export/[id]', params: { id } });
     else showToast('error', editor.exportNeedsSave);
   }
 

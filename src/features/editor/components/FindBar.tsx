@@ -68,12 +68,14 @@ export function FindBar({
         <IconButton
           glyph={CaretUpIcon}
           label={find.previous}
+          isRepeatable
           isDisabled={isDisabled}
           onPress={() => stepMatch(-1)}
         />
         <IconButton
           glyph={CaretDownIcon}
           label={find.next}
+          isRepeatable
           isDisabled={isDisabled}
           onPress={() => stepMatch(1)}
         />
@@ -91,6 +93,7 @@ export function FindBar({
         </View>
         <PillButton
           label={find.replace}
+          isRepeatable
           tone="accent"
           isDisabled={isDisabled}
           onPress={() => onCommand({ type: 'replaceMatch', replacement })}

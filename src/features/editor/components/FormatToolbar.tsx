@@ -50,12 +50,14 @@ export function FormatToolbar({ state, isKeyboardVisible, onCommand }: FormatToo
         <IconButton
           glyph={ArrowUUpLeftIcon}
           label={toolbar.undo}
+          isRepeatable
           isDisabled={!state?.canUndo}
           onPress={() => onCommand({ type: 'undo' })}
         />
         <IconButton
           glyph={ArrowUUpRightIcon}
           label={toolbar.redo}
+          isRepeatable
           isDisabled={!state?.canRedo}
           onPress={() => onCommand({ type: 'redo' })}
         />

@@ -35,7 +35,6 @@ export function ModeToggle({ mode, onChange }: ModeToggleProps): ReactElement {
             variant="metaStrong"
             color={option === mode ? 'onSurface' : 'onSurfaceMuted'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
           >
             {editor.modes[option]}
           </Text>

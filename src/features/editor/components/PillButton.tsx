@@ -13,8 +13,11 @@ interface PillButtonProps {
   /** For a `label` that relies on its icon. */
   accessibilityLabel?: string;
   icon?: IconGlyph;
+  /** Shows only `icon`. */
+  isLabelHidden?: boolean;
   tone?: Tone;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
@@ -23,8 +26,10 @@ export function PillButton({
   label,
   accessibilityLabel = label,
   icon,
+  isLabelHidden = false,
   tone = 'neutral',
   isDisabled = false,
+  isRepeatable,
   onPress,
 }: PillButtonProps): ReactElement {
   const color = tone === 'accent' ? TONES.accent.content : 'onSurface';
@@ -32,14 +37,17 @@ export function PillButton({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       containerStyle={styles.target}
       style={[styles.pill(tone), isDisabled && styles.disabled]}
     >
       {icon && <Icon glyph={icon} size={15} color={color} weight="bold" />}
-      <Text variant="metaStrong" color={color} maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="metaStrong" color={color}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

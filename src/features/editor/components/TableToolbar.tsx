@@ -27,11 +27,11 @@ export function TableToolbar({ onCommand }: { onCommand: (command: SurfaceComman
       <ToolbarRow label={table.label}>
         {GROUPS.map(({ name, deleteAction, addAction }) => (
           <View key={name} style={styles.group}>
-            <IconButton glyph={MinusIcon} isFilled {...getActionProps(deleteAction)} />
-            <Text variant="metaStrong" maxFontSizeMultiplier={1.4} aria-hidden>
+            <IconButton glyph={MinusIcon} isFilled isRepeatable {...getActionProps(deleteAction)} />
+            <Text variant="metaStrong" aria-hidden>
               {table[name]}
             </Text>
-            <IconButton glyph={PlusIcon} isFilled {...getActionProps(addAction)} />
+            <IconButton glyph={PlusIcon} isFilled isRepeatable {...getActionProps(addAction)} />
           </View>
         ))}
         <IconButton glyph={TrashIcon} color="error" {...getActionProps('deleteTable')} />

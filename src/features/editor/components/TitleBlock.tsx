@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
+import { useIsNarrow } from '@/design/fontScale';
 import { ContentColumn } from '@/design/Screen';
 import { Text } from '@/design/Text';
 import type { ColorName } from '@/design/tokens';
@@ -33,6 +34,8 @@ export function TitleBlock({
 }: TitleBlockProps): ReactElement {
   const { common, editor } = useMessages();
   const { title, status } = useStore(document.session.state);
+  const isNarrow = useIsNarrow();
+  const hasButton = onOpenOriginal !== undefined;
   const counts = [
     common.pageCount(document.pageCount),
     ...(wordCount === null ? [] : [editor.wordCount(wordCount)]),
@@ -44,8 +47,8 @@ export function TitleBlock({
         onChange={(text) => document.session.setTitle(text)}
         onFocusChange={onFocusChange}
       />
-      <View style={styles.details(onOpenOriginal !== undefined)}>
-        <Text variant="meta" color="onSurfaceMuted" style={styles.counts}>
+      <View style={styles.details(hasButton)}>
+        <Text variant="meta" color="onSurfaceMuted" style={styles.counts(hasButton)}>
           {`${counts.join(' · ')} · `}
           <Text variant="meta" color={STATUS_COLORS[status]}>
             {editor.saveStatus[status]}
@@ -55,6 +58,7 @@ export function TitleBlock({
           <PillButton
             icon={FileImageIcon}
             label={editor.original}
+            isLabelHidden={isNarrow}
             tone="accent"
             onPress={() => onOpenOriginal()}
           />
@@ -73,5 +77,5 @@ const styles = StyleSheet.create((theme) => ({
     marginTop: hasButton ? -theme.spacing.sm : 0,
     paddingBottom: hasButton ? 2 : theme.spacing.md,
   }),
-  counts: { flex: 1 },
+  counts: (hasButton: boolean) => ({ flex: 1, paddingVertical: hasButton ? 6 : 0 }),
 }));

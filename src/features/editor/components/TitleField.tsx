@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useHasLargeText, useMaxFontScale } from '@/design/fontScale';
 import { Text } from '@/design/Text';
 import { useMessages } from '@/i18n';
 
-const MAX_FONT_SCALE = 1.5;
 /** Makes one line a full touch target. */
 const VERTICAL_INSET = 7;
 
@@ -17,6 +17,8 @@ interface TitleFieldProps {
 /** An input cannot end in an ellipsis, so a `Text` under it sets the height and shows the title at rest. */
 export function TitleField({ title, onChange, onFocusChange }: TitleFieldProps): ReactElement {
   const { common, editor } = useMessages();
+  const maxFontScale = useMaxFontScale();
+  const restingLineCount = useHasLargeText() ? 1 : 2;
   const [isFocused, setIsFocused] = useState(false);
 
   function changeFocus(hasFocus: boolean): void {
@@ -29,8 +31,7 @@ export function TitleField({ title, onChange, onFocusChange }: TitleFieldProps):
       <Text
         aria-hidden
         color={title ? 'onSurface' : 'onSurfaceMuted'}
-        numberOfLines={isFocused ? 4 : 2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        numberOfLines={isFocused ? 4 : restingLineCount}
         style={[styles.title, styles.label, isFocused && title !== '' && styles.invisible]}
       >
         {title || common.untitled}
@@ -41,7 +42,7 @@ export function TitleField({ title, onChange, onFocusChange }: TitleFieldProps):
         multiline
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}

@@ -91,6 +91,8 @@ const styles = StyleSheet.create((theme) => ({
   section: { marginTop: 14 },
   sectionHeader: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: theme.sizes.touchTarget,

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { TouchableCard } from '@/design/Card';
+import { useHasLargeText } from '@/design/fontScale';
 import { Icon } from '@/design/Icon';
 import { IconTile } from '@/design/IconTile';
 import { Text } from '@/design/Text';
@@ -14,6 +15,7 @@ import type { SourceActions } from './useSourceActions';
 
 export function SourceCards({ actions }: { actions: SourceActions }): ReactElement {
   const messages = useMessages().home;
+  const hasLargeText = useHasLargeText();
   const tiles = [
     { label: messages.camera, icon: CameraIcon, onPress: actions.openCamera },
     { label: messages.photoLibrary, icon: ImagesIcon, onPress: actions.pickPhoto },
@@ -35,17 +37,17 @@ export function SourceCards({ actions }: { actions: SourceActions }): ReactEleme
           {messages.fileHint}
         </Text>
       </TouchableCard>
-      <View style={styles.tiles}>
+      <View style={styles.tiles(hasLargeText)}>
         {tiles.map(({ label, icon, onPress }) => (
           <TouchableCard
             key={label}
             onPress={onPress}
-            isStretched
-            containerStyle={styles.tileCell}
-            style={styles.tile}
+            isStretched={!hasLargeText}
+            containerStyle={!hasLargeText && styles.tileCell}
+            style={hasLargeText ? styles.row : styles.tile}
           >
             <IconTile glyph={icon} />
-            <Text variant="metaStrong" isCentered maxFontSizeMultiplier={1.5}>
+            <Text variant="metaStrong" isCentered={!hasLargeText} style={styles.label}>
               {label}
             </Text>
           </TouchableCard>
@@ -74,7 +76,9 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.round,
     backgroundColor: theme.colors.accent,
   },
-  tiles: { flexDirection: 'row', gap: 10 },
+  tiles: (isStacked: boolean) => ({ flexDirection: isStacked ? 'column' : 'row', gap: 10 }),
+  row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md, padding: 14 },
+  label: { flexShrink: 1 },
   tileCell: { flex: 1 },
   tile: {
     alignItems: 'center',

@@ -19,7 +19,7 @@ export function useSourceActions(): SourceActions {
   const { checkQuota, launch, launchFiles } = useExtractionLauncher();
   const { run } = useSingleFlight(() => showToast('error', messages.home.pickerFailed));
 
-  function withQuota(action: () => Promise<void> | void): () => void {
+  function guardWithQuota(action: () => Promise<void> | void): () => void {
     return () =>
       run(async () => {
         if (checkQuota()) await action();
@@ -42,10 +42,12 @@ export function useSourceActions(): SourceActions {
   }
 
   return {
-    pickFiles: withQuota(async () => launchFiles(await pickers.pickFiles({ allowsMultiple: allowsBatch }))),
-    openCamera: withQuota(() => router.navigate('/camera')),
-    pickPhoto: withQuota(pickPhoto),
-    openWebUrl: withQuota(() => router.navigate('/web-url')),
+    pickFiles: guardWithQuota(async () =>
+      launchFiles(await pickers.pickFiles({ allowsMultiple: allowsBatch })),
+    ),
+    openCamera: guardWithQuota(() => router.navigate('/camera')),
+    pickPhoto: guardWithQuota(pickPhoto),
+    openWebUrl: guardWithQuota(() => router.navigate('/web-url')),
     openSample: () => run(openSample),
   };
 }

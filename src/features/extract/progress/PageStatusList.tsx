@@ -44,6 +44,12 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors.surfaceMuted,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md, minHeight: 45 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    minHeight: 45,
+    paddingVertical: theme.spacing.sm,
+  },
   name: { flex: 1 },
 }));

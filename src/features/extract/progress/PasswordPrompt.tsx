@@ -24,7 +24,7 @@ export function PasswordPrompt({ sourceName, isIncorrect, onSubmit }: PasswordPr
   const [password, setPassword] = useState('');
   const [isRevealed, setIsRevealed] = useState(false);
 
-  function submit(): void {
+  function submitPassword(): void {
     if (password !== '') onSubmit(password);
   }
 
@@ -36,7 +36,7 @@ export function PasswordPrompt({ sourceName, isIncorrect, onSubmit }: PasswordPr
       footer={
         <ButtonRow>
           <Button variant="secondary" label={messages.common.back} onPress={goBack} />
-          <Button label={messages.extract.unlock} isDisabled={password === ''} onPress={submit} />
+          <Button label={messages.extract.unlock} isDisabled={password === ''} onPress={submitPassword} />
         </ButtonRow>
       }
     >
@@ -44,7 +44,7 @@ export function PasswordPrompt({ sourceName, isIncorrect, onSubmit }: PasswordPr
         label={messages.extract.passwordLabel}
         value={password}
         onChangeText={setPassword}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPassword}
         error={isIncorrect && password === '' ? messages.errors.BAD_PASSWORD.title : null}
         secureTextEntry={!isRevealed}
         autoFocus

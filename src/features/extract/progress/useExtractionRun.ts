@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { getErrorCode, type ExtractionErrorCode } from '@/domain/extractionError';
 import { useServices } from '@/services/services';
 import { useStorage } from '@/storage/storage';
-import { extractDocument, type ExtractionRequest } from '../extractDocument';
+import { extractDocument, removeIncomingCopy, type ExtractionRequest } from '../extractDocument';
 import { runningExtractionIds } from '../pendingRequests';
 import { createProgressTracker, EMPTY_PROGRESS, type ProgressSnapshot } from '../progressTracker';
 
@@ -50,6 +50,12 @@ export function useExtractionRun(initialRequest: ExtractionRequest): ExtractionR
       finish();
     };
   }, [request, services, storage]);
+
+  // Retry reads the picked copy again, so it stays until the screen closes.
+  useEffect(
+    () => () => void removeIncomingCopy(initialRequest.source, services.fileSystem),
+    [initialRequest, services],
+  );
 
   function retry(password = request.password): void {
     setState(INITIAL_STATE);

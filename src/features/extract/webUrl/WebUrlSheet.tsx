@@ -1,6 +1,8 @@
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/design/Button';
+import { useIsNarrow } from '@/design/fontScale';
+import { IconButton } from '@/design/IconButton';
 import { PrivacyLine } from '@/design/PrivacyLine';
 import { Sheet } from '@/design/Sheet';
 import { TextField } from '@/design/TextField';
@@ -14,6 +16,7 @@ export function WebUrlSheet(): ReactElement {
   const messages = useMessages().webUrl;
   const { clipboard } = useServices();
   const { launch } = useExtractionLauncher();
+  const isNarrow = useIsNarrow();
   const [address, setAddress] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -28,20 +31,20 @@ export function WebUrlSheet(): ReactElement {
     else changeAddress(findWebAddress(text) ?? text);
   }
 
-  function submit(): void {
+  function submitAddress(): void {
     const url = parseWebAddress(address);
     if (url === null) setIsInvalid(true);
     else launch({ source: { kind: 'url', url } }, 'replace');
   }
 
   return (
-    <Sheet title={messages.title} footer={<Button label={messages.submit} onPress={submit} />}>
+    <Sheet title={messages.title} footer={<Button label={messages.submit} onPress={submitAddress} />}>
       <TextField
         label={messages.label}
         placeholder={messages.placeholder}
         value={address}
         onChangeText={changeAddress}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitAddress}
         error={isInvalid ? messages.invalid : null}
         inputMode="url"
         returnKeyType="go"
@@ -49,7 +52,16 @@ export function WebUrlSheet(): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         trailing={
-          <Button variant="text" icon={ClipboardTextIcon} label={messages.paste} onPress={pasteAddress} />
+          isNarrow ? (
+            <IconButton
+              glyph={ClipboardTextIcon}
+              color="onAccentContainer"
+              label={messages.paste}
+              onPress={pasteAddress}
+            />
+          ) : (
+            <Button variant="text" icon={ClipboardTextIcon} label={messages.paste} onPress={pasteAddress} />
+          )
         }
       />
       <PrivacyLine text={messages.hint} />

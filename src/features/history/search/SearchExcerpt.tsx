@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
+import { useHasLargeText } from '@/design/fontScale';
 import { Text } from '@/design/Text';
 import type { ExtractionSummary } from '@/storage/fileFormats';
 import { createExcerpt, type Excerpt } from './excerpt';
@@ -16,6 +17,7 @@ interface SearchExcerptProps {
 
 /** The matching passage of one row. Only the rows on screen read their body for it. */
 export function SearchExcerpt({ search, summary, terms }: SearchExcerptProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const [excerpt, setExcerpt] = useState<Excerpt | null>(null);
 
   useEffect(() => {
@@ -27,7 +29,7 @@ export function SearchExcerpt({ search, summary, terms }: SearchExcerptProps): R
   }, [search, summary, terms]);
 
   return (
-    <Text variant="meta" color="onSurfaceMuted" numberOfLines={1}>
+    <Text variant="meta" color="onSurfaceMuted" numberOfLines={hasLargeText ? 2 : 1}>
       {excerpt?.before ?? NO_BREAK_SPACE}
       <Text variant="metaStrong" color="onWarningContainer" style={styles.highlight}>
         {excerpt?.match}

@@ -17,6 +17,7 @@ export function createSourceExtensions(labels: SurfaceLabels): Extension {
     EditorView.scrollMargins.of(() => ({ bottom: CURSOR_SCROLL_MARGIN })),
     EditorView.contentAttributes.of({
       'aria-label': labels.document,
+      tabindex: '0',
       autocapitalize: 'sentences',
       autocorrect: 'on',
     }),

@@ -3,6 +3,7 @@ import { expect, test } from './support/previewApp';
 test('a done item opens its Editor', async ({ app, page }) => {
   await app.openAsPro();
   await app.pickFiles('File', 'headings.pdf', 'title-row.csv');
+  await app.waitForDoubleTapTimeout();
 
   await app.getButton(/^headings.pdf/).click();
 

@@ -32,6 +32,7 @@ test('switching modes keeps the reading position', async ({ app, editor }) => {
   await editor.open(PROSE);
   await editor.find('Part 70.');
   await expect(editor.text.getByText('Part 70.')).toBeInViewport();
+  await app.waitForDoubleTapTimeout();
   await app.getButton('Close find and replace').click();
   await editor.setMode('Rich text');
   await expect(editor.text.getByText('Part 70.')).toBeInViewport();

@@ -7,7 +7,7 @@ const PROJECT_DIRECTORY = join(__dirname, '../..');
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
-  testMatch: '*.scenes.ts',
+  testMatch: 'captureScenes.ts',
   globalSetup: '../browser/support/warmUpPreview.ts',
   outputDir: join(PROJECT_DIRECTORY, '.cache/playwright'),
   webServer: { ...baseConfig.webServer, command: 'npm run dev', cwd: PROJECT_DIRECTORY },

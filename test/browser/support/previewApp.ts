@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/design/doubleTap';
 import type { Extraction, PageResult } from '@/domain/model';
 import type { FileSystem } from '@/services/fileSystem';
 import { createNodeFileSystem } from '../../../dev/node/nodeFileSystem';
@@ -12,7 +13,7 @@ import { buildExtraction } from '../../fakes/buildExtraction';
 
 export { expect };
 
-export function getFixturePath(name: string) {
+function getFixturePath(name: string) {
   return resolve(__dirname, '../../fixtures', name);
 }
 
@@ -113,6 +114,7 @@ export class PreviewApp {
 
   async enterPassword(password: string) {
     await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await this.waitForDoubleTapTimeout();
     await this.getButton('Unlock').click();
   }
 
@@ -124,12 +126,25 @@ export class PreviewApp {
     await this.page.mouse.up();
   }
 
-  /** Keeps OCR from starting until the returned function is called. */
-  async holdRecognition() {
+  /** Keeps the requests that match `urlPattern` from reaching the host until the returned function is called. */
+  async holdRequests(urlPattern: string) {
     let release = () => {};
     const released = new Promise<void>((resolve) => (release = resolve));
-    await this.page.route('**/call/recognize', (route) => released.then(() => route.continue()));
+    await this.page.route(urlPattern, (route) => released.then(() => route.continue()));
     return release;
+  }
+
+  holdRecognition() {
+    return this.holdRequests('**/call/recognize');
+  }
+
+  /** The app takes two quick taps at one position as one, so a test calls this between them. */
+  async waitForDoubleTapTimeout() {
+    await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
+  }
+
+  async expectNoTemporaryFiles() {
+    await expect.poll(() => this.fileSystem.getByteCount(this.fileSystem.cacheDirectory)).toBe(0);
   }
 
   /** Waits for the Editor and returns the ID of its extraction. */

@@ -2,8 +2,14 @@ use crate::paper_map::PaperMap;
 
 /// The slope of a step of about 3% in whiteness: paper on a pale desk.
 const MIN_SLOPE: f32 = 0.008;
+/// The blurred step of an edge ends this many pixels from it.
+const STEP_RADIUS: usize = 3;
+/// Paper is about the whitest thing near its edge. A patterned cloth has edges between its darker tones too.
+const NEIGHBORHOOD_RADIUS: usize = 10;
+/// A difference of about 20% in whiteness, which is more than uneven light causes within that radius.
+const MAX_WHITENESS_DEFICIT: f32 = 0.2;
 
-/// A pixel where whiteness changes fastest.
+/// A pixel where whiteness changes fastest, and whose whiter side may be paper.
 #[derive(Debug, Clone, Copy)]
 pub struct Edge {
     /// The unit vector toward the whiter side.
@@ -32,8 +38,14 @@ impl EdgeMap {
         }
         let slopes: Vec<f32> = gradients.iter().map(|(x, y)| x.hypot(*y)).collect();
 
+        let [step_tops, neighborhood_tops] =
+            [STEP_RADIUS, NEIGHBORHOOD_RADIUS].map(|radius| map.find_local_maxima(radius));
+        let may_border_paper = |index: usize| {
+            slopes[index] >= MIN_SLOPE && neighborhood_tops[index] - step_tops[index] <= MAX_WHITENESS_DEFICIT
+        };
+
         let mut edges = vec![None; values.len()];
-        for index in interior().filter(|&index| slopes[index] >= MIN_SLOPE) {
+        for index in interior().filter(|&index| may_border_paper(index)) {
             let slope = slopes[index];
             let normal = (gradients[index].0 / slope, gradients[index].1 / slope);
             let step =

@@ -1,7 +1,8 @@
 //! Finds the page in a photo and corrects its perspective.
 //!
-//! Detection shrinks the photo, erases the text, finds straight edges, and picks the four that best enclose an
-//! area whiter than its surroundings. It needs all four sides in view. Rather than cut into a page, it finds none.
+//! Detection shrinks the photo, erases text and thin lines, finds straight edges, and picks the four that best
+//! enclose an area whiter than its surroundings. It needs all four sides in view. Rather than cut into a page, it
+//! finds none.
 
 mod edges;
 mod lines;

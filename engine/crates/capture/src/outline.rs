@@ -7,7 +7,8 @@ use crate::lines::{Line, Position, dot};
 const MIN_CORNER_SINE: f32 = 0.75;
 /// Paper curls, so an edge this many pixels from a line still supports it.
 const EDGE_TOLERANCE: i8 = 2;
-const MIN_EDGE_COSINE: f32 = 0.94;
+/// Where a stripe of the desk meets the page, the two gradients add up, and turn by up to 30 degrees.
+const MIN_EDGE_COSINE: f32 = 0.86;
 /// A thumb or a highlight may hide part of a side, but most of each must be visible.
 const MIN_SIDE_SUPPORT: f32 = 0.55;
 const MIN_OUTLINE_SUPPORT: f32 = 0.75;
@@ -17,6 +18,10 @@ const GAP_PENALTY: f32 = 1.5;
 const MIN_AREA_FRACTION: f32 = 0.12;
 /// A corner may be just out of view.
 const MAX_OVERSHOOT_FRACTION: f32 = 0.03;
+/// The distances past a corner between which a side's edge is looked for, in pixels. Nearer to a shadow's border,
+/// the shaded paper is not the whitest thing around and has no edge.
+const OVERRUN_DISTANCES: [f32; 2] = [10.0, 30.0];
+const MIN_OVERRUN_SUPPORT: f32 = 0.7;
 
 /// A line with a running count of the pixels along it that have a matching edge.
 struct Side {
@@ -59,6 +64,15 @@ impl Side {
         (dot(to, direction) - dot(from, direction), count_until(to) - count_until(from))
     }
 
+    /// Whether the edge goes on past `corner`: clockwise for a `sign` of 1, and anticlockwise for -1.
+    fn overruns(&self, corner: Position, sign: f32) -> bool {
+        let (x, y) = self.line.get_direction();
+        let [from, to] = OVERRUN_DISTANCES
+            .map(|distance| (corner.0 + x * sign * distance, corner.1 + y * sign * distance));
+        let (length, supported) = self.measure(from, to);
+        supported / length >= MIN_OVERRUN_SUPPORT
+    }
+
     /// Whether `next` turns clockwise from this side by about a right angle.
     fn is_followed_by(&self, next: &Self) -> bool {
         dot(next.line.get_direction(), self.line.normal) >= MIN_CORNER_SINE
@@ -84,8 +98,12 @@ fn score_outline(sides: [&Side; 4], edges: &EdgeMap) -> Option<(f32, [Position; 
 
     let (mut perimeter, mut supported_length) = (0.0, 0.0);
     for (index, side) in sides.iter().enumerate() {
-        let (length, supported) = side.measure(corners[index], corners[(index + 1) % 4]);
-        if length <= 0.0 || supported < MIN_SIDE_SUPPORT * length {
+        let (from, to) = (corners[index], corners[(index + 1) % 4]);
+        let (length, supported) = side.measure(from, to);
+        // When both neighbours go on past a side, it is the edge of a picture or a shadow that crosses the page.
+        let crosses_page =
+            sides[(index + 3) % 4].overruns(from, 1.0) && sides[(index + 1) % 4].overruns(to, -1.0);
+        if length <= 0.0 || supported < MIN_SIDE_SUPPORT * length || crosses_page {
             return None;
         }
         perimeter += length;

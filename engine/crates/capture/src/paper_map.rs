@@ -2,28 +2,46 @@ use crate::Photo;
 
 /// At this size a line of text is a few pixels tall, and a pixel is 0.2% of the diagonal.
 const MAP_SIDE_PIXELS: usize = 400;
-/// Dark marks up to twice this wide disappear: text, table rules, wood grain and tile joints.
-const ERASE_RADIUS: usize = 3;
+/// Dark marks up to twice this wide disappear: text, table rules, wood grain and dark joints.
+const DARK_MARK_RADIUS: usize = 2;
+/// So do light marks up to twice this wide, such as grout and cables. A page's margin is wider.
+const LIGHT_MARK_RADIUS: usize = 2;
 /// Keeps the sensor noise of dark areas from dominating on the logarithmic scale.
 const BLACK_OFFSET: f32 = 24.0;
 
 /// A small copy of a photo that holds how white each pixel is, without text.
 ///
 /// Values are logarithms, so that a paper edge has the same step in shadow as in full light.
+#[derive(Clone)]
 pub struct PaperMap {
     pub width: usize,
     pub height: usize,
     pub values: Vec<f32>,
 }
 
+fn find_max(window: &[f32]) -> f32 {
+    window.iter().copied().fold(f32::MIN, f32::max)
+}
+
+fn find_min(window: &[f32]) -> f32 {
+    window.iter().copied().fold(f32::MAX, f32::min)
+}
+
 impl PaperMap {
     pub fn from_photo(photo: &Photo) -> Self {
         let compute_mean = |window: &[f32]| window.iter().sum::<f32>() / window.len() as f32;
+        // A closing erases the dark marks and an opening the light ones. Their two erosions are one filter.
         Self::shrink_photo(photo)
-            .filter(ERASE_RADIUS, |window| window.iter().copied().fold(f32::MIN, f32::max))
-            .filter(ERASE_RADIUS, |window| window.iter().copied().fold(f32::MAX, f32::min))
+            .filter(DARK_MARK_RADIUS, find_max)
+            .filter(DARK_MARK_RADIUS + LIGHT_MARK_RADIUS, find_min)
+            .filter(LIGHT_MARK_RADIUS, find_max)
             .filter(1, compute_mean)
             .filter(1, compute_mean)
+    }
+
+    /// Returns the greatest whiteness within `radius` of each pixel.
+    pub fn find_local_maxima(&self, radius: usize) -> Vec<f32> {
+        self.clone().filter(radius, find_max).values
     }
 
     /// Whiteness is the weakest channel, which sets paper apart from a bright but coloured desk.

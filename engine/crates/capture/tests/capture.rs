@@ -29,6 +29,19 @@ fn draw_shape(corners: &[Corner; 4], color: [u8; 3], background: [u8; 3]) -> Pho
     Photo::from_fn(WIDTH, HEIGHT, |x, y| if is_inside(corners, x, y) { color } else { background })
 }
 
+fn draw_page_on(get_desk_color: impl Fn(usize, usize) -> [u8; 3]) -> Photo {
+    Photo::from_fn(
+        WIDTH,
+        HEIGHT,
+        |x, y| if is_inside(&TILTED_PAGE, x, y) { PAPER } else { get_desk_color(x, y) },
+    )
+}
+
+/// Dark tiles with light joints.
+fn get_tile_color(x: usize, y: usize) -> [u8; 3] {
+    if (x + 60) % 70 < 3 || (y + 55) % 75 < 3 { [200, 200, 196] } else { [90, 105, 115] }
+}
+
 fn assert_finds_tilted_page(photo: &Photo) {
     for (actual, expected) in find_corners(photo).unwrap().iter().zip(TILTED_PAGE) {
         assert!(
@@ -53,6 +66,33 @@ fn includes_the_part_of_the_page_that_is_in_shadow() {
     let lit = draw_shape(&TILTED_PAGE, PAPER, DARK_DESK);
     let shade = |x, y| lit.get_pixel(x, y).map(|channel| if y > 250 { channel / 2 } else { channel });
     assert_finds_tilted_page(&Photo::from_fn(WIDTH, HEIGHT, shade));
+}
+
+#[test]
+fn finds_a_page_on_tiles() {
+    assert_finds_tilted_page(&draw_page_on(get_tile_color));
+}
+
+#[test]
+fn finds_no_page_on_bare_tiles() {
+    assert_eq!(find_corners(&Photo::from_fn(WIDTH, HEIGHT, get_tile_color)), None);
+}
+
+#[test]
+fn finds_a_page_on_a_checked_cloth() {
+    const COLORS_BY_STRIPE_COUNT: [[u8; 3]; 3] = [[207, 200, 189], [120, 130, 170], [70, 90, 160]];
+    assert_finds_tilted_page(&draw_page_on(|x, y| COLORS_BY_STRIPE_COUNT[x / 14 % 2 + y / 14 % 2]));
+}
+
+#[test]
+fn does_not_cut_a_partly_visible_page_at_a_picture() {
+    let page = create_corners([(0.15, -0.2), (0.85, -0.2), (0.85, 0.9), (0.15, 0.9)]);
+    let picture = create_corners([(0.22, 0.2), (0.78, 0.2), (0.78, 0.45), (0.22, 0.45)]);
+    let photo = Photo::from_fn(WIDTH, HEIGHT, |x, y| {
+        if is_inside(&page, x, y) && !is_inside(&picture, x, y) { PAPER } else { DARK_DESK }
+    });
+
+    assert_eq!(find_corners(&photo), None);
 }
 
 #[test]

@@ -1,3 +1,4 @@
+import { ExtractionError } from '@/domain/extractionError';
 import type { OcrDpi } from '@/domain/model';
 import { createResult, type PipelineContext } from './context';
 import { recognizePages, withOcrSession, type PageImage } from './recognizePages';
@@ -9,6 +10,8 @@ const MAX_SIDE_PIXELS: Record<OcrDpi, number> = { 150: 2400, 300: 4600 };
 const MAX_PAGE_ASPECT_RATIO = 2;
 /** The longest side that the engine decodes. */
 const MAX_NARROW_SIDE_PIXELS = 8192;
+/** More than a converted page takes. */
+const SPACE_TEST_BYTE_COUNT = 8 << 20;
 
 async function convertImage(sourceUri: string, uri: string, context: PipelineContext): Promise<PageImage> {
   const { imageConverter, ocrDpi } = context;
@@ -22,6 +25,14 @@ async function convertImage(sourceUri: string, uri: string, context: PipelineCon
   return { uri, dpi: null, isTemporary: false };
 }
 
+/** The converter rejects alike for a damaged image and a full disk, so a write to `uri` tells them apart. */
+async function throwConversionError(uri: string, { fileSystem }: PipelineContext): Promise<never> {
+  await fileSystem
+    .write(uri, new Uint8Array(SPACE_TEST_BYTE_COUNT))
+    .catch(() => Promise.reject(new ExtractionError('WRITE_FAILED')));
+  throw new ExtractionError('CORRUPT');
+}
+
 /** Recognizes `imageUris` as the pages of one document. The scaled-down copies become its originals. */
 export function extractImages(
   sourceType: 'image' | 'camera',
@@ -33,7 +44,9 @@ export function extractImages(
   const pageIndexes = [...imageUris.keys()];
   const getPageUri = (pageIndex: number): string => `${workDirectory}page-${pageIndex}.jpg`;
   const createImage = (pageIndex: number): Promise<PageImage> =>
-    convertImage(imageUris[pageIndex]!, getPageUri(pageIndex), context);
+    convertImage(imageUris[pageIndex]!, getPageUri(pageIndex), context).catch(() =>
+      throwConversionError(getPageUri(pageIndex), context),
+    );
 
   return withOcrSession(context, async (sessionId) => {
     for (const pageIndex of pageIndexes) {

@@ -257,6 +257,15 @@ describe('images', () => {
 
     await expect(run()).rejects.toMatchObject({ code: 'CORRUPT' });
   });
+
+  test('reports a failed write when the disk fills during the conversion', async () => {
+    const { run, engine, convertToJpeg, fileSystem } = await setUpPipeline();
+    engine.format = 'image';
+    convertToJpeg.mockRejectedValue(new Error('simulated full disk'));
+    jest.spyOn(fileSystem, 'write').mockRejectedValue(new Error('simulated full disk'));
+
+    await expect(run()).rejects.toMatchObject({ code: 'WRITE_FAILED' });
+  });
 });
 
 describe('web pages', () => {

@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { TONES, type Tone } from './tokens';
 
 /** With less room beside it, the trailing action moves under the message. */
-const MIN_MESSAGE_WIDTH = 130;
+const MIN_MESSAGE_WIDTH = 140;
 
 interface NoticeProps {
   icon: IconGlyph;

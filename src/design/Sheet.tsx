@@ -74,6 +74,7 @@ export function Sheet({ title, children, footer }: SheetProps): ReactElement {
               </Animated.View>
             </GestureDetector>
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
               onContentSizeChange={(_, height) => setBodyHeight(height)}

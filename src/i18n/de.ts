@@ -375,7 +375,7 @@ export const de: Messages = {
       open: 'Suchen und ersetzen',
       close: 'Suchen und ersetzen schließen',
       query: 'Suchen',
-      replacement: 'Ersetzen durch',
+      replacement: 'Neuer Text',
       previous: 'Vorheriger Treffer',
       next: 'Nächster Treffer',
       replace: 'Ersetzen',

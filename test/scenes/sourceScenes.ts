@@ -87,6 +87,9 @@ export const SOURCE_SCENES: Scenes = {
     await app.getButton(camera.removePage).click();
     await app.waitForDoubleTapTimeout();
     await app.getButton(camera.removePage).click();
+    await app.getText(camera.emptyTitle).waitFor();
+    // On the web, Unistyles leaves the theme's class behind when it follows the system again.
+    await app.page.evaluate(() => document.documentElement.classList.remove('light'));
     await capture('camera-empty');
   },
 };

@@ -8,10 +8,7 @@ const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 const SMALL_PHONE = { width: 320, height: 568 };
 const STANDARD_PHONE = { width: 390, height: 844 };
 
-/**
- * A scene continues in the last variant. The theme changes in a step of its own, because Unistyles on the web
- * can miss a change of theme that coincides with a resize.
- */
+/** A scene continues in the last variant. */
 const VARIANTS = [
   { name: 'dark-390', viewport: STANDARD_PHONE, colorScheme: 'dark', fontScale: 1 },
   { name: 'dark-320', viewport: SMALL_PHONE, colorScheme: 'dark', fontScale: 1 },

@@ -96,5 +96,6 @@ const styles = StyleSheet.create((theme) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: theme.spacing.md,
   },
 }));

@@ -4,10 +4,11 @@ import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/design/Button';
 import { ButtonRow } from '@/design/ButtonRow';
-import { useIsNarrow } from '@/design/fontScale';
+import { useHasLargeText, useIsNarrow } from '@/design/fontScale';
 import { Notice } from '@/design/Notice';
 import { ProgressBar } from '@/design/ProgressBar';
 import { Spinner } from '@/design/Spinner';
@@ -54,6 +55,9 @@ export function ExportActions(props: ExportActionsProps): ReactElement {
   const { common, export: messages } = useMessages();
   const { permissions } = useServices();
   const showsIcons = !useIsNarrow();
+  const hasLargeText = useHasLargeText();
+  // Stacked buttons and the keyboard together would push the file name off the screen.
+  const hidesButtons = useKeyboardState((keyboard) => keyboard.isVisible) && hasLargeText;
   // The buttons stay in place during an export, so that a double tap cannot land on Cancel.
   const isRunning = state.step === 'running';
 
@@ -96,7 +100,7 @@ export function ExportActions(props: ExportActionsProps): ReactElement {
           }
         />
       )}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, hidesButtons && styles.hidden]}>
         {format === 'jpg' && (
           <Button
             variant="secondary"
@@ -132,5 +136,6 @@ const styles = StyleSheet.create((theme) => ({
   progressLabel: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
   progressText: { flex: 1 },
   extension: { paddingRight: 10 },
+  hidden: { display: 'none' },
   buttons: { gap: theme.spacing.md },
 }));

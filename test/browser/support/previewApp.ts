@@ -170,9 +170,23 @@ export class PreviewApp {
   }
 }
 
+/**
+ * Chromium drops a media query's change event when `matches` is read before the event is sent, and Unistyles
+ * reads it in every render. Reading from a new list keeps the event, so that a change of theme is never missed.
+ */
+function preserveMediaQueryEvents() {
+  const getMatches = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, 'matches')!.get!;
+  Object.defineProperty(MediaQueryList.prototype, 'matches', {
+    get(this: MediaQueryList) {
+      return getMatches.call(matchMedia(this.media));
+    },
+  });
+}
+
 export const test = baseTest.extend<{ app: PreviewApp }>({
   app: async ({ page, baseURL }, provide) => {
     const app = new PreviewApp(page, new URL(baseURL!).port);
+    await page.addInitScript(preserveMediaQueryEvents);
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await provide(app);

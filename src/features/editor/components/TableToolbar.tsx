@@ -4,6 +4,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useHasLargeText } from '@/design/fontScale';
 import { IconButton } from '@/design/IconButton';
 import { Text } from '@/design/Text';
 import { useMessages } from '@/i18n';
@@ -18,6 +19,7 @@ const GROUPS = [
 /** Shown while the cursor is in a table in Rich text mode. */
 export function TableToolbar({ onCommand }: { onCommand: (command: SurfaceCommand) => void }): ReactElement {
   const { table } = useMessages().editor;
+  const labelVariant = useHasLargeText() ? 'caption' : 'metaStrong';
   const getActionProps = (action: TableAction): { label: string; onPress: () => void } => ({
     label: table[action],
     onPress: () => onCommand({ type: 'editTable', action }),
@@ -28,7 +30,7 @@ export function TableToolbar({ onCommand }: { onCommand: (command: SurfaceComman
         {GROUPS.map(({ name, deleteAction, addAction }) => (
           <View key={name} style={styles.group}>
             <IconButton glyph={MinusIcon} isFilled isRepeatable {...getActionProps(deleteAction)} />
-            <Text variant="metaStrong" aria-hidden>
+            <Text variant={labelVariant} aria-hidden>
               {table[name]}
             </Text>
             <IconButton glyph={PlusIcon} isFilled isRepeatable {...getActionProps(addAction)} />

@@ -1,6 +1,7 @@
 use std::fs;
+use std::io::Write;
 use std::path::{Path, PathBuf};
-use std::process::{Command, Output};
+use std::process::{Command, Output, Stdio};
 
 use serde_json::{Value, json};
 
@@ -75,4 +76,18 @@ fn the_result_lists_a_page_with_a_wrong_checksum_as_damaged() {
     fs::write(&file, bytes).unwrap();
 
     assert_eq!(extract_json(file.path().into())["damagedPageIndexes"], json!([0]));
+}
+
+#[test]
+fn serves_a_document_of_several_pages_on_one_thread() {
+    let request = json!({ "type": "extractPdf", "path": get_fixture_path("headings.pdf") });
+    let mut command = Command::new(env!("CARGO_BIN_EXE_engine-cli"));
+    command.args(["--serve", "--threads", "1"]).stdin(Stdio::piped()).stdout(Stdio::piped());
+    let mut engine = command.spawn().unwrap();
+
+    let message = json!({ "type": "run", "jobId": "first", "json": request.to_string() });
+    writeln!(engine.stdin.take().unwrap(), "{message}").unwrap();
+
+    let output = String::from_utf8(engine.wait_with_output().unwrap().stdout).unwrap();
+    assert!(output.lines().last().unwrap().contains("markdown"));
 }

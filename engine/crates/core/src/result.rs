@@ -33,8 +33,10 @@ pub struct PageOutput {
 
 impl From<&Page> for PageOutput {
     fn from(page: &Page) -> Self {
-        let text = serialize_plain_text(&page.blocks);
-        let markdown = serialize_markdown(&page.blocks);
+        let mut text = serialize_plain_text(&page.blocks);
+        text.shrink_to_fit();
+        let mut markdown = serialize_markdown(&page.blocks);
+        markdown.shrink_to_fit();
         let tables = page.blocks.iter().filter_map(copy_table_cells).collect();
         let char_count = text.chars().filter(|character| !character.is_whitespace()).count();
         Self { method: page.method, char_count, text, markdown, tables }

@@ -5,7 +5,7 @@ use std::path::Path;
 use std::sync::OnceLock;
 use std::sync::atomic::{AtomicUsize, Ordering};
 
-use plainleaf_layout::{PageLayout, analyze_page, assemble_document};
+use plainleaf_layout::{MIN_PARALLEL_PAGE_COUNT, PageLayout, analyze_page, assemble_document};
 use plainleaf_model::{EngineError, Job, OutlineEntry, PageMethod, PageProgress, Result};
 use plainleaf_pdf::{PageReader, PdfFile, PdfPage};
 use rayon::iter::{IntoParallelIterator, ParallelIterator};
@@ -40,6 +40,15 @@ struct IndexedPage {
 
 impl PdfAnalysis {
     pub fn assemble(self) -> DocumentResult {
+        // On a pool thread, the parallel stages start and end without waking the caller in between.
+        if self.pages.len() >= MIN_PARALLEL_PAGE_COUNT {
+            rayon::scope(|_| self.build_result())
+        } else {
+            self.build_result()
+        }
+    }
+
+    fn build_result(self) -> DocumentResult {
         let (layouts, methods): (Vec<_>, Vec<_>) =
             self.pages.into_iter().map(|page| (page.layout, page.method)).unzip();
         let mut document = assemble_document(layouts, &self.outline);

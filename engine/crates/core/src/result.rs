@@ -1,10 +1,8 @@
+use plainleaf_layout::MIN_PARALLEL_PAGE_COUNT;
 use plainleaf_markdown::{serialize_markdown, serialize_plain_text};
 use plainleaf_model::{Block, Document, Page, PageMethod};
 use rayon::prelude::*;
 use serde::Serialize;
-
-/// Fewer pages are serialized faster than a task reaches another thread.
-const MIN_PAGES_PER_TASK: usize = 16;
 
 #[derive(Debug, Serialize)]
 #[cfg_attr(test, derive(ts_rs::TS))]
@@ -52,7 +50,7 @@ impl From<Document> for DocumentResult {
     fn from(document: Document) -> Self {
         // The pages are borrowed, because threads that free each other's allocations wait on the allocator's locks.
         let pages: Vec<PageOutput> =
-            document.pages.par_iter().with_min_len(MIN_PAGES_PER_TASK).map(PageOutput::from).collect();
+            document.pages.par_iter().with_min_len(MIN_PARALLEL_PAGE_COUNT).map(PageOutput::from).collect();
         let page_markdowns: Vec<&str> =
             pages.iter().map(|page| page.markdown.as_str()).filter(|markdown| !markdown.is_empty()).collect();
         Self {

@@ -14,6 +14,6 @@ mod marker;
 mod page;
 mod text_edits;
 
-pub use document::assemble_document;
+pub use document::{MIN_PARALLEL_PAGE_COUNT, assemble_document};
 pub use element::PageLayout;
 pub use page::analyze_page;

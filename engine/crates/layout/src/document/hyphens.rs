@@ -79,6 +79,8 @@ fn mark_seen_words(pages: &mut [PageLayout], vocabulary: &Vocabulary) {
             let is_word_byte = byte.is_ascii_alphabetic() | !byte.is_ascii() | (byte == b'-');
             if !is_word_byte & (hash != 0) & filter[get_slot(hash)]
                 && let Some(is_seen) = vocabulary.get(&hash)
+                // Storing again for each common word would pass its cache line from core to core.
+                && !is_seen.load(Ordering::Relaxed)
             {
                 is_seen.store(true, Ordering::Relaxed);
             }

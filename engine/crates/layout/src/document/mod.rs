@@ -22,7 +22,7 @@ use crate::body_font::{DISPLAY_SIZE_QUANTILE, PROSE_SIZE_QUANTILE, find_body_fon
 use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
 
 /// A shorter document takes less time than starting the worker threads.
-const MIN_PARALLEL_PAGE_COUNT: usize = 16;
+pub const MIN_PARALLEL_PAGE_COUNT: usize = 16;
 
 /// Runs the stages that compare pages: page furniture, heading levels, and joins across pages.
 pub fn assemble_document(mut pages: Vec<PageLayout>, outline: &[OutlineEntry]) -> Document {

@@ -65,6 +65,7 @@ export function Button({
 const styles = StyleSheet.create((theme) => ({
   button: {
     minHeight: theme.sizes.button,
+    minWidth: theme.sizes.touchTarget,
     paddingHorizontal: theme.spacing.md,
     paddingVertical: theme.spacing.sm,
     borderRadius: theme.radius.card,

@@ -9,6 +9,8 @@ mod geometry;
 mod job;
 mod page_content;
 mod rich_text;
+mod script;
+mod statistics;
 
 pub use document::{Block, Document, List, ListItem, ListMarker, Page, PageMethod, Table};
 pub use error::{EngineError, Result};
@@ -18,3 +20,5 @@ pub use page_content::{
     OutlineEntry, PageContent, Rule, Shape, ShapeKind, StructureRole, StructureTag, Word,
 };
 pub use rich_text::{RichText, Span, TextStyle};
+pub use script::{is_cjk, is_hangul};
+pub use statistics::compute_median;

@@ -1,7 +1,11 @@
 //! Lexical classes of words.
 
+use plainleaf_model::{is_cjk, is_hangul};
+
 /// A unit or a month beside a number ("12 kg", "3 Jan") has at most this many letters.
 const MAX_UNIT_LETTER_COUNT: usize = 3;
+/// A variable has a letter and an index at most.
+const MAX_VARIABLE_LETTER_COUNT: usize = 2;
 
 /// Labels that open a caption when a number follows them.
 const CAPTION_LABELS: [&str; 16] = [
@@ -154,14 +158,12 @@ pub fn is_page_number(word: &str) -> bool {
     is_roman_numeral(word) || (word.len() <= 4 && word.bytes().all(|byte| byte.is_ascii_digit()))
 }
 
-/// Whether `character` is a Chinese or Japanese character, or a Korean syllable block.
-pub fn is_ideograph(character: char) -> bool {
-    matches!(character, '\u{3040}'..='\u{d7af}')
-}
-
 /// Whether `word` has too many letters to be a variable. One ideograph or syllable block is a word.
 pub fn is_word(word: &str) -> bool {
-    word.chars().filter(|character| character.is_alphabetic()).nth(2).is_some() || word.contains(is_ideograph)
+    let letters = word.chars().filter(|character| character.is_alphabetic());
+    letters
+        .enumerate()
+        .any(|(index, letter)| index >= MAX_VARIABLE_LETTER_COUNT || is_cjk(letter) || is_hangul(letter))
 }
 
 /// Whether `word` ends with two decimals, as an amount of money does.

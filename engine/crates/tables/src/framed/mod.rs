@@ -6,14 +6,6 @@ mod frames;
 mod header_tests;
 mod sections;
 mod single_column;
-
-/// Whether `line` can be a row above `first_row`. A title is larger, and data above labels ends another table.
-fn can_precede(page: &PageIndex, line: &Line, first_row: &Line) -> bool {
-    let has_quantity = |line: &Line| line.phrases.iter().any(|phrase| page.is_quantity(phrase));
-    let is_title = !page.is_recognized() && line.font_size > first_row.font_size * MIN_TITLE_SIZE_RATIO;
-    !is_title && (has_quantity(first_row) || !has_quantity(line))
-}
-
 #[cfg(test)]
 mod tests;
 
@@ -83,6 +75,13 @@ pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegio
         *lines = group_lines(phrases.filter(|phrase| !pool.is_claimed[phrase.start]).copied().collect());
     }
     tables
+}
+
+/// Whether `line` can be a row above `first_row`. A title is larger, and data above labels ends another table.
+fn can_precede(page: &PageIndex, line: &Line, first_row: &Line) -> bool {
+    let has_quantity = |line: &Line| line.phrases.iter().any(|phrase| page.is_quantity(phrase));
+    let is_title = !page.is_recognized() && line.font_size > first_row.font_size * MIN_TITLE_SIZE_RATIO;
+    !is_title && (has_quantity(first_row) || !has_quantity(line))
 }
 
 /// The phrases of the page that no table has taken yet.

@@ -2,9 +2,10 @@
 
 use std::ops::Range;
 
+use plainleaf_model::compute_median;
+
 use super::columns::Edge;
 use crate::page::{Line, PageIndex, Phrase};
-use crate::statistics::compute_median;
 use crate::text;
 
 /// Entries of one column line up within this distance.

@@ -1,7 +1,9 @@
 //! Measures the vertical rhythm of a table's body.
 
+use plainleaf_model::compute_median;
+
 use super::fragments::GridLine;
-use crate::statistics::{compute_median, compute_share};
+use crate::statistics::compute_share;
 
 /// Lines closer than this overlap, so they are cells of one row that are centered vertically.
 pub const MAX_OVERLAP_PITCH_EM: f32 = 0.85;

@@ -9,11 +9,6 @@ pub mod scan_layer;
 #[cfg(test)]
 mod scan_layer_tests;
 mod shading;
-
-fn is_recognized(content: &PageContent) -> bool {
-    content.method == PageMethod::Ocr || content.is_text_invisible
-}
-
 #[cfg(test)]
 mod tests;
 
@@ -40,6 +35,10 @@ const TYPED_RULE_MARGIN_EM: f32 = 1.5;
 
 /// Running headers and footers lie within this share of the page's height from its edge.
 const PAGE_MARGIN_SHARE: f32 = 0.13;
+
+fn is_recognized(content: &PageContent) -> bool {
+    content.method == PageMethod::Ocr || content.is_text_invisible
+}
 
 pub struct PageIndex<'a> {
     pub content: &'a PageContent,

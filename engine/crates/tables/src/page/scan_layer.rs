@@ -1,9 +1,8 @@
 //! Corrects the geometry of a scan's invisible text layer, which follows the image and not a typesetter's grid.
 
-use plainleaf_model::{PageContent, Rect, Word};
+use plainleaf_model::{PageContent, Rect, Word, compute_median, is_cjk, is_hangul};
 
-use crate::statistics::compute_median;
-use crate::{TableRegion, text};
+use crate::TableRegion;
 
 /// Consecutive words of one line are at most this far apart.
 const MAX_WORD_GAP_EM: f32 = 1.5;
@@ -108,7 +107,7 @@ fn estimate_advance_em(character: char) -> f32 {
     match character {
         'f' | 'i' | 'j' | 'l' | 'r' | 't' | 'I' | '.' | ',' | ':' | ';' | '(' | ')' | '-' | '/' | '|' => 0.3,
         'm' | 'w' | 'M' | 'W' | '%' => 0.8,
-        _ if text::is_ideograph(character) => 1.0,
+        _ if is_cjk(character) || is_hangul(character) => 1.0,
         _ if character.is_uppercase() => 0.65,
         _ => 0.52,
     }

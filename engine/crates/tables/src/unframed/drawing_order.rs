@@ -1,7 +1,9 @@
 //! Tells from the drawing order whether two columns were written row by row.
 
+use plainleaf_model::compute_median;
+
 use crate::page::{Line, PageIndex, Phrase};
-use crate::statistics::{compute_median, compute_share};
+use crate::statistics::compute_share;
 
 /// Below this interleaving, only a stray phrase such as a page number is out of column order.
 pub const MAX_COLUMN_ORDER_INTERLEAVING: f32 = 0.2;

@@ -2,8 +2,10 @@
 
 use std::ops::Range;
 
+use plainleaf_model::compute_median;
+
 use crate::page::{Line, PageIndex, compute_bounds};
-use crate::statistics::{compute_median, compute_share};
+use crate::statistics::compute_share;
 
 /// Tables are set apart by at least this blank height, and by more than their rows are.
 const MIN_TABLE_GAP_EM: f32 = 0.9;

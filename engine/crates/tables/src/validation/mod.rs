@@ -5,15 +5,6 @@ mod contents;
 #[cfg(test)]
 mod figure_tests;
 mod regularity;
-
-/// Whether the grid is what OCR makes of a picture. A scan has no shapes to tell that by.
-fn is_recognition_noise(page: &PageIndex, grid: &Grid) -> bool {
-    let is_small_and_sparse = || {
-        count_full_rows(grid) <= 3 && compute_fill_share(grid) < MIN_DENSE_FILL_SHARE && !is_blank_form(grid)
-    };
-    page.is_recognized() && (!regularity::has_uniform_size(grid) || is_small_and_sparse())
-}
-
 #[cfg(test)]
 mod tests;
 mod text_blocks;
@@ -48,6 +39,14 @@ pub fn is_framed_table(page: &PageIndex, grid: &Grid, frame: &Frame) -> bool {
         && !text_blocks::has_bullet_column(page, grid)
         && !text_blocks::is_prose_in_columns(page, grid)
         && !charts::is_chart(page, grid, is_dense)
+}
+
+/// Whether the grid is what OCR makes of a picture. A scan has no shapes to tell that by.
+fn is_recognition_noise(page: &PageIndex, grid: &Grid) -> bool {
+    let is_small_and_sparse = || {
+        count_full_rows(grid) <= 3 && compute_fill_share(grid) < MIN_DENSE_FILL_SHARE && !is_blank_form(grid)
+    };
+    page.is_recognized() && (!regularity::has_uniform_size(grid) || is_small_and_sparse())
 }
 
 /// Whether every column after the first has a label of letters or digits, as in a truth table or a code chart.

@@ -1,7 +1,9 @@
 //! Measures how regular a grid is. The labels of a drawing and stray text line up only here and there.
 
+use plainleaf_model::compute_median;
+
 use crate::grid::{Cell, Grid, Row};
-use crate::statistics::{compute_median, compute_share};
+use crate::statistics::compute_share;
 
 /// Entries of one column share their left edge, right edge or center within this distance.
 const ALIGNMENT_TOLERANCE_EM: f32 = 0.6;

@@ -1,13 +1,14 @@
 use std::path::Path;
 use std::sync::{Arc, OnceLock};
 
+use hayro_syntax::Pdf;
 use hayro_syntax::object::Dict;
-use hayro_syntax::{DecryptionError, LoadPdfError, Pdf};
 use plainleaf_model::{EngineError, MAX_PAGE_COUNT, OutlineEntry, Result};
 
 use crate::limits::{DocumentBudget, check_limit};
 use crate::optional_content::OptionalContent;
 use crate::outline::read_outline;
+use crate::password::parse_with_password;
 use crate::preflight::{check_page_tree, check_structure_streams};
 use crate::source::{ParserSource, Source};
 use crate::text_string::decode_single_line;
@@ -30,16 +31,10 @@ impl PdfFile {
     }
 
     fn load(source: Source, password: Option<&str>) -> Result<Self> {
-        check_structure_streams(&source)?;
+        check_structure_streams(&source, password)?;
         let source = Arc::new(source);
         let parser_source = Arc::new(ParserSource::new(Arc::clone(&source)));
-        let parse = |password| Pdf::new_with_password(Arc::clone(&parser_source), password);
-        // A file that only restricts printing or editing opens with the empty password, whichever one is given.
-        let pdf =
-            parse("").or_else(|error| password.map_or(Err(error), parse)).map_err(|error| match error {
-                LoadPdfError::Decryption(DecryptionError::PasswordProtected) => EngineError::BadPassword,
-                _ => EngineError::Corrupt,
-            })?;
+        let pdf = parse_with_password(&parser_source, password)?;
         check_limit(pdf.pages().len(), MAX_PAGE_COUNT)?;
         if pdf.pages().is_empty() {
             return Err(EngineError::Corrupt);

@@ -16,6 +16,7 @@ mod optional_content;
 mod orientation;
 mod outline;
 mod page;
+mod password;
 mod preflight;
 mod routing;
 mod source;

@@ -9,7 +9,7 @@ use crate::glyph::PageGlyphs;
 use crate::matrix::Matrix;
 use crate::orientation::turn_page_upright;
 use crate::preflight::{has_missing_element, is_truncated};
-use crate::routing::{has_shifted_letters, route_page};
+use crate::routing::{Route, route_page};
 use crate::stream::Integrity;
 use crate::words::{build_words, mark_struck_words};
 
@@ -102,15 +102,14 @@ impl<'a> PageReader<'a> {
         let counts = build_words(&mut self.page_glyphs, &links.areas, &mut content);
         turn_page_upright(&mut content, counts.by_quarter_turns);
         mark_struck_words(&mut content);
-        let method = route_page(&mut content, &self.page_glyphs, &counts);
+        let Route { method, has_shifted_letters } = route_page(&mut content, &self.page_glyphs, &counts);
         content.is_text_invisible = 2 * counts.invisible > counts.total;
         let has_images = content.shapes.iter().any(|shape| shape.kind == ShapeKind::Image);
         if damage.integrity == Integrity::Damaged && method == PageMethod::Ocr && !has_images {
             return Err(EngineError::Corrupt);
         }
         // A layer with wrong letters is still better than the result of a recognizer that lacks its script.
-        let trusted_char_count =
-            content.text.chars().count() / if has_shifted_letters(&content, &counts) { 2 } else { 1 };
+        let trusted_char_count = content.text.chars().count() / if has_shifted_letters { 2 } else { 1 };
         Ok(PdfPage { content, method, trusted_char_count, is_damaged })
     }
 }

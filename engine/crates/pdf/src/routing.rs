@@ -26,16 +26,22 @@ const MAX_SYMBOL_SHARE: f32 = 0.25;
 /// Languages in Latin script have 30 to 50 percent vowels. Codes at an offset from ASCII give about 15.
 const MIN_VOWEL_SHARE: f32 = 0.22;
 
+pub struct Route {
+    pub method: PageMethod,
+    /// Many letters of the text layer decode to wrong ones.
+    pub has_shifted_letters: bool,
+}
+
 /// Word builds its `ToUnicode` CMap by pairing glyphs with characters, and the strokes that justify Arabic shift
 /// the pairs. Some letters are then missing, and many of the others are wrong.
-pub fn has_shifted_letters(content: &PageContent, counts: &GlyphCounts) -> bool {
+fn has_shifted_letters(content: &PageContent, counts: &GlyphCounts) -> bool {
     let is_in_word = |(offset, _): &(usize, &str)| content.text[..*offset].ends_with(is_right_to_left);
     counts.undecoded >= MIN_MISSING_ARABIC_LETTER_COUNT
         && content.text.match_indices(UNDECODED).filter(is_in_word).count() >= MIN_MISSING_ARABIC_LETTER_COUNT
 }
 
 /// Also removes a text layer that mostly does not decode, so that it is never preferred to the OCR result.
-pub fn route_page(content: &mut PageContent, page_glyphs: &PageGlyphs, counts: &GlyphCounts) -> PageMethod {
+pub fn route_page(content: &mut PageContent, page_glyphs: &PageGlyphs, counts: &GlyphCounts) -> Route {
     let undecoded_share =
         (counts.undecoded + count_wrong_guesses(page_glyphs)) as f32 / counts.total.max(1) as f32;
     if undecoded_share > MAX_USABLE_UNDECODED_SHARE {
@@ -45,17 +51,14 @@ pub fn route_page(content: &mut PageContent, page_glyphs: &PageGlyphs, counts: &
     let has_too_little_text = content.text.chars().nth(MIN_CHARACTER_COUNT - 1).is_none();
     let has_missing_letters = counts.undecoded > 0
         && content.text.matches(UNDECODED).count() as f32 > MAX_MISSING_LETTER_SHARE * counts.total as f32;
-    if has_too_little_text
+    let has_shifted_letters = has_shifted_letters(content, counts);
+    let needs_ocr = has_too_little_text
         || has_missing_letters
         || counts.lost_words >= MIN_LOST_WORD_COUNT
-        || has_shifted_letters(content, counts)
+        || has_shifted_letters
         || undecoded_share > MAX_UNDECODED_SHARE
-        || is_stamped_scan(content, counts)
-    {
-        PageMethod::Ocr
-    } else {
-        PageMethod::Text
-    }
+        || is_stamped_scan(content, counts);
+    Route { method: if needs_ocr { PageMethod::Ocr } else { PageMethod::Text }, has_shifted_letters }
 }
 
 fn is_stamped_scan(content: &PageContent, counts: &GlyphCounts) -> bool {

@@ -125,6 +125,19 @@ pub fn compress_bytes(bytes: &[u8]) -> Vec<u8> {
     zlib_rs::compress_slice(&mut buffer, bytes, zlib_rs::DeflateConfig::default()).0.to_vec()
 }
 
+/// Returns raw deflate data that inflates to 130 MiB of spaces.
+pub fn create_deflate_bomb() -> Vec<u8> {
+    let mut deflater = zlib_rs::Deflate::new(6, false, 15);
+    let mut block = vec![0; 4096];
+    deflater.compress(&vec![b' '; 1 << 20], &mut block, zlib_rs::DeflateFlush::FullFlush).unwrap();
+    block[..deflater.total_out() as usize].repeat(130)
+}
+
+/// Points `startxref` away from the table, so that the parser reads every object stream to rebuild it.
+pub fn detach_cross_reference_table(bytes: Vec<u8>) -> Vec<u8> {
+    [bytes, b"\nstartxref\n0\n%%EOF".to_vec()].concat()
+}
+
 pub fn join_words(content: &PageContent) -> String {
     let format_word =
         |word: &Word| format!("{}{}", if word.is_attached { "" } else { " " }, content.get_word_text(word));

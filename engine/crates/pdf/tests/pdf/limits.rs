@@ -3,14 +3,6 @@ use plainleaf_pdf::{PageReader, PdfFile};
 
 use crate::builder::*;
 
-/// Returns raw deflate data that inflates to 130 MiB of spaces.
-fn create_deflate_bomb() -> Vec<u8> {
-    let mut deflater = zlib_rs::Deflate::new(6, false, 15);
-    let mut block = vec![0; 4096];
-    deflater.compress(&vec![b' '; 1 << 20], &mut block, zlib_rs::DeflateFlush::FullFlush).unwrap();
-    block[..deflater.total_out() as usize].repeat(130)
-}
-
 /// Each of `depth` forms draws the next one `call_count` times.
 fn build_nested_forms(depth: usize, call_count: usize, leaf_content: &str) -> Vec<u8> {
     let mut builder = PdfBuilder::default();
@@ -52,7 +44,7 @@ fn a_bomb_behind_a_text_filter_is_too_large() {
 fn an_object_stream_bomb_is_too_large() {
     let mut builder = PdfBuilder::default();
     builder.add_stream("/Type /ObjStm /N 1 /First 4 /Filter /FlateDecode", create_deflate_bomb());
-    let bytes_without_table = [builder.build(""), b"\nstartxref\n0\n%%EOF".to_vec()].concat();
+    let bytes_without_table = detach_cross_reference_table(builder.build(""));
     assert_eq!(PdfFile::from_bytes(bytes_without_table, None).err(), Some(EngineError::TooLarge));
 }
 

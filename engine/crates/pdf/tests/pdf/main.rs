@@ -4,6 +4,7 @@ mod annotations;
 mod builder;
 mod damage;
 mod document;
+mod encryption;
 mod fonts;
 mod graphics;
 mod limits;

@@ -1,43 +1,51 @@
 //! Checks on a whole file that `hayro_syntax` does not make.
 
-use hayro_syntax::object::{Array, Dict};
-use hayro_syntax::{Filter, Pdf};
+mod decryption;
+mod scan;
+
+use hayro_syntax::Pdf;
+use hayro_syntax::object::{Array, Dict, Stream};
 use memchr::memmem;
 use plainleaf_model::{EngineError, Result};
 use rustc_hash::FxHashSet;
 
+use self::decryption::open_encrypted_copy;
+use self::scan::{MAX_DICTIONARY_BYTES, RawStream, find_markers, find_stream};
 use crate::filters::get_max_ratio;
 use crate::limits::{MAX_STREAM_BYTES, check_limit};
 use crate::source::Source;
 use crate::stream::StreamDecoder;
 
-/// The dictionary of an object stream is shorter than this, and so is the end of a file from `startxref` on.
-const MAX_DICTIONARY_BYTES: usize = 2048;
-const SCAN_CHUNK_BYTES: usize = 2 << 20;
-
 /// The parser inflates object streams and cross-reference streams without a bound, so they are measured first.
-pub fn check_structure_streams(source: &Source) -> Result<()> {
+pub fn check_structure_streams(source: &Source, password: Option<&str>) -> Result<()> {
     let data = source.as_ref();
     if has_cross_reference_table(data) {
         return Ok(());
     }
     let mut decoder = StreamDecoder::new();
-    // Streams that cannot exceed the limit together are not inflated.
     let (mut worst_case_bytes, mut measured_bytes) = (0, 0);
-    for chunk_start in (0..data.len()).step_by(SCAN_CHUNK_BYTES) {
-        for marker in ["/ObjStm", "/XRef"] {
-            let chunk = &data[chunk_start..data.len().min(chunk_start + SCAN_CHUNK_BYTES + marker.len() - 1)];
-            for offset in memmem::find_iter(chunk, marker) {
-                let Some((input, filters)) = find_stream(data, chunk_start + offset) else { continue };
-                worst_case_bytes =
-                    get_max_ratio(&filters).saturating_mul(input.len()).saturating_add(worst_case_bytes);
-                if worst_case_bytes > MAX_STREAM_BYTES {
-                    measured_bytes += input.len() + decoder.measure_output(input, &filters)?;
-                    check_limit(measured_bytes, MAX_STREAM_BYTES)?;
-                }
+    let mut measure_stream = |input: &[u8], stream: &RawStream| {
+        measured_bytes += input.len() + decoder.measure_output(input, &stream.filters)?;
+        check_limit(measured_bytes, MAX_STREAM_BYTES)
+    };
+    let mut measured_streams = Vec::new();
+    for stream in find_markers(source, &["/ObjStm", "/XRef"]).filter_map(|offset| find_stream(data, offset)) {
+        worst_case_bytes =
+            get_max_ratio(&stream.filters).saturating_mul(stream.data.len()).saturating_add(worst_case_bytes);
+        // Streams that cannot exceed the limit together are not inflated.
+        if worst_case_bytes > MAX_STREAM_BYTES {
+            measure_stream(stream.data, &stream)?;
+            measured_streams.push(stream);
+        }
+    }
+    if !measured_streams.is_empty()
+        && let Some(copy) = open_encrypted_copy(source, &measured_streams, password)
+    {
+        for stream in &measured_streams {
+            if let Some(copied_stream) = stream.id.and_then(|id| copy.xref().get::<Stream>(id)) {
+                measure_stream(&copied_stream.raw_data(), stream)?;
             }
         }
-        source.release_memory();
     }
     Ok(())
 }
@@ -60,17 +68,6 @@ fn has_cross_reference_table(data: &[u8]) -> bool {
     };
     let table = memmem::rfind(tail, b"startxref").and_then(read_offset).and_then(|offset| data.get(offset..));
     table.is_some_and(|table| table.trim_ascii_start().starts_with(b"xref"))
-}
-
-/// Returns the data and the Flate filters of the stream whose dictionary contains `offset`.
-fn find_stream(data: &[u8], offset: usize) -> Option<(&[u8], Vec<Filter>)> {
-    let after = &data[offset..data.len().min(offset + MAX_DICTIONARY_BYTES)];
-    let dictionary_end = offset + memmem::find(after, b"stream")?;
-    let window = &data[offset.saturating_sub(MAX_DICTIONARY_BYTES)..dictionary_end];
-    let dictionary = &window[memmem::rfind(window, b"obj")?..];
-    let filters = memmem::find_iter(dictionary, "/Fl").map(|_| Filter::FlateDecode).collect();
-    let body = data[dictionary_end + "stream".len()..].trim_ascii_start();
-    Some((&body[..memmem::find(body, b"endstream").unwrap_or(body.len())], filters))
 }
 
 /// The parser skips a page that it cannot find, which would drop that page silently.

@@ -7,7 +7,7 @@ export interface ProgressSnapshot {
   /** One entry per page, null until the page is reported. Empty until the page count is known. */
   pages: (PageProgress | null)[];
   doneCount: number;
-  /** The first page that is not done, or the last page. */
+  /** The number of done pages while some are unreported. Then the first page that is not done, or the last page. */
   currentIndex: number;
 }
 
@@ -25,11 +25,13 @@ export function createProgressTracker(onChange: (snapshot: ProgressSnapshot) => 
 
   function publishSnapshot(): void {
     timer = undefined;
-    const unfinishedIndex = pages.findIndex((page) => page?.state !== 'done');
+    const doneCount = pages.filter((page) => page?.state === 'done').length;
+    // The engine reads several parts of a PDF at once, so its first unfinished page lags behind the progress.
+    const nextIndex = pages.includes(null) ? doneCount : pages.findIndex((page) => page?.state !== 'done');
     onChange({
       pages: [...pages],
-      doneCount: pages.filter((page) => page?.state === 'done').length,
-      currentIndex: unfinishedIndex === -1 ? pages.length - 1 : unfinishedIndex,
+      doneCount,
+      currentIndex: nextIndex === -1 ? pages.length - 1 : nextIndex,
     });
   }
 

@@ -4,6 +4,7 @@ mod dispatch;
 mod format;
 mod job_registry;
 mod ocr_session;
+mod page_queue;
 mod pdf;
 mod protocol;
 mod result;

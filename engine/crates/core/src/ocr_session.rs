@@ -13,7 +13,7 @@ use plainleaf_model::{Document, EngineError, Job, MAX_PAGE_COUNT, Page, PageMeth
 use plainleaf_pdf::PdfFile;
 
 use crate::DocumentResult;
-use crate::pdf::{AnalyzedPage, PdfAnalysis, analyze_pdf};
+use crate::pdf::{AnalyzedPage, PdfAnalysis, analyze_pdf, run_in_pool};
 use crate::protocol::PdfOcrOptions;
 
 /// The parser keeps the operators of each page that it has rendered, so the file is opened anew at this interval.
@@ -41,6 +41,15 @@ pub fn start_pdf_session(
     job: &Job,
 ) -> Result<DocumentResult> {
     let file = PdfFile::open(&path, password)?;
+    run_in_pool(file.get_page_count(), || extract_text_layer(options, path, file, job))
+}
+
+fn extract_text_layer(
+    options: PdfOcrOptions,
+    path: PathBuf,
+    file: PdfFile,
+    job: &Job,
+) -> Result<DocumentResult> {
     let mut analysis = analyze_pdf(&file, options.forces_ocr, job)?;
     if options.forces_ocr {
         // The user distrusts the text layer, so it must not win over a shorter OCR result.

@@ -3,7 +3,6 @@
 use std::panic::{AssertUnwindSafe, catch_unwind};
 use std::path::Path;
 use std::sync::OnceLock;
-use std::sync::atomic::{AtomicUsize, Ordering};
 
 use plainleaf_layout::{MIN_PARALLEL_PAGE_COUNT, PageLayout, analyze_page, assemble_document};
 use plainleaf_model::{EngineError, Job, OutlineEntry, PageMethod, PageProgress, Result};
@@ -11,6 +10,7 @@ use plainleaf_pdf::{PageReader, PdfFile, PdfPage};
 use rayon::iter::{IntoParallelIterator, ParallelIterator};
 
 use crate::DocumentResult;
+use crate::page_queue::PageQueue;
 
 /// The result of the per-page stages for a whole document.
 #[derive(Clone, Default)]
@@ -40,15 +40,6 @@ struct IndexedPage {
 
 impl PdfAnalysis {
     pub fn assemble(self) -> DocumentResult {
-        // On a pool thread, the parallel stages start and end without waking the caller in between.
-        if self.pages.len() >= MIN_PARALLEL_PAGE_COUNT {
-            rayon::scope(|_| self.build_result())
-        } else {
-            self.build_result()
-        }
-    }
-
-    fn build_result(self) -> DocumentResult {
         let (layouts, methods): (Vec<_>, Vec<_>) =
             self.pages.into_iter().map(|page| (page.layout, page.method)).unzip();
         let mut document = assemble_document(layouts, &self.outline);
@@ -62,24 +53,34 @@ impl PdfAnalysis {
 
 /// Extracts the text layer. A page that needs OCR is marked, and holds only the little text that its layer has.
 pub fn extract_pdf(path: &Path, password: Option<&str>, job: &Job) -> Result<DocumentResult> {
-    catch_panic(|| Ok(analyze_pdf(&PdfFile::open(path, password)?, false, job)?.assemble()))
+    catch_panic(|| {
+        let file = PdfFile::open(path, password)?;
+        run_in_pool(file.get_page_count(), || Ok(analyze_pdf(&file, false, job)?.assemble()))
+    })
+}
+
+/// Starts all parallel stages of `extract` from one pool thread, so that each thread keeps working on the same pages.
+pub fn run_in_pool<T: Send>(page_count: usize, extract: impl FnOnce() -> T + Send) -> T {
+    if page_count < MIN_PARALLEL_PAGE_COUNT { extract() } else { rayon::scope(|_| extract()) }
 }
 
 /// Reads and analyzes the pages in parallel. With `force_ocr`, every page is routed to OCR.
 pub fn analyze_pdf(file: &PdfFile, force_ocr: bool, job: &Job) -> Result<PdfAnalysis> {
-    let next_page_index = AtomicUsize::new(0);
+    let page_count = file.get_page_count();
+    let queue = PageQueue::new(page_count);
+    // Each worker has a font cache of its own, so there is only one for each thread.
+    let worker_count = rayon::current_num_threads().min(page_count);
     let outline = OnceLock::new();
     let run_worker = |worker_index| {
         // The other workers start on the pages meanwhile.
         if worker_index == 0 {
             outline.get_or_init(|| file.read_outline());
         }
-        catch_panic(|| analyze_pending_pages(file, &next_page_index, force_ocr, job))
+        let page_indexes = queue.take_from(worker_index * page_count / worker_count);
+        catch_panic(|| analyze_pages(file, page_indexes, force_ocr, job))
             // The other workers stop at their next page.
-            .inspect_err(|_| next_page_index.store(file.get_page_count(), Ordering::Relaxed))
+            .inspect_err(|_| queue.clear())
     };
-    // Each worker has a font cache of its own, so there is only one for each thread.
-    let worker_count = rayon::current_num_threads().min(file.get_page_count());
     let batches: Vec<_> = (0..worker_count).into_par_iter().map(run_worker).collect::<Result<_>>()?;
     job.check_cancelled()?;
     let mut indexed_pages: Vec<_> = batches.into_iter().flatten().collect();
@@ -95,27 +96,23 @@ pub fn analyze_pdf(file: &PdfFile, force_ocr: bool, job: &Job) -> Result<PdfAnal
     })
 }
 
-/// Takes pages from `next_page_index` until none is left.
-fn analyze_pending_pages(
+fn analyze_pages(
     file: &PdfFile,
-    next_page_index: &AtomicUsize,
+    page_indexes: impl Iterator<Item = usize>,
     force_ocr: bool,
     job: &Job,
 ) -> Result<Vec<IndexedPage>> {
     let page_count = file.get_page_count();
     let mut reader = PageReader::new(file, job);
     let mut pages = Vec::new();
-    loop {
-        let page_index = next_page_index.fetch_add(1, Ordering::Relaxed);
-        if page_index >= page_count {
-            return Ok(pages);
-        }
+    for page_index in page_indexes {
         let PdfPage { content, method, trusted_char_count, is_damaged } = reader.read_page(page_index)?;
         let method = if force_ocr { PageMethod::Ocr } else { method };
         let page = AnalyzedPage { layout: analyze_page(&content), method, char_count: trusted_char_count };
         pages.push(IndexedPage { page_index, page, is_damaged });
         job.report_progress(PageProgress { page_index, page_count, method });
     }
+    Ok(pages)
 }
 
 fn catch_panic<T>(operation: impl FnOnce() -> Result<T>) -> Result<T> {

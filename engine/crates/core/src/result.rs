@@ -29,8 +29,8 @@ pub struct PageOutput {
     pub tables: Vec<Vec<Vec<String>>>,
 }
 
-impl From<&Page> for PageOutput {
-    fn from(page: &Page) -> Self {
+impl From<Page> for PageOutput {
+    fn from(page: Page) -> Self {
         let mut text = serialize_plain_text(&page.blocks);
         text.shrink_to_fit();
         let mut markdown = serialize_markdown(&page.blocks);
@@ -48,9 +48,12 @@ fn copy_table_cells(block: &Block) -> Option<Vec<Vec<String>>> {
 
 impl From<Document> for DocumentResult {
     fn from(document: Document) -> Self {
-        // The pages are borrowed, because threads that free each other's allocations wait on the allocator's locks.
-        let pages: Vec<PageOutput> =
-            document.pages.par_iter().with_min_len(MIN_PARALLEL_PAGE_COUNT).map(PageOutput::from).collect();
+        let pages: Vec<PageOutput> = document
+            .pages
+            .into_par_iter()
+            .with_min_len(MIN_PARALLEL_PAGE_COUNT)
+            .map(PageOutput::from)
+            .collect();
         let page_markdowns: Vec<&str> =
             pages.iter().map(|page| page.markdown.as_str()).filter(|markdown| !markdown.is_empty()).collect();
         Self {

@@ -13,8 +13,7 @@ const EMPHASIS_WEIGHT_DIVISOR: usize = 5;
 
 /// Returns the commonest face in the size at `size_quantile`, from 0 to 1, given each font's amount of text.
 /// A quantile is robust against OCR noise, which spreads one size over many values.
-pub fn find_body_font<'a>(fonts: impl Iterator<Item = (&'a Font, usize)>, size_quantile: f32) -> Font {
-    let mut fonts: Vec<(&Font, usize)> = fonts.collect();
+pub fn find_body_font(mut fonts: Vec<(Font, usize)>, size_quantile: f32) -> Font {
     fonts.sort_unstable_by(|first, second| first.0.size.total_cmp(&second.0.size));
     let threshold = size_quantile * sum_weights(&fonts) as f32;
     let mut cumulative_weight = 0;
@@ -24,16 +23,16 @@ pub fn find_body_font<'a>(fonts: impl Iterator<Item = (&'a Font, usize)>, size_q
     }) else {
         return Font { size: DEFAULT_FONT_SIZE, ..Font::default() };
     };
-    fonts.retain(|(font, _)| font.has_size_of(quantile_font));
-    let get_face = |(font, _): &(&Font, usize)| (font.id, font.color, font.is_bold, font.is_italic);
+    fonts.retain(|(font, _)| font.has_size_of(&quantile_font));
+    let get_face = |(font, _): &(Font, usize)| (font.id, font.color, font.is_bold, font.is_italic);
     fonts.sort_by_key(get_face);
     let face = fonts.chunk_by(|first, second| get_face(first) == get_face(second)).max_by_key(|group| {
         let is_emphasized = group[0].0.is_bold || group[0].0.is_italic;
         sum_weights(group) / if is_emphasized { EMPHASIS_WEIGHT_DIVISOR } else { 1 }
     });
-    *face.map_or(quantile_font, |group| group[group.len() / 2].0)
+    face.map_or(quantile_font, |group| group[group.len() / 2].0)
 }
 
-fn sum_weights(fonts: &[(&Font, usize)]) -> usize {
+fn sum_weights(fonts: &[(Font, usize)]) -> usize {
     fonts.iter().map(|(_, weight)| weight).sum()
 }

@@ -21,8 +21,8 @@ struct OpenList {
     text_indent: f32,
 }
 
-struct BlockBuilder<'a> {
-    pages: &'a mut [Page],
+struct BlockBuilder {
+    pages: Vec<Page>,
     /// From the outermost list to the innermost.
     open_lists: Vec<OpenList>,
     /// The page where the outermost open list starts.
@@ -31,20 +31,23 @@ struct BlockBuilder<'a> {
     deferred_blocks: Vec<Block>,
 }
 
-pub fn build_blocks(layouts: Vec<PageLayout>, pages: &mut [Page]) {
+/// Moves the elements out of `layouts`, and returns a page for each.
+pub fn build_blocks(layouts: &mut [PageLayout]) -> Vec<Page> {
+    let pages = layouts.iter().map(|layout| Page { method: layout.method, blocks: Vec::new() }).collect();
     let mut builder =
         BlockBuilder { pages, open_lists: Vec::new(), list_page_index: 0, deferred_blocks: Vec::new() };
-    for (page_index, layout) in layouts.into_iter().enumerate() {
-        let mut elements = layout.elements.into_iter().peekable();
+    for (page_index, layout) in layouts.iter_mut().enumerate() {
+        let mut elements = std::mem::take(&mut layout.elements).into_iter().peekable();
         while let Some(element) = elements.next() {
             let next_marker = elements.peek().and_then(|next| next.as_paragraph()?.marker);
             builder.push_element(element, next_marker, page_index);
         }
     }
     builder.close_lists(0);
+    builder.pages
 }
 
-impl BlockBuilder<'_> {
+impl BlockBuilder {
     fn push_element(&mut self, element: Element, next_marker: Option<Marker>, page_index: usize) {
         let indent = element.get_indent();
         let is_in_flow = element.zone == Zone::Body;

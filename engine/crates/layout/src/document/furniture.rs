@@ -6,7 +6,7 @@ use plainleaf_model::{RichText, StructureRole};
 use rayon::prelude::*;
 use rustc_hash::{FxBuildHasher, FxHashMap, FxHashSet};
 
-use super::MIN_PARALLEL_PAGE_COUNT;
+use super::parallel::{iterate_pages, iterate_pages_mut};
 use crate::characters::{ends_sentence, parse_page_number, starts_lowercase};
 use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
 
@@ -60,34 +60,34 @@ enum Key {
 }
 
 pub fn remove_furniture(pages: &mut [PageLayout], body_font: &Font) {
-    let candidates: Vec<Candidate> = pages
-        .par_iter()
-        .with_min_len(MIN_PARALLEL_PAGE_COUNT)
+    let candidates: Vec<Candidate> = iterate_pages(pages)
         .enumerate()
         .flat_map_iter(|(page_index, page)| find_candidates(page, page_index, body_font))
         .collect();
-    let is_repeated = find_repeats(&candidates, pages.len());
-    let mut repeated = candidates
+    let repeated: Vec<&Candidate> = candidates
         .iter()
-        .zip(is_repeated)
+        .zip(find_repeats(&candidates, pages.len()))
         .filter_map(|(candidate, is_repeated)| is_repeated.then_some(candidate))
-        .peekable();
-    for (page_index, page) in pages.iter_mut().enumerate() {
-        let on_page: Vec<&Candidate> =
-            std::iter::from_fn(|| repeated.next_if(|next| next.page_index == page_index)).collect();
-        let mut removed_indexes = select_outermost(page, &on_page);
-        // Identical pages, such as copies of a label, would otherwise lose all their text.
-        if removed_indexes.len() == page.elements.len()
-            && on_page.iter().any(|candidate| !candidate.is_separated)
-        {
-            removed_indexes.clear();
-        }
-        for &element_index in removed_indexes.iter().rev() {
-            page.elements.remove(element_index);
-        }
+        .collect();
+    let find_start = |page_index| repeated.partition_point(|candidate| candidate.page_index < page_index);
+    iterate_pages_mut(pages).enumerate().for_each(|(page_index, page)| {
+        remove_repeated(page, &repeated[find_start(page_index)..find_start(page_index + 1)]);
         for element in page.elements.iter_mut().filter(|element| is_body_text_in_margin(element, body_font)) {
             element.zone = Zone::Body;
         }
+    });
+}
+
+fn remove_repeated(page: &mut PageLayout, repeated: &[&Candidate]) {
+    let removed_indexes = select_outermost(page, repeated);
+    // Identical pages, such as copies of a label, would otherwise lose all their text.
+    if removed_indexes.len() == page.elements.len()
+        && repeated.iter().any(|candidate| !candidate.is_separated)
+    {
+        return;
+    }
+    for &element_index in removed_indexes.iter().rev() {
+        page.elements.remove(element_index);
     }
 }
 

@@ -2,8 +2,8 @@
 
 use rayon::prelude::*;
 
-use super::MIN_PARALLEL_PAGE_COUNT;
 use super::heading_rules::is_display_size;
+use super::parallel::iterate_pages_mut;
 use crate::characters::{count_letters, ends_sentence, is_all_uppercase};
 use crate::element::{Content, Element, Font, PageLayout, Paragraph, Zone};
 use crate::marker::{is_division_label, parse_section_depth};
@@ -18,7 +18,7 @@ const MAX_CENTERED_LINE_GAP_EM: f32 = 1.4;
 const MAX_SOLID_GAP_EM: f32 = 0.15;
 
 pub fn join_heading_parts(pages: &mut [PageLayout], body_font: &Font) {
-    pages.par_iter_mut().with_min_len(MIN_PARALLEL_PAGE_COUNT).for_each(|page| {
+    iterate_pages_mut(pages).for_each(|page| {
         page.elements.dedup_by(|next, element| {
             if !is_continued(element, next, body_font) {
                 return false;

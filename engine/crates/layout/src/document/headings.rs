@@ -3,12 +3,12 @@
 use plainleaf_model::{OutlineEntry, StructureRole};
 use rayon::prelude::*;
 
-use super::MIN_PARALLEL_PAGE_COUNT;
 use super::cover::{keep_cover_title, starts_with_cover};
 use super::heading_candidate::Candidate;
 use super::heading_sequence::complete_sequences;
 use super::heading_wording::{get_section_depth, is_caption};
-use super::outline::OutlineIndex;
+use super::outline::{Bookmarks, group_by_page};
+use super::parallel::iterate_pages;
 use crate::characters::is_all_uppercase;
 use crate::element::{Font, PageLayout};
 use crate::marker::is_division_label;
@@ -32,22 +32,17 @@ pub struct Heading {
 }
 
 pub fn find_headings(pages: &[PageLayout], body_font: &Font, outline: &[OutlineEntry]) -> Vec<Heading> {
-    let mut outline = OutlineIndex::new(outline, pages.len());
-    let mut headings = Vec::new();
-    let page_candidates: Vec<_> = pages
-        .par_iter()
-        .with_min_len(MIN_PARALLEL_PAGE_COUNT)
-        .map(|page| select_candidates(page, body_font))
+    let mut headings: Vec<Heading> = iterate_pages(pages)
+        .zip(group_by_page(outline, pages.len()))
+        .enumerate()
+        .flat_map_iter(|(page_index, (page, entries))| {
+            let mut headings = find_page_headings(page, page_index, body_font, Bookmarks::new(&entries));
+            if page_index == 0 && starts_with_cover(pages, &headings, body_font) {
+                keep_cover_title(&mut headings, body_font);
+            }
+            headings
+        })
         .collect();
-    // The outline is matched in page order.
-    for (page_index, candidates) in page_candidates.iter().enumerate() {
-        headings.extend(candidates.iter().filter_map(|(candidate, is_typographic)| {
-            create_heading(candidate, *is_typographic, page_index, &mut outline)
-        }));
-        if page_index == 0 && starts_with_cover(pages, &headings, body_font) {
-            keep_cover_title(&mut headings, body_font);
-        }
-    }
     complete_sequences(&mut headings, pages);
     adopt_title_styles(&mut headings, pages);
     headings
@@ -66,28 +61,26 @@ fn adopt_title_styles(headings: &mut [Heading], pages: &[PageLayout]) {
     }
 }
 
-/// Returns the paragraphs that can be headings, each with whether its typography alone makes it one.
-fn select_candidates<'a>(page: &'a PageLayout, body_font: &'a Font) -> Vec<(Candidate<'a>, bool)> {
+fn find_page_headings(
+    page: &PageLayout,
+    page_index: usize,
+    body_font: &Font,
+    mut bookmarks: Bookmarks,
+) -> Vec<Heading> {
     (0..page.elements.len())
-        .filter_map(|index| {
-            let candidate = Candidate::new(&page.elements, index, body_font)?;
-            let is_typographic = candidate.is_heading();
-            let is_tagged_title = candidate.paragraph.role == Some(StructureRole::Title);
-            (is_typographic || is_tagged_title || candidate.is_distinct())
-                .then_some((candidate, is_typographic))
-        })
+        .filter_map(|index| Candidate::new(&page.elements, index, body_font))
+        .filter_map(|candidate| create_heading(&candidate, page_index, &mut bookmarks))
         .collect()
 }
 
-fn create_heading(
-    candidate: &Candidate,
-    is_typographic: bool,
-    page_index: usize,
-    outline: &mut OutlineIndex,
-) -> Option<Heading> {
+fn create_heading(candidate: &Candidate, page_index: usize, bookmarks: &mut Bookmarks) -> Option<Heading> {
     let paragraph = candidate.paragraph;
     let is_certain_title = paragraph.role == Some(StructureRole::Title);
-    let declared_depth = outline.take_depth(page_index, paragraph).or(match paragraph.role {
+    let is_typographic = candidate.is_heading();
+    if !(is_typographic || is_certain_title || candidate.is_distinct()) {
+        return None;
+    }
+    let declared_depth = bookmarks.take_depth(paragraph).or(match paragraph.role {
         Some(StructureRole::Heading(level)) if !is_caption(paragraph) && !paragraph.is_prose() => {
             Some(level.saturating_sub(1))
         }

@@ -3,10 +3,10 @@
 use std::sync::atomic::{AtomicBool, Ordering};
 
 use plainleaf_model::RichText;
-use rayon::iter::{IntoParallelRefMutIterator, ParallelIterator};
+use rayon::prelude::*;
 use rustc_hash::FxHashMap;
 
-use super::MIN_PARALLEL_PAGE_COUNT;
+use super::parallel::iterate_pages_mut;
 use crate::characters::LINE_END_HYPHEN;
 use crate::element::{Content, PageLayout};
 use crate::text_edits::map_span_offsets;
@@ -36,13 +36,10 @@ const FILTER_BIT_COUNT: u32 = 14;
 type Vocabulary = FxHashMap<u64, AtomicBool>;
 
 pub fn resolve_hyphens(pages: &mut [PageLayout]) {
-    let mut word_hashes = Vec::new();
-    let mut text_length = 0;
-    visit_texts(pages, |text| {
-        text_length += text.text.len();
-        let offsets = text.text.match_indices(LINE_END_HYPHEN);
-        word_hashes.extend(offsets.map(|(offset, _)| BrokenWord::read(&text.text, offset).get_hashes()));
-    });
+    let (text_lengths, hashes_by_page): (Vec<usize>, Vec<_>) =
+        iterate_pages_mut(pages).map(scan_page).unzip();
+    let text_length: usize = text_lengths.iter().sum();
+    let word_hashes = hashes_by_page.concat();
     if word_hashes.is_empty() {
         return;
     }
@@ -59,7 +56,19 @@ pub fn resolve_hyphens(pages: &mut [PageLayout]) {
     };
     let is_hyphenation_off = text_length >= min_length * word_hashes.len()
         && (divided_count as f32) < MIN_DIVIDED_SHARE * word_hashes.len() as f32;
-    visit_texts_in_parallel(pages, |text| replace_hyphens(text, &vocabulary, is_hyphenation_off));
+    visit_texts(pages, |text| replace_hyphens(text, &vocabulary, is_hyphenation_off));
+}
+
+/// Returns the length of the page's text in bytes, and the hashes of each of its broken words.
+fn scan_page(page: &mut PageLayout) -> (usize, Vec<[u64; 4]>) {
+    let mut text_length = 0;
+    let mut word_hashes = Vec::new();
+    visit_page_texts(page, |text| {
+        text_length += text.text.len();
+        let offsets = text.text.match_indices(LINE_END_HYPHEN);
+        word_hashes.extend(offsets.map(|(offset, _)| BrokenWord::read(&text.text, offset).get_hashes()));
+    });
+    (text_length, word_hashes)
 }
 
 fn is_seen(vocabulary: &Vocabulary, hash: u64) -> bool {
@@ -73,7 +82,7 @@ fn mark_seen_words(pages: &mut [PageLayout], vocabulary: &Vocabulary) {
     for &hash in vocabulary.keys() {
         filter[get_slot(hash)] = true;
     }
-    visit_texts_in_parallel(pages, |text| {
+    visit_texts(pages, |text| {
         let mut hash = 0;
         for &byte in text.text.as_bytes().iter().chain(b" ") {
             let is_word_byte = byte.is_ascii_alphabetic() | !byte.is_ascii() | (byte == b'-');
@@ -89,16 +98,12 @@ fn mark_seen_words(pages: &mut [PageLayout], vocabulary: &Vocabulary) {
     });
 }
 
-fn visit_texts_in_parallel(pages: &mut [PageLayout], visit: impl Fn(&mut RichText) + Sync) {
-    if pages.len() < MIN_PARALLEL_PAGE_COUNT {
-        visit_texts(pages, visit);
-    } else {
-        pages.par_iter_mut().for_each(|page| visit_texts(std::slice::from_mut(page), &visit));
-    }
+fn visit_texts(pages: &mut [PageLayout], visit: impl Fn(&mut RichText) + Sync) {
+    iterate_pages_mut(pages).for_each(|page| visit_page_texts(page, &visit));
 }
 
-fn visit_texts(pages: &mut [PageLayout], mut visit: impl FnMut(&mut RichText)) {
-    for element in pages.iter_mut().flat_map(|page| &mut page.elements) {
+fn visit_page_texts(page: &mut PageLayout, mut visit: impl FnMut(&mut RichText)) {
+    for element in &mut page.elements {
         match &mut element.content {
             Content::Paragraph(paragraph) => visit(&mut paragraph.text),
             Content::Table { table, .. } => table.rows.iter_mut().flatten().for_each(&mut visit),

@@ -85,7 +85,7 @@ fn build_elements(
 ) -> Vec<Element> {
     let page = page_lines.page;
     let body_font = find_body_font(
-        page_lines.lines.iter().map(|line| (&line.font, line.words.len())),
+        page_lines.lines.iter().map(|line| (line.font, line.words.len())).collect(),
         PROSE_SIZE_QUANTILE,
     );
     let em = body_font.size;

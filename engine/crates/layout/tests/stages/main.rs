@@ -7,6 +7,7 @@ mod headings;
 mod hyphens;
 mod lines;
 mod lists;
+mod long_documents;
 mod paragraphs;
 mod properties;
 mod reading_order;

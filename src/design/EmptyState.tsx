@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { useFontScale } from './fontScale';
 import type { IconGlyph } from './Icon';
 import { IconTile } from './IconTile';
+import { ScrollColumn } from './Screen';
 import { Text } from './Text';
 import type { Tone } from './tokens';
 
@@ -32,6 +33,19 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       </Text>
       {action && <Button label={action.label} onPress={action.onPress} containerStyle={styles.action} />}
     </View>
+  );
+}
+
+interface ScrollingEmptyStateProps extends EmptyStateProps {
+  bottomPadding?: number;
+}
+
+/** An `EmptyState` that fills the rest of a screen, and scrolls when large text overflows it. */
+export function ScrollingEmptyState({ bottomPadding, ...props }: ScrollingEmptyStateProps): ReactElement {
+  return (
+    <ScrollColumn bottomPadding={bottomPadding}>
+      <EmptyState {...props} />
+    </ScrollColumn>
   );
 }
 

@@ -2,8 +2,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { EmptyState } from '@/design/EmptyState';
-import { Screen, ScrollColumn } from '@/design/Screen';
+import { ScrollingEmptyState } from '@/design/EmptyState';
+import { Screen } from '@/design/Screen';
 import { useMessages } from '@/i18n';
 import { useServices } from '@/services/services';
 import { openStorage, StorageContext, type Storage } from '@/storage/storage';
@@ -32,15 +32,13 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactEle
   if (hasFailed) {
     return (
       <Screen>
-        <ScrollColumn>
-          <EmptyState
-            icon={WarningCircleIcon}
-            tone="error"
-            title={messages.startup.failedTitle}
-            message={messages.startup.failedMessage}
-            action={{ label: messages.common.retry, onPress: () => setHasFailed(false) }}
-          />
-        </ScrollColumn>
+        <ScrollingEmptyState
+          icon={WarningCircleIcon}
+          tone="error"
+          title={messages.startup.failedTitle}
+          message={messages.startup.failedMessage}
+          action={{ label: messages.common.retry, onPress: () => setHasFailed(false) }}
+        />
       </Screen>
     );
   }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/design/Button';
 import { Card } from '@/design/Card';
-import { EmptyState } from '@/design/EmptyState';
+import { ScrollingEmptyState } from '@/design/EmptyState';
 import { goBack } from '@/design/navigation';
 import { NavigationBar } from '@/design/NavigationBar';
 import { Notice } from '@/design/Notice';
@@ -75,14 +75,12 @@ export function BatchScreen(): ReactElement {
       {items.length > 0 ? (
         <BatchContent items={items} />
       ) : (
-        <ScrollColumn>
-          <EmptyState
-            icon={StackIcon}
-            title={messages.batch.emptyTitle}
-            message={messages.batch.emptyMessage}
-            action={{ label: messages.history.emptyAction, onPress: goBack }}
-          />
-        </ScrollColumn>
+        <ScrollingEmptyState
+          icon={StackIcon}
+          title={messages.batch.emptyTitle}
+          message={messages.batch.emptyMessage}
+          action={{ label: messages.history.emptyAction, onPress: goBack }}
+        />
       )}
     </Screen>
   );

@@ -8,12 +8,12 @@ import { useStore } from 'zustand';
 import { Button } from '@/design/Button';
 import { ButtonRow } from '@/design/ButtonRow';
 import { ConfirmDialog } from '@/design/ConfirmDialog';
-import { EmptyState } from '@/design/EmptyState';
+import { ScrollingEmptyState } from '@/design/EmptyState';
 import { PinnedRegion } from '@/design/fontScale';
 import { IconButton } from '@/design/IconButton';
 import { goBack } from '@/design/navigation';
 import { NavigationBar } from '@/design/NavigationBar';
-import { ContentColumn, Screen, ScreenFooter, ScrollColumn } from '@/design/Screen';
+import { ContentColumn, Screen, ScreenFooter } from '@/design/Screen';
 import { Spinner } from '@/design/Spinner';
 import { useDarkTheme } from '@/design/useDarkTheme';
 import { PermissionDeniedScreen } from '@/features/permissions/PermissionDeniedScreen';
@@ -78,14 +78,12 @@ export function CameraScreen(): ReactElement {
         </View>
       )}
       {!page && !isBusy && (
-        <ScrollColumn>
-          <EmptyState
-            icon={CameraIcon}
-            title={messages.emptyTitle}
-            message={messages.emptyMessage}
-            action={{ label: messages.takePhoto, onPress: addPage }}
-          />
-        </ScrollColumn>
+        <ScrollingEmptyState
+          icon={CameraIcon}
+          title={messages.emptyTitle}
+          message={messages.emptyMessage}
+          action={{ label: messages.takePhoto, onPress: addPage }}
+        />
       )}
       {leaveConfirmation.isConfirming && (
         <ConfirmDialog

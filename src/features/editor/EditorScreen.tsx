@@ -1,11 +1,11 @@
 import { FileDashedIcon } from 'phosphor-react-native/src/icons/FileDashed';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
-import { EmptyState } from '@/design/EmptyState';
+import { ScrollingEmptyState } from '@/design/EmptyState';
 import { PinnedRegion } from '@/design/fontScale';
 import { goBack } from '@/design/navigation';
 import { NavigationBar } from '@/design/NavigationBar';
-import { Screen, ScrollColumn } from '@/design/Screen';
+import { Screen } from '@/design/Screen';
 import { useMessages } from '@/i18n';
 import { DocumentEditor } from './components/DocumentEditor';
 import { LoadingOverlay } from './components/LoadingOverlay';
@@ -30,18 +30,16 @@ export function EditorScreen({ id }: { id: string }): ReactElement {
       {state.status === 'loading' ? (
         <LoadingOverlay />
       ) : (
-        <ScrollColumn>
-          <EmptyState
-            icon={state.status === 'missing' ? FileDashedIcon : WarningCircleIcon}
-            tone={state.status === 'missing' ? 'accent' : 'error'}
-            {...messages.editor.unavailable[state.status]}
-            action={
-              state.status === 'failed'
-                ? { label: messages.common.retry, onPress: state.retry }
-                : { label: messages.editor.goBack, onPress: goBack }
-            }
-          />
-        </ScrollColumn>
+        <ScrollingEmptyState
+          icon={state.status === 'missing' ? FileDashedIcon : WarningCircleIcon}
+          tone={state.status === 'missing' ? 'accent' : 'error'}
+          {...messages.editor.unavailable[state.status]}
+          action={
+            state.status === 'failed'
+              ? { label: messages.common.retry, onPress: state.retry }
+              : { label: messages.editor.goBack, onPress: goBack }
+          }
+        />
       )}
     </Screen>
   );

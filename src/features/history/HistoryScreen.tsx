@@ -6,11 +6,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
-import { EmptyState } from '@/design/EmptyState';
+import { ScrollingEmptyState } from '@/design/EmptyState';
 import { PinnedRegion } from '@/design/fontScale';
 import { Icon } from '@/design/Icon';
 import { IconButton } from '@/design/IconButton';
-import { ContentColumn, Screen, ScrollColumn } from '@/design/Screen';
+import { ContentColumn, Screen } from '@/design/Screen';
 import { ScreenTitle } from '@/design/ScreenTitle';
 import { SectionLabel } from '@/design/SectionLabel';
 import { useTabBarClearance } from '@/design/TabBar';
@@ -67,15 +67,14 @@ function SearchableHistory({ summaries }: { summaries: ExtractionSummary[] }): R
         </ContentColumn>
       </PinnedRegion>
       {hasNoResults ? (
-        <ScrollColumn bottomPadding={bottomPadding}>
-          <EmptyState
-            icon={MagnifyingGlassIcon}
-            tone="plain"
-            title={messages.noResultsTitle}
-            message={messages.noResultsMessage(query.trim())}
-            action={{ label: messages.showAll, onPress: clearQuery }}
-          />
-        </ScrollColumn>
+        <ScrollingEmptyState
+          icon={MagnifyingGlassIcon}
+          tone="plain"
+          title={messages.noResultsTitle}
+          message={messages.noResultsMessage(query.trim())}
+          action={{ label: messages.showAll, onPress: clearQuery }}
+          bottomPadding={bottomPadding}
+        />
       ) : (
         <HistoryList results={results} />
       )}
@@ -101,14 +100,13 @@ export function HistoryScreen(): ReactElement {
       {summaries.length > 0 ? (
         <SearchableHistory summaries={summaries} />
       ) : (
-        <ScrollColumn bottomPadding={bottomPadding}>
-          <EmptyState
-            icon={FilesIcon}
-            title={messages.history.emptyTitle}
-            message={messages.history.emptyMessage}
-            action={{ label: messages.history.emptyAction, onPress: () => router.navigate('/') }}
-          />
-        </ScrollColumn>
+        <ScrollingEmptyState
+          icon={FilesIcon}
+          title={messages.history.emptyTitle}
+          message={messages.history.emptyMessage}
+          action={{ label: messages.history.emptyAction, onPress: () => router.navigate('/') }}
+          bottomPadding={bottomPadding}
+        />
       )}
     </Screen>
   );

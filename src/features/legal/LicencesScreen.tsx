@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { Divider } from '@/design/DividedList';
-import { EmptyState } from '@/design/EmptyState';
+import { ScrollingEmptyState } from '@/design/EmptyState';
 import { Icon } from '@/design/Icon';
 import { ListRow } from '@/design/ListRow';
 import { NavigationBar } from '@/design/NavigationBar';
-import { ContentColumn, Screen, ScrollColumn } from '@/design/Screen';
+import { ContentColumn, Screen } from '@/design/Screen';
 import { Spinner } from '@/design/Spinner';
 import { Text } from '@/design/Text';
 import { useLoadedValue } from '@/design/useLoadedValue';
@@ -58,15 +58,13 @@ export function LicencesScreen(): ReactElement {
       <NavigationBar title={settings.licences} />
       {notices.status === 'loading' && <Spinner label={common.loading} />}
       {notices.status === 'failed' && (
-        <ScrollColumn>
-          <EmptyState
-            icon={WarningCircleIcon}
-            tone="error"
-            title={startup.crashTitle}
-            message={startup.crashMessage}
-            action={{ label: common.retry, onPress: notices.reload }}
-          />
-        </ScrollColumn>
+        <ScrollingEmptyState
+          icon={WarningCircleIcon}
+          tone="error"
+          title={startup.crashTitle}
+          message={startup.crashMessage}
+          action={{ label: common.retry, onPress: notices.reload }}
+        />
       )}
       {notices.status === 'loaded' && (
         <FlashList

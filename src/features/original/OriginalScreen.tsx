@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { FileDashedIcon } from 'phosphor-react-native/src/icons/FileDashed';
 import { useCallback, useState, type ReactElement } from 'react';
-import { EmptyState } from '@/design/EmptyState';
+import { ScrollingEmptyState } from '@/design/EmptyState';
 import { goBack } from '@/design/navigation';
 import { NavigationBar } from '@/design/NavigationBar';
-import { Screen, ScrollColumn } from '@/design/Screen';
+import { Screen } from '@/design/Screen';
 import { useLoadedValue } from '@/design/useLoadedValue';
 import { PasswordPrompt } from '@/features/extract/progress/PasswordPrompt';
 import { useExtractionLauncher } from '@/features/extract/useExtractionLauncher';
@@ -69,14 +69,12 @@ export function OriginalScreen(): ReactElement {
     <Screen>
       <NavigationBar title={messages.title} />
       {stored.status !== 'loading' && (
-        <ScrollColumn>
-          <EmptyState
-            icon={FileDashedIcon}
-            title={messages.missingTitle}
-            message={messages.missingMessage}
-            action={{ label: common.back, onPress: goBack }}
-          />
-        </ScrollColumn>
+        <ScrollingEmptyState
+          icon={FileDashedIcon}
+          title={messages.missingTitle}
+          message={messages.missingMessage}
+          action={{ label: common.back, onPress: goBack }}
+        />
       )}
     </Screen>
   );

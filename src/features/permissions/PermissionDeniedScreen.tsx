@@ -2,9 +2,9 @@ import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { AppState } from 'react-native';
-import { EmptyState } from '@/design/EmptyState';
+import { ScrollingEmptyState } from '@/design/EmptyState';
 import { NavigationBar } from '@/design/NavigationBar';
-import { Screen, ScrollColumn } from '@/design/Screen';
+import { Screen } from '@/design/Screen';
 import { useMessages } from '@/i18n';
 import { useServices } from '@/services/services';
 
@@ -34,14 +34,13 @@ export function PermissionDeniedScreen({ kind, onGranted }: PermissionDeniedScre
   return (
     <Screen>
       <NavigationBar />
-      <ScrollColumn bottomPadding={96}>
-        <EmptyState
-          icon={ICONS[kind]}
-          title={messages[kind].title}
-          message={messages[kind].message}
-          action={{ label: messages.openSettings, onPress: permissions.openSettings }}
-        />
-      </ScrollColumn>
+      <ScrollingEmptyState
+        icon={ICONS[kind]}
+        title={messages[kind].title}
+        message={messages[kind].message}
+        action={{ label: messages.openSettings, onPress: permissions.openSettings }}
+        bottomPadding={96}
+      />
     </Screen>
   );
 }

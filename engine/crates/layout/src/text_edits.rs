@@ -1,8 +1,8 @@
 //! Edits of rich text that keep its spans valid, above all the joining of wrapped lines.
 
-use plainleaf_model::{RichText, Span, TextStyle};
+use plainleaf_model::{RichText, Span, TextStyle, is_cjk};
 
-use crate::characters::{LINE_END_HYPHEN, is_cjk, is_hyphen};
+use crate::characters::{LINE_END_HYPHEN, is_hyphen};
 
 /// Words after a suspended hyphen, as in "pre- and post-war".
 const CONJUNCTIONS: [&str; 7] = ["and", "or", "und", "oder", "bzw.", "en", "og"];

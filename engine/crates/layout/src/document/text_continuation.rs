@@ -1,7 +1,9 @@
 //! Joins the parts of a paragraph or listing that a column break, a page break or a float divides.
 
+use plainleaf_model::is_cjk;
+
 use super::continuation::Transition;
-use crate::characters::{ends_sentence, ends_with_reference_label, is_cjk, is_hyphen, starts_lowercase};
+use crate::characters::{ends_sentence, ends_with_reference_label, is_hyphen, starts_lowercase};
 use crate::element::{Listing, MIN_INDENT_EM, Paragraph};
 use crate::marker::{MarkerKind, starts_with_caption_label};
 use crate::text_edits::append_wrapped;

@@ -1,12 +1,12 @@
 //! Classifies the break between each two lines of a stack: a wrap, a hard break, or a new paragraph.
 
-use plainleaf_model::{StructureRole, Word};
+use plainleaf_model::{StructureRole, Word, compute_median};
 
 use super::contents::is_contents_entry;
 use super::inline_text::MIN_SUPERSCRIPT_RISE_EM;
 use super::lines::Line;
 use super::stack_lines::{MAX_RAGGED_FRACTION, MIN_PROSE_WIDTH_EM, StackLines, is_centered, is_left_aligned};
-use super::stacks::{PITCH_TOLERANCE, find_median};
+use super::stacks::PITCH_TOLERANCE;
 use crate::characters::{continues_sentence, ends_sentence, is_checkbox, is_hyphen};
 use crate::element::MIN_INDENT_EM;
 use crate::marker::{MarkerKind, SHAPE_BULLET, is_bullet_glyph, starts_with_caption_label};
@@ -41,9 +41,8 @@ struct LinePair<'a> {
 
 /// Returns the break before each line of `stack`.
 pub fn classify_breaks(stack: &StackLines) -> Vec<Break> {
-    let mut pitches: Vec<f32> =
-        stack.lines.windows(2).map(|pair| pair[1].baseline - pair[0].baseline).collect();
-    let max_pitch = PITCH_TOLERANCE * find_median(&mut pitches).unwrap_or_default();
+    let pitches = stack.lines.windows(2).map(|pair| pair[1].baseline - pair[0].baseline);
+    let max_pitch = PITCH_TOLERANCE * compute_median(pitches).unwrap_or_default();
     let mut breaks = Vec::with_capacity(stack.lines.len());
     breaks.push(Break::Paragraph);
     let mut first = stack.lines[0];

@@ -1,10 +1,10 @@
 //! Joins words into rich text: spaces, superscripts, styles and links.
 
-use plainleaf_model::{PageContent, PageMethod, RichText, TextStyle, Word};
+use plainleaf_model::{PageContent, PageMethod, RichText, TextStyle, Word, is_cjk};
 
 use super::fragments::MAX_SCRIPT_SIZE_RATIO;
 use super::korean::continues_korean_word;
-use crate::characters::{convert_to_superscript, is_cjk};
+use crate::characters::convert_to_superscript;
 use crate::text_edits::prepare_wrap;
 
 /// The narrowest word space, in tightly justified text, is about a sixth of an em.

@@ -1,8 +1,6 @@
 //! Korean separates its words with spaces, but breaks lines between any two syllables, without a hyphen.
 
-use plainleaf_model::{PageContent, Word};
-
-use crate::characters::is_hangul;
+use plainleaf_model::{PageContent, Word, is_hangul};
 
 /// The line breaks among this many words before and after a break show how the producer writes them.
 const SAMPLE_WORD_COUNT: usize = 200;

@@ -1,8 +1,6 @@
 //! Sorts the regions of a page into reading order by cutting it recursively into sections and columns.
 
-use plainleaf_model::Rect;
-
-use super::stacks::find_median;
+use plainleaf_model::{Rect, compute_median};
 
 /// Columns are at least this far apart.
 const MIN_GUTTER_EM: f32 = 0.5;
@@ -117,10 +115,10 @@ impl ReadingOrder {
                 .find(|entry| label.vertical_overlap(entry) > MAX_ROW_OVERLAP_EM * self.em)?;
             Some(label.width().max(entry.width()) / label.width().min(entry.width()))
         };
-        let mut ratios: Vec<f32> = labels().filter_map(measure_width_ratio).collect();
+        let ratios: Vec<f32> = labels().filter_map(measure_width_ratio).collect();
         ratios.len() > 1
             && ratios.len() as f32 >= MIN_PAIRED_LABEL_SHARE * labels().count() as f32
-            && find_median(&mut ratios).is_some_and(|ratio| ratio >= MIN_LABEL_WIDTH_RATIO)
+            && compute_median(ratios).is_some_and(|ratio| ratio >= MIN_LABEL_WIDTH_RATIO)
     }
 
     /// `regions` is sorted from top to bottom.

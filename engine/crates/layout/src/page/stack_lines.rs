@@ -1,9 +1,9 @@
 //! Measures the lines of a stack: how much room each leaves, and whether the next word would have fitted there.
 
-use plainleaf_model::Rect;
+use plainleaf_model::{Rect, is_cjk};
 
 use super::lines::{Line, PageLines};
-use crate::characters::{continues_sentence, ends_sentence, is_cjk};
+use crate::characters::{continues_sentence, ends_sentence};
 use crate::element::MIN_INDENT_EM;
 
 /// The room that a word needs beyond its own width to be sure to fit: a space, and the slack of ragged setting.

@@ -1,6 +1,6 @@
 //! Groups lines into stacks: lines of one size, set one under another at the text's line spacing.
 
-use plainleaf_model::Rect;
+use plainleaf_model::{Rect, compute_median};
 
 use super::lines::Line;
 
@@ -83,7 +83,7 @@ fn find_line_above(lines: &[Line], index: usize) -> Option<usize> {
 
 /// Returns the median line spacing of the page's running text, or 0 when it has none.
 fn measure_page_pitch_em(lines: &[Line], above_indexes: &[Option<usize>]) -> f32 {
-    let mut pitches: Vec<f32> = lines
+    let pitches = lines
         .iter()
         .zip(above_indexes)
         .filter_map(|(line, above_index)| Some((&lines[(*above_index)?], line)))
@@ -91,13 +91,6 @@ fn measure_page_pitch_em(lines: &[Line], above_indexes: &[Option<usize>]) -> f32
             above.font.has_size_of(&line.font)
                 && above.bounds.width() >= MIN_RUNNING_LINE_WIDTH_EM * above.font.size
         })
-        .map(|(above, line)| get_pitch_em(above, line))
-        .collect();
-    find_median(&mut pitches).unwrap_or(0.0)
-}
-
-/// Returns the lower median.
-pub fn find_median(values: &mut [f32]) -> Option<f32> {
-    let index = values.len().checked_sub(1)? / 2;
-    Some(*values.select_nth_unstable_by(index, f32::total_cmp).1)
+        .map(|(above, line)| get_pitch_em(above, line));
+    compute_median(pitches).unwrap_or(0.0)
 }

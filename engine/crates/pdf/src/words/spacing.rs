@@ -1,5 +1,7 @@
 //! Finds word boundaries. Many producers draw no spaces, so a boundary is a gap wider than the letter spacing.
 
+use plainleaf_model::is_cjk;
+
 use std::ops::RangeInclusive;
 
 use crate::glyph::{Glyph, Run};
@@ -109,7 +111,7 @@ fn is_tight(previous: &Glyph, next: &Glyph, run: &Run) -> bool {
 #[inline]
 fn is_word_gap(previous: &Glyph, next: &Glyph, run: &Run, min_word_gap: f32) -> bool {
     let gap = next.start - previous.end;
-    let is_between_ideographs = || is_ideograph(previous.character) && is_ideograph(next.character);
+    let is_between_ideographs = || is_cjk(previous.character) && is_cjk(next.character);
     gap > min_word_gap && (!is_between_ideographs() || gap > MIN_IDEOGRAPH_GAP * run.font_size)
 }
 
@@ -135,11 +137,4 @@ fn measure_letter_spacing(phrase: &[Glyph], font_size: f32) -> f32 {
     let median_index = (gaps.len() - 1) / 2;
     let median_gap = *gaps.select_nth_unstable_by(median_index, f32::total_cmp).1;
     if LETTER_SPACINGS.contains(&(median_gap / font_size)) { median_gap } else { 0.0 }
-}
-
-/// Includes kana and full-width punctuation. Korean separates its words with spaces.
-#[inline]
-pub fn is_ideograph(character: char) -> bool {
-    character >= '\u{3001}'
-        && matches!(character, '\u{3001}'..='\u{30FF}' | '\u{3400}'..='\u{9FFF}' | '\u{FF01}'..='\u{FF9F}' | '\u{20000}'..='\u{3FFFF}')
 }

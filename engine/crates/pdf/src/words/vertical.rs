@@ -1,6 +1,7 @@
 //! Vertical Chinese and Japanese that is drawn one upright glyph at a time, as browsers and word processors do.
 
-use super::spacing::is_ideograph;
+use plainleaf_model::is_cjk;
+
 use super::{ASCENT, DESCENT};
 use crate::glyph::{Frame, Glyph, PageGlyphs, Run};
 
@@ -14,9 +15,7 @@ const MIN_FIRST_COLUMN_LENGTH: usize = 4;
 /// Moves each column of stacked ideographs into a frame whose writing direction is downward.
 pub fn turn_vertical_columns(page_glyphs: &mut PageGlyphs) {
     let (mut start, mut min_length) = (0, MIN_FIRST_COLUMN_LENGTH);
-    while let Some(offset) =
-        page_glyphs.glyphs[start..].iter().position(|glyph| is_ideograph(glyph.character))
-    {
+    while let Some(offset) = page_glyphs.glyphs[start..].iter().position(|glyph| is_cjk(glyph.character)) {
         start += offset;
         let run = page_glyphs.runs[page_glyphs.glyphs[start].run_index as usize];
         let pairs = page_glyphs.glyphs[start..].windows(2);
@@ -36,7 +35,7 @@ pub fn turn_vertical_columns(page_glyphs: &mut PageGlyphs) {
 
 fn is_stacked(previous: &Glyph, next: &Glyph, run: &Run) -> bool {
     run.frame == Frame::UPRIGHT
-        && is_ideograph(next.character)
+        && is_cjk(next.character)
         && (next.start - previous.start).abs() <= MAX_COLUMN_JITTER * run.font_size
         && GLYPH_PITCHES.contains(&((next.baseline - previous.baseline) / run.font_size))
 }

@@ -25,6 +25,11 @@ pub fn is_checkbox(character: char) -> bool {
     matches!(character, '☐' | '☑' | '☒')
 }
 
+/// The signs that make a line a formula: equalities, inequalities, set relations and arrows.
+pub fn is_relation(character: char) -> bool {
+    matches!(character, '=' | '≠' | '≈' | '≡' | '≅' | '≤' | '≥' | '∈' | '⊂' | '⊆' | '→' | '↦' | '⇒' | '⇔')
+}
+
 pub fn is_superscript_digit(character: char) -> bool {
     SUPERSCRIPT_DIGITS.contains(&character)
 }

@@ -50,12 +50,10 @@ impl Marker {
 /// Stands for a bullet that is a shape, and so is not in the text.
 pub const SHAPE_BULLET: char = '\u{fffc}';
 
-/// Words that start a caption when a number follows.
-const CAPTION_LABELS: [&str; 26] = [
+/// Words that start the caption of a picture when a number follows.
+const FIGURE_LABELS: [&str; 17] = [
     "figure",
     "fig",
-    "table",
-    "tab",
     "chart",
     "graph",
     "diagram",
@@ -64,21 +62,20 @@ const CAPTION_LABELS: [&str; 26] = [
     "photo",
     "image",
     "map",
-    "listing",
     "scheme",
     "illustration",
     "abbildung",
     "abb",
-    "tabelle",
-    "tableau",
     "figura",
-    "tabla",
-    "tabella",
     "рис",
-    "таблица",
     "그림",
-    "표",
 ];
+/// Words that start the caption of a table or listing when a number follows.
+const TABLE_LABELS: [&str; 9] =
+    ["table", "tab", "listing", "tabelle", "tableau", "tabla", "tabella", "таблица", "표"];
+
+/// Words that start a note under a table or figure.
+const NOTE_WORDS: [&str; 4] = ["source:", "sources:", "note:", "notes:"];
 
 /// Words that name a division of a book when a number follows.
 const DIVISION_LABELS: [&str; 12] = [
@@ -180,17 +177,37 @@ pub fn is_division_label(text: &str) -> bool {
     })
 }
 
+/// Whether `text` is only "(3)" or "(2.1)".
+pub fn is_equation_number(text: &str) -> bool {
+    text.strip_prefix('(').and_then(|rest| rest.strip_suffix(')')).and_then(parse_section_depth).is_some()
+}
+
 /// Whether `text` starts like "Figure 3" or "TABLE IV".
 pub fn starts_with_caption_label(text: &str) -> bool {
+    read_numbered_label(text)
+        .is_some_and(|label| FIGURE_LABELS.iter().chain(&TABLE_LABELS).any(|known| *known == label))
+}
+
+pub fn starts_with_figure_label(text: &str) -> bool {
+    read_numbered_label(text).is_some_and(|label| FIGURE_LABELS.contains(&label.as_str()))
+}
+
+pub fn starts_with_note_word(text: &str) -> bool {
+    let first_word = text.split([' ', '\n']).next().unwrap_or_default();
+    NOTE_WORDS.iter().any(|word| word.eq_ignore_ascii_case(first_word))
+}
+
+/// Returns the first word of `text` in lowercase, if a number follows it.
+fn read_numbered_label(text: &str) -> Option<String> {
     let label_end = text.find(|character: char| !character.is_alphabetic()).unwrap_or(text.len());
     let (label, rest) = text.split_at(label_end);
     if !rest.trim_start_matches(['.', ' ']).starts_with(|first: char| !first.is_lowercase()) {
-        return false;
+        return None;
     }
     let number = rest.trim_start_matches(['.', ' ']).split([' ', '\n', ':']).next().unwrap_or_default();
     let is_number = number.chars().take(5).any(|character| character.is_ascii_digit())
         || parse_roman_numeral(number.trim_end_matches('.')).is_some();
-    is_number && CAPTION_LABELS.contains(&label.to_lowercase().as_str())
+    is_number.then(|| label.to_lowercase())
 }
 
 #[cfg(test)]

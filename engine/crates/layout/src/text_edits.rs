@@ -57,7 +57,7 @@ pub fn append_wrapped(text: &mut RichText, next: RichText) {
     append_text(text, next);
 }
 
-fn append_text(text: &mut RichText, next: RichText) {
+pub fn append_text(text: &mut RichText, next: RichText) {
     let offset = text.text.len();
     text.text.push_str(&next.text);
     for span in next.spans {

@@ -3,6 +3,7 @@
 use std::cmp::Reverse;
 use std::collections::HashMap;
 
+use super::heading_rules::is_display_size;
 use super::headings::Heading;
 use crate::element::{Content, PageLayout};
 
@@ -27,15 +28,22 @@ struct Rank {
 }
 
 pub fn assign_levels(pages: &mut [PageLayout], headings: &[Heading]) {
-    let title_index = find_title(headings);
-    let sections: Vec<&Heading> = headings
-        .iter()
-        .enumerate()
-        .filter(|(index, _)| Some(*index) != title_index)
-        .map(|(_, heading)| heading)
-        .collect();
-    let title = title_index.map(|index| (&headings[index], TITLE_LEVEL));
-    for (heading, level) in sections.iter().copied().zip(compute_section_levels(&sections)).chain(title) {
+    let title = find_title(headings).map(|index| &headings[index]);
+    let get_text = |heading: &Heading| {
+        pages[heading.page_index].elements[heading.element_index]
+            .as_paragraph()
+            .map(|paragraph| &paragraph.text.text)
+    };
+    // Each invoice or letter of a batch repeats the title, and can be scaled to fit its page.
+    let (titles, sections): (Vec<&Heading>, Vec<&Heading>) = headings.iter().partition(|heading| {
+        title.is_some_and(|title| {
+            title.font.id == heading.font.id
+                && !is_display_size(&title.font, &heading.font)
+                && get_text(title) == get_text(heading)
+        })
+    });
+    let titles = titles.into_iter().map(|title| (title, TITLE_LEVEL));
+    for (heading, level) in sections.iter().copied().zip(compute_section_levels(&sections)).chain(titles) {
         if let Content::Paragraph(paragraph) =
             &mut pages[heading.page_index].elements[heading.element_index].content
         {

@@ -4,7 +4,7 @@ use plainleaf_model::StructureRole;
 
 use crate::characters::{count_letters, get_final_character, starts_lowercase};
 use crate::element::Paragraph;
-use crate::marker::{parse_section_depth, starts_with_caption_label};
+use crate::marker::{parse_section_depth, starts_with_caption_label, starts_with_note_word};
 
 /// A heading is a phrase. Only display sizes wrap it over more than three lines.
 pub const MAX_LINE_COUNT: u32 = 4;
@@ -19,8 +19,6 @@ const MIN_REAL_WORD_LENGTH: usize = 4;
 const MIN_TELEPHONE_DIGIT_COUNT: usize = 9;
 /// A postal code is longer than a year.
 const MIN_POSTAL_CODE_LENGTH: usize = 5;
-/// Words that start a note under a table or figure.
-const NOTE_LABELS: [&str; 4] = ["source:", "sources:", "note:", "notes:"];
 /// Symbols that start a note.
 const NOTE_SYMBOLS: [char; 3] = ['*', '†', '‡'];
 
@@ -46,7 +44,7 @@ pub fn is_caption(paragraph: &Paragraph) -> bool {
     starts_with_caption_label(&paragraph.text.text)
         || paragraph.role == Some(StructureRole::Caption)
         || (paragraph.text.text.starts_with(NOTE_SYMBOLS) && ends_clause(&paragraph.text.text))
-        || NOTE_LABELS.iter().any(|label| paragraph.get_first_word().eq_ignore_ascii_case(label))
+        || starts_with_note_word(&paragraph.text.text)
 }
 
 /// Whether `text` is a block of lines with a postal code or a telephone number, as under a letterhead.

@@ -3,9 +3,9 @@
 use plainleaf_model::is_cjk;
 
 use super::continuation::Transition;
-use crate::characters::{ends_sentence, ends_with_reference_label, is_hyphen, starts_lowercase};
+use crate::characters::{ends_sentence, ends_with_reference_label, is_hyphen, is_relation, starts_lowercase};
 use crate::element::{Listing, MIN_INDENT_EM, Paragraph};
-use crate::marker::{MarkerKind, starts_with_caption_label};
+use crate::marker::{MarkerKind, is_equation_number, starts_with_caption_label};
 use crate::text_edits::append_wrapped;
 
 /// Ragged text can leave this much more room than the next word needs.
@@ -42,9 +42,18 @@ fn is_compatible(first: &Paragraph, second: &Paragraph) -> bool {
     first.last_line_room <= second.first_word_width + MAX_RAGGED_SLACK_EM * second.font.size
         && is_running_text(first)
         && is_running_text(second)
+        && !is_numbered_formula(first)
         && (second.marker.is_none() || starts_with_cited_number(second))
         && first.font.has_size_of(&second.font)
         && !starts_with_caption_label(&second.text.text)
+}
+
+/// An equation number fills the line, although the formula does not.
+fn is_numbered_formula(paragraph: &Paragraph) -> bool {
+    let text = &paragraph.text.text;
+    paragraph.line_count == 1
+        && text.rsplit(' ').next().is_some_and(is_equation_number)
+        && text.contains(is_relation)
 }
 
 /// A clause starts with a capital after its number. A lowercase word follows a number in a sentence: "3.2 of the Act".

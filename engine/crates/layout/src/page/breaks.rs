@@ -3,6 +3,7 @@
 use plainleaf_model::{StructureRole, Word, compute_median};
 
 use super::contents::is_contents_entry;
+use super::formulas::is_equation;
 use super::inline_text::MIN_SUPERSCRIPT_RISE_EM;
 use super::lines::Line;
 use super::stack_lines::{MAX_RAGGED_FRACTION, MIN_PROSE_WIDTH_EM, StackLines, is_centered, is_left_aligned};
@@ -119,6 +120,9 @@ impl LinePair<'_> {
         let is_boundary = is_forced || ends_sentence(self.ending);
         if self.starts_list_item(is_boundary || is_spaced) {
             return Break::Paragraph;
+        }
+        if is_equation(stack.page_lines, previous) && is_equation(stack.page_lines, line) {
+            return Break::Hard;
         }
         let is_word_divided =
             self.ending.strip_suffix(is_hyphen).is_some_and(|head| head.ends_with(char::is_alphabetic));

@@ -5,6 +5,8 @@ use plainleaf_model::{PageContent, Rect, ShapeKind};
 use super::lines::PageLines;
 use super::reading_order::{Region, get_extent};
 
+/// A chart's labels are a few words long. Wider text over a drawing is running text on a background.
+pub const MAX_LABEL_WIDTH_EM: f32 = 16.0;
 /// The parts of one drawing lie within about two text lines of each other, in points.
 const MAX_PART_DISTANCE: f32 = 20.0;
 /// Tick labels stand within a line of their axis, in points.

@@ -14,7 +14,7 @@ const MAX_SCRIPT_BACKTRACK_EM: f32 = 5.0;
 const MAX_OPERATOR_OFFSET_EM: f32 = 1.5;
 const LARGE_OPERATORS: [char; 7] = ['∑', '∏', '∫', '∮', '⋃', '⋂', '√'];
 /// Words within this distance share a baseline, allowing for OCR jitter.
-const BASELINE_TOLERANCE_EM: f32 = 0.25;
+pub const BASELINE_TOLERANCE_EM: f32 = 0.25;
 /// Second-level scripts are half the text size. A larger ratio is a drop cap or unrelated display text.
 pub const MAX_SIZE_RATIO: f32 = 2.2;
 /// A word smaller than this fraction of its line is a script, and does not move the baseline.

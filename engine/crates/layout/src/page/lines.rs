@@ -6,6 +6,7 @@ use plainleaf_model::{PageContent, Rect, Word};
 
 use super::direction::{PageDirection, sort_logically};
 use super::font::measure_font;
+use super::formulas::join_stacked_parts;
 use super::fragments::{Fragment, build_fragments};
 use super::neighbors::{MAX_LABEL_GAP_EM, is_label, link_fragments};
 use crate::element::Font;
@@ -43,7 +44,7 @@ pub struct PageLines<'a> {
 
 impl<'a> PageLines<'a> {
     pub fn build(page: &'a PageContent, is_excluded: &[bool], direction: PageDirection) -> Self {
-        let mut fragments = build_fragments(page, is_excluded);
+        let mut fragments = join_stacked_parts(page, build_fragments(page, is_excluded));
         fragments.sort_by(|first, second| first.baseline.total_cmp(&second.baseline));
         let next_indexes = link_fragments(page, &fragments);
         let mut is_line_start = vec![true; fragments.len()];

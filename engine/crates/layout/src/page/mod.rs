@@ -5,8 +5,11 @@ mod checkboxes;
 mod code;
 mod contents;
 mod direction;
+mod figure_labels;
 mod figures;
 mod font;
+mod formulas;
+mod fractions;
 mod fragments;
 mod gutters;
 mod inline_text;
@@ -36,9 +39,6 @@ use self::stacks::Stack;
 use crate::body_font::{PROSE_SIZE_QUANTILE, find_body_font};
 use crate::element::{Content, Element, Font, PageLayout, Zone};
 
-/// A chart's labels are a few words long. Wider text over a drawing is running text on a background.
-const MAX_LABEL_WIDTH_EM: f32 = 16.0;
-
 /// What a [`Region`] stands for.
 enum Source {
     Stack(Stack),
@@ -53,6 +53,8 @@ pub fn analyze_page(content: &PageContent) -> PageLayout {
     let direction = direction::detect_page_direction(&content.text);
     let with_checkboxes = checkboxes::insert_checkboxes(content);
     let content = with_checkboxes.as_ref().unwrap_or(content);
+    let with_flat_fractions = fractions::flatten_fractions(content);
+    let content = with_flat_fractions.as_ref().unwrap_or(content);
     let tables = find_tables(content);
     let mut is_in_table = vec![false; content.words.len()];
     for &word_index in
@@ -122,7 +124,9 @@ fn build_elements(
             margins::move_footnotes(&mut elements[start..], &body_font, page.height);
         }
     }
+    formulas::join_formula_lines(&mut elements);
     tick_labels::join_tick_labels(&mut elements);
+    figure_labels::join_figure_labels(&mut elements, page_lines, &body_font);
     elements.shrink_to_fit();
     elements
 }
@@ -168,7 +172,7 @@ impl ElementBuilder<'_> {
         match source {
             Source::Stack(stack) => {
                 let lines = stack.line_indexes.iter().map(|&index| &page_lines.lines[index]).collect();
-                let is_label = bounds.width() <= MAX_LABEL_WIDTH_EM * self.body_font.size
+                let is_label = bounds.width() <= figures::MAX_LABEL_WIDTH_EM * self.body_font.size
                     && self.figures.iter().any(|figure| figure.contains_center_of(&bounds));
                 let zone = if is_label && zone == Zone::Body { Zone::Figure } else { zone };
                 let stack = StackLines::new(

@@ -2,11 +2,12 @@
 
 use std::cmp::Ordering;
 
-use plainleaf_model::{PageContent, Rect};
+use plainleaf_model::{PageContent, Rect, Shape, ShapeKind};
 
 use super::font::measure_font;
 use super::fragments::{Fragment, MAX_SCRIPT_SIZE_RATIO, MAX_SIZE_RATIO, MAX_WORD_GAP_EM};
 use super::gutters::{ALIGNMENT_TOLERANCE_EM, Gap, MIN_ALIGNED_LINE_COUNT, find_gutters};
+use super::lines::MIN_TAB_GAP_EM;
 use super::stack_lines::MIN_PROSE_WIDTH_EM;
 use crate::characters::{is_checkbox, parse_page_number};
 use crate::marker::{parse_marker, parse_section_depth};
@@ -57,7 +58,8 @@ pub fn link_fragments(page: &PageContent, fragments: &[Fragment]) -> Vec<Option<
             || is_label()
             || ((is_drawn_in_sequence || is_field_value())
                 && !is_gutter()
-                && !follows_side_heading(page, fragments, gap))
+                && !follows_side_heading(page, fragments, gap)
+                && !separates_banners(page, fragments, gap))
         {
             next_indexes[gap.left_index] = Some(gap.right_index);
             has_previous[gap.right_index] = true;
@@ -85,6 +87,24 @@ fn follows_side_heading(page: &PageContent, fragments: &[Fragment], gap: &Gap) -
     };
     ((heading_font.is_bold && !text_font.is_bold) || heading_font.is_larger_than(&text_font))
         && fragments[gap.right_index..].iter().take(MAX_CANDIDATE_COUNT).any(is_second_line)
+}
+
+/// Whether `gap` lies between two bold titles, each on a shaded banner of its own.
+fn separates_banners(page: &PageContent, fragments: &[Fragment], gap: &Gap) -> bool {
+    let find_banner = |index: usize| {
+        let title =
+            Some(&fragments[index]).filter(|title| page.words[title.words.start as usize].style.is_bold)?;
+        let is_banner = |shape: &&Shape| {
+            matches!(shape.kind, ShapeKind::FilledRectangle { color } if color != 0xff_ffff)
+                && shape.bounds.contains_center_of(&title.bounds)
+        };
+        page.shapes.iter().take(MAX_CANDIDATE_COUNT).rfind(is_banner).map(|banner| banner.bounds)
+    };
+    // The shaded cells of a row touch.
+    gap.bounds.width() > MIN_TAB_GAP_EM * gap.em
+        && find_banner(gap.left_index)
+            .zip(find_banner(gap.right_index))
+            .is_some_and(|(left, right)| right.left - left.right > gap.em)
 }
 
 fn find_gaps(fragments: &[Fragment]) -> Vec<Gap> {

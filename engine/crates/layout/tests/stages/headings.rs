@@ -248,3 +248,20 @@ fn the_title_can_follow_the_headings_of_a_sidebar() {
         ["## Contact", "## Skills", "## Languages", "# Harbour Pilot"]
     );
 }
+
+#[test]
+fn a_title_that_each_letter_of_a_batch_repeats_keeps_its_level() {
+    let create_letter = |title_size: f32| {
+        TestPage::new()
+            .with_bold_font(title_size)
+            .draw_text(130.0, 150.0, "Zava Repair")
+            .with_bold_font(13.0)
+            .draw_text(LEFT, 200.0, "Estimate")
+            .draw_prose(220.0)
+    };
+    let letter = format!("# Zava Repair\n\n## Estimate\n\n{}", get_prose());
+    assert_eq!(
+        convert_to_markdown([create_letter(18.0), create_letter(20.0)]),
+        format!("{letter}\n\n{letter}")
+    );
+}

@@ -121,3 +121,24 @@ fn a_superscript_directly_follows_a_subscript() {
         .draw_text(LEFT + 24.0, 200.0, "falls");
     assert_eq!(page.into_markdown(), "HCO3⁻ falls");
 }
+
+fn convert_banner_titles(second_banner_left: f32) -> String {
+    let shading = ShapeKind::FilledRectangle { color: 0 };
+    TestPage::new()
+        .draw_shape(shading, Rect::new(72.0, 290.0, 250.0, 304.0))
+        .draw_shape(shading, Rect::new(second_banner_left, 290.0, 480.0, 304.0))
+        .with_bold_font(10.0)
+        .draw_text(130.0, 300.0, "Customer")
+        .draw_text(360.0, 300.0, "Vehicle")
+        .into_markdown()
+}
+
+#[test]
+fn titles_on_separate_banners_stay_apart() {
+    assert_eq!(convert_banner_titles(300.0), "**Customer**\n\n**Vehicle**");
+}
+
+#[test]
+fn titles_in_adjoining_shaded_cells_form_one_line() {
+    assert_eq!(convert_banner_titles(250.0), "**Customer Vehicle**");
+}

@@ -2,6 +2,8 @@
 
 mod code;
 mod continuation;
+mod figure_labels;
+mod formulas;
 mod furniture;
 mod headings;
 mod hyphens;

@@ -9,7 +9,7 @@ use proptest::sample::select;
 use proptest::test_runner::RngSeed;
 
 /// Words that trigger the rules for lists, hyphens, captions, page numbers and scripts. `@` becomes a unique name.
-const PATTERNS: [&str; 20] = [
+const PATTERNS: [&str; 22] = [
     "@",
     "@",
     "@",
@@ -29,6 +29,8 @@ const PATTERNS: [&str; 20] = [
     "7",
     "T",
     "Figure",
+    "=",
+    "(",
     "....",
 ];
 const EXTREME_COORDINATES: [f32; 6] = [0.0, -1.0e9, 1.0e9, 1.0e-9, f32::MAX, f32::MIN];

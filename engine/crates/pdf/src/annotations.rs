@@ -159,6 +159,16 @@ fn find_field_entry<'a>(widget: &Dict<'a>, key: &str) -> Option<Object<'a>> {
         .find_map(|field| field.get(key))
 }
 
+/// A list box with several selected options has an array of strings.
 fn read_text(value: Option<Object>) -> Option<String> {
-    Some(decode_text_string(&value?.into_string()?))
+    match value? {
+        Object::Array(options) => Some(
+            options
+                .iter::<PdfString>()
+                .map(|option| decode_text_string(&option))
+                .collect::<Vec<_>>()
+                .join(", "),
+        ),
+        value => Some(decode_text_string(&value.into_string()?)),
+    }
 }

@@ -15,7 +15,9 @@ const RIGHT_TO_LEFT_MARK_OFFSET: f32 = 0.15;
 /// Moves each mark behind its letter and composes the two where Unicode has one character for them.
 pub fn attach_marks(page_glyphs: &mut PageGlyphs) {
     let PageGlyphs { glyphs, runs, .. } = page_glyphs;
-    let Some(first_index) = glyphs.iter().position(|glyph| get_combining_form(glyph.character).is_some())
+    let Some(first_index) = glyphs
+        .iter()
+        .position(|glyph| get_combining_form(glyph.character).is_some() || glyph.character == '∈')
     else {
         return;
     };
@@ -46,6 +48,10 @@ pub fn attach_marks(page_glyphs: &mut PageGlyphs) {
                 continue;
             }
         }
+        if let Some(slash) = glyphs[..length].last_mut().filter(|previous| is_struck_out(&glyph, previous)) {
+            *slash = Glyph { character: '∉', follows_space: slash.follows_space, ..glyph };
+            continue;
+        }
         let follows_space = glyph.follows_space | std::mem::take(&mut has_early_space);
         glyphs[length] = Glyph { follows_space, ..glyph };
         length += 1;
@@ -54,6 +60,12 @@ pub fn attach_marks(page_glyphs: &mut PageGlyphs) {
         }
     }
     glyphs.truncate(length);
+}
+
+/// TeX draws "∉" as an ordinary slash and then "∈" in the same place.
+fn is_struck_out(glyph: &Glyph, previous: &Glyph) -> bool {
+    (previous.character, glyph.character) == ('/', '∈')
+        && (glyph.start..glyph.end).contains(&previous.start.midpoint(previous.end))
 }
 
 /// Adds `mark` to the glyph at `length - 1`, and returns the new length.

@@ -75,3 +75,9 @@ fn a_text_box_is_read() {
     let entries = "/Subtype /FreeText /Rect [200 600 400 640] /Contents (Signed in\\rLisbon)";
     assert_eq!(read_annotation_text(PdfBuilder::default(), entries), "Signed in Lisbon");
 }
+
+#[test]
+fn a_list_box_without_an_appearance_shows_each_selected_option() {
+    let entries = format!("{FIELD} /FT /Ch /V [(Email) (Post)]");
+    assert_eq!(read_annotation_text(PdfBuilder::default(), &entries), "Email, Post");
+}

@@ -103,6 +103,12 @@ fn a_combining_mark_is_composed_with_the_letter_before_it() {
 }
 
 #[test]
+fn a_slash_through_an_element_sign_negates_it() {
+    let operators = format!("[{} 500 {}] TJ", encode_utf16("x /"), encode_utf16("∈ A"));
+    assert_eq!(read_unicode_text("", &operators), "x ∉ A");
+}
+
+#[test]
 fn a_caret_between_letters_stays_a_caret() {
     assert_eq!(read_text(&show_text("a^b")), "a^b");
 }

@@ -34,12 +34,14 @@ pub fn is_superscript_digit(character: char) -> bool {
     SUPERSCRIPT_DIGITS.contains(&character)
 }
 
-/// Returns the superscript form of a digit or sign.
+/// Returns the superscript form of a digit, sign or parenthesis.
 pub fn convert_to_superscript(character: char) -> Option<char> {
     match character {
         '-' | '−' | '–' => Some('⁻'),
         '+' => Some('⁺'),
         ',' => Some(','),
+        '(' => Some('⁽'),
+        ')' => Some('⁾'),
         _ => character.to_digit(10).map(|digit| SUPERSCRIPT_DIGITS[digit as usize]),
     }
 }
@@ -47,7 +49,7 @@ pub fn convert_to_superscript(character: char) -> Option<char> {
 /// Returns the last character before closing quotes, brackets and note references.
 pub fn get_final_character(text: &str) -> Option<char> {
     text.chars().rev().find(|&character| {
-        !matches!(character, '"' | '\'' | '”' | '’' | '»' | ')' | ']' | '」' | '』' | '）' | ' ')
+        !matches!(character, '"' | '\'' | '”' | '’' | '»' | ')' | ']' | '」' | '』' | '）' | '⁽' | '⁾' | ' ')
             && !is_superscript_digit(character)
     })
 }

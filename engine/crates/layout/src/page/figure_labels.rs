@@ -27,6 +27,10 @@ const MAX_FIGURE_COUNT: usize = 32;
 pub fn join_figure_labels(elements: &mut Vec<Element>, page_lines: &PageLines, body_font: &Font) {
     let (mut start, mut figure_count) = (0, 0);
     while start < elements.len() && figure_count < MAX_FIGURE_COUNT {
+        // The value of a bar stays with its name, also when that is too long for a label.
+        if start > 0 && is_value_beside(&elements[start], &elements[start - 1].bounds) {
+            start += 1;
+        }
         let count = elements[start..].iter().take_while(|element| has_label_form(element, body_font)).count();
         let mut end = start + count;
         if count >= MIN_LABEL_COUNT && !page_lines.page.shapes.is_empty() {
@@ -52,7 +56,10 @@ fn has_label_form(element: &Element, body_font: &Font) -> bool {
     if text.len() > MAX_LABEL_LENGTH || !matches!(element.zone, Zone::Body | Zone::Figure) {
         return false;
     }
-    let is_short = element.bounds.width() <= MAX_LABEL_WIDTH_EM * body_font.size || paragraph.has_tab_gap;
+    // The name of a bar can be long, but is then in small regular type.
+    let is_short = element.bounds.width() <= MAX_LABEL_WIDTH_EM * body_font.size
+        || paragraph.has_tab_gap
+        || (body_font.is_larger_than(font) && !font.is_bold);
     let is_title = font.is_larger_than(body_font)
         || (font.is_bold && !body_font.is_bold && font.has_size_of(body_font))
         || matches!(paragraph.role, Some(StructureRole::Title | StructureRole::Heading(_)));
@@ -60,22 +67,31 @@ fn has_label_form(element: &Element, body_font: &Font) -> bool {
     let is_list_item = paragraph.marker.is_some_and(|marker| {
         !matches!(marker.kind, MarkerKind::Bullet(SHAPE_BULLET) | MarkerKind::Multilevel { .. })
     });
-    let is_phrase = is_short
-        && !is_title
-        && !paragraph.is_contents_entry
-        && !(ends_sentence(text) && text.contains(char::is_alphabetic))
-        && !text.contains(is_checkbox)
-        && !starts_with_caption_label(text)
-        && !starts_with_note_word(text);
+    let is_phrase = is_short && !is_title && !has_other_role(paragraph);
     // A prominent digit or two number a chapter or a step, and a leader belongs to an index.
     let is_number_row =
         text.len() > 2 && is_value(paragraph) && text.contains(char::is_numeric) && !text.contains("..");
     !is_list_item && (is_phrase || is_number_row)
 }
 
+fn has_other_role(paragraph: &Paragraph) -> bool {
+    let text = &paragraph.text.text;
+    paragraph.is_contents_entry
+        || (ends_sentence(text) && text.contains(char::is_alphabetic))
+        || text.contains(is_checkbox)
+        || starts_with_caption_label(text)
+        || starts_with_note_word(text)
+}
+
 /// Whether `paragraph` has only numbers, with one letter at most for a unit or a variable.
 fn is_value(paragraph: &Paragraph) -> bool {
     count_letters(&paragraph.text.text) <= 1
+}
+
+fn is_value_beside(element: &Element, name: &Rect) -> bool {
+    element.bounds.left > name.right
+        && element.bounds.vertical_overlap(name) > 0.0
+        && element.as_paragraph().is_some_and(is_value)
 }
 
 fn is_figure_caption(element: &Element) -> bool {
@@ -137,13 +153,14 @@ fn append_labels(first: &mut Element, later_labels: impl Iterator<Item = Element
     let Content::Paragraph(joined) = &mut first.content else { return };
     let is_phrase = |label: &Paragraph| label.text.text.contains([' ', '\n']) && !is_value(label);
     let (mut previous_bounds, mut follows_phrase) = (first.bounds, is_phrase(joined));
-    for Element { bounds, content, .. } in later_labels {
-        let Content::Paragraph(label) = content else { continue };
-        let is_value_of_phrase =
-            follows_phrase && is_value(&label) && bounds.vertical_overlap(&previous_bounds) > 0.0;
-        let needs_semicolon = (follows_phrase || is_phrase(&label)) && !is_value_of_phrase;
+    let mut follows_name = !is_value(joined);
+    for element in later_labels {
+        let completes_name = follows_name && is_value_beside(&element, &previous_bounds);
+        let Element { bounds, content: Content::Paragraph(label), .. } = element else { continue };
+        let needs_semicolon = (follows_phrase || is_phrase(&label)) && !completes_name;
         joined.text.text.push_str(if needs_semicolon { "; " } else { " " });
-        (previous_bounds, follows_phrase) = (bounds, is_value_of_phrase || is_phrase(&label));
+        (previous_bounds, follows_phrase) = (bounds, completes_name || is_phrase(&label));
+        follows_name = !is_value(&label);
         joined.line_count += label.line_count;
         append_text(&mut joined.text, label.text);
         first.bounds = first.bounds.union(&bounds);

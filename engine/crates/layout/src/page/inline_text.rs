@@ -131,10 +131,13 @@ impl<'a> TextBuilder<'a> {
             && self.page.method == PageMethod::Text
             && !self.page.is_text_invisible
             && word.quarter_turns == 0
-            && self
-                .page
-                .get_word_text(word)
-                .chars()
-                .all(|character| convert_to_superscript(character).is_some())
+            && has_superscript_form(self.page.get_word_text(word))
     }
+}
+
+/// Parentheses are raised only with their number, as in the note reference "1)".
+fn has_superscript_form(text: &str) -> bool {
+    text.chars().all(|character| convert_to_superscript(character).is_some())
+        && (!text.contains(['(', ')'])
+            || (text.ends_with(')') && text.contains(|character: char| character.is_ascii_digit())))
 }

@@ -71,6 +71,8 @@ fn is_drawn_within_body(band: &[Region], rest: &[Region], page_height: f32) -> b
 
 /// Moves the footnotes of every column behind the other `elements`, so that they do not interrupt the text.
 pub fn move_footnotes(elements: &mut [Element], body_font: &Font, page_height: f32) {
+    // The font of the last footnote, which can run over into the next column without a label.
+    let mut note_font: Option<Font> = None;
     for column in elements.chunk_by_mut(|first, second| second.bounds.top >= first.bounds.top) {
         let is_small = |element: &&Element| {
             element.as_paragraph().is_some_and(|paragraph| {
@@ -81,12 +83,17 @@ pub fn move_footnotes(elements: &mut [Element], body_font: &Font, page_height: f
         let notes = &mut column[start..];
         let is_at_bottom =
             notes.last().is_some_and(|last| last.bounds.bottom >= MIN_FOOTNOTE_BOTTOM_FRACTION * page_height);
-        let has_label = notes
+        let is_note = |note: &&Paragraph| {
+            starts_with_note_label(note)
+                || note_font.is_some_and(|font| font.id == note.font.id && font.has_size_of(&note.font))
+        };
+        let first_note = notes
             .iter()
             .filter(|note| note.zone == Zone::Body)
             .filter_map(Element::as_paragraph)
-            .any(starts_with_note_label);
-        if is_at_bottom && has_label {
+            .find(is_note);
+        if is_at_bottom && let Some(first_note) = first_note {
+            note_font = Some(first_note.font);
             for note in notes {
                 note.zone = Zone::Footnote;
             }

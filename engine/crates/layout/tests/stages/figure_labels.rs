@@ -27,6 +27,15 @@ fn the_values_of_a_chart_need_no_caption() {
 }
 
 #[test]
+fn each_bar_keeps_its_name_and_value_together() {
+    let rows = [("Ottawa", "7%", 220.0), ("Gatineau", "9%", 260.0), ("Chelsea", "6%", 300.0)];
+    let page = TestPage::new().draw_shape(ShapeKind::FilledRectangle { color: 0xff }, DRAWING);
+    let page = rows.iter().fold(page, |page, (name, _, y)| page.draw_text(LEFT - 20.0, *y, name));
+    let page = rows.iter().fold(page, |page, (_, value, y)| page.draw_text(y - 60.0, *y, value));
+    assert_eq!(page.into_markdown(), "Ottawa 7%; Gatineau 9%; Chelsea 6%");
+}
+
+#[test]
 fn a_source_note_is_no_label() {
     let page = draw_figure(["12%", "47%", "8%"]).draw_text(LEFT, 335.0, "Source: Eurostat");
     assert_eq!(page.into_markdown(), format!("{}\n\n12% 47% 8%\n\nSource: Eurostat", get_prose()));

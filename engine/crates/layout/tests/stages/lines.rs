@@ -16,6 +16,12 @@ fn a_raised_number_becomes_a_superscript_in_its_line() {
 }
 
 #[test]
+fn a_note_reference_keeps_its_parenthesis_raised() {
+    let page = TestPage::new().draw_text(LEFT, 300.0, "Up by 12").with_size(7.0).attach_text(4.0, "1)");
+    assert_eq!(page.into_markdown(), "Up by 12¹⁾");
+}
+
+#[test]
 fn a_subscript_stays_in_its_word() {
     let page = TestPage::new().draw_text(LEFT, 300.0, "Pure H").with_size(7.0).attach_text(-2.0, "2");
     assert_eq!(page.with_regular_font().attach_text(2.0, "O boils").into_markdown(), "Pure H2O boils");

@@ -86,6 +86,18 @@ fn a_footnote_follows_the_text_of_both_columns() {
 }
 
 #[test]
+fn a_footnote_that_runs_into_the_next_column_keeps_its_order() {
+    let page = TestPage::new().draw_lines(LEFT, 600.0, &LEFT_LINES).with_size(8.0).draw_text(
+        LEFT,
+        660.0,
+        "1 See the",
+    );
+    let page = page.with_regular_font().draw_lines(RIGHT_COLUMN_LEFT, 600.0, &RIGHT_LINES);
+    let page = page.with_size(8.0).draw_text(RIGHT_COLUMN_LEFT, 660.0, "annex.");
+    assert_eq!(page.into_markdown(), format!("{}\n\n1 See the\n\nannex.", get_both_columns()));
+}
+
+#[test]
 fn the_right_column_is_read_first_on_a_right_to_left_page() {
     let page = TestPage::new().draw_text(LEFT, 300.0, "שמאל").draw_text(LEFT, 330.0, "סוף");
     let page = page.draw_text(400.0, 305.0, "ימין").draw_text(400.0, 335.0, "אמצע");

@@ -4,7 +4,7 @@ use plainleaf_model::{Rect, ShapeKind, StructureRole};
 
 use super::figures::MAX_LABEL_WIDTH_EM;
 use super::lines::PageLines;
-use crate::characters::{count_letters, ends_sentence, is_checkbox};
+use crate::characters::{ends_sentence, is_checkbox};
 use crate::element::{Content, Element, Font, Paragraph, Zone};
 use crate::marker::{
     MarkerKind, SHAPE_BULLET, starts_with_caption_label, starts_with_figure_label, starts_with_note_word,
@@ -25,6 +25,9 @@ const MAX_CAPTION_DISTANCE: usize = 40;
 const MAX_FIGURE_COUNT: usize = 32;
 
 pub fn join_figure_labels(elements: &mut Vec<Element>, page_lines: &PageLines, body_font: &Font) {
+    if page_lines.page.shapes.is_empty() {
+        return;
+    }
     let (mut start, mut figure_count) = (0, 0);
     while start < elements.len() && figure_count < MAX_FIGURE_COUNT {
         // The value of a bar stays with its name, also when that is too long for a label.
@@ -33,7 +36,7 @@ pub fn join_figure_labels(elements: &mut Vec<Element>, page_lines: &PageLines, b
         }
         let count = elements[start..].iter().take_while(|element| has_label_form(element, body_font)).count();
         let mut end = start + count;
-        if count >= MIN_LABEL_COUNT && !page_lines.page.shapes.is_empty() {
+        if count >= MIN_LABEL_COUNT {
             figure_count += 1;
             let has_caption =
                 elements[..start].last().is_some_and(is_figure_caption) || precedes_caption(&elements[end..]);
@@ -85,7 +88,7 @@ fn has_other_role(paragraph: &Paragraph) -> bool {
 
 /// Whether `paragraph` has only numbers, with one letter at most for a unit or a variable.
 fn is_value(paragraph: &Paragraph) -> bool {
-    count_letters(&paragraph.text.text) <= 1
+    paragraph.text.text.matches(char::is_alphabetic).nth(1).is_none()
 }
 
 fn is_value_beside(element: &Element, name: &Rect) -> bool {

@@ -21,7 +21,9 @@ const MAX_REACH_EM: f32 = 4.0;
 const MAX_ASYMMETRY_EM: f32 = 0.5;
 /// A stacked part can overlap the italic overhang or the subscript before it.
 const MAX_OVERLAP_EM: f32 = 0.6;
-/// Bounds the search for the place where a line resumes, which keeps a page of any density linear in time.
+/// Bounds the search, which keeps a page of any density linear in time.
+const MAX_PART_COUNT: usize = 64;
+/// A line resumes within this many fragments after a limit or a brace with its label.
 const MAX_PENDING_FRAGMENT_COUNT: usize = 8;
 /// Variables and functions such as "sin" and "max" have this many letters at most.
 const MAX_NAME_LENGTH: usize = 3;
@@ -36,11 +38,13 @@ pub fn join_stacked_parts(page: &PageContent, fragments: Vec<Fragment>) -> Vec<F
     let mut joined: Vec<Fragment> = Vec::with_capacity(fragments.len());
     let mut remaining = &fragments[..];
     while let [anchor, following @ ..] = remaining {
+        let after_count = count_parts(page, anchor, following.iter(), Side::After);
+        let before_count = count_parts(page, anchor, joined.iter().rev(), Side::Before);
         let mut line = anchor.clone();
-        let mut after_count = count_parts(page, anchor, following.iter(), Side::After);
-        let mut before_count = count_parts(page, anchor, joined.iter().rev(), Side::Before);
-        if after_count + before_count > 0 && !has_relation(page, anchor) {
-            (after_count, before_count) = (0, 0);
+        if after_count + before_count == 0 || !has_relation(page, anchor) {
+            joined.push(line);
+            remaining = following;
+            continue;
         }
         for part in
             joined.drain(joined.len() - before_count..).chain(following[..after_count].iter().cloned())
@@ -81,13 +85,16 @@ fn count_parts<'a>(
     let (line_start, anchor_end) = side.get_edges(anchor);
     // `reach` is how far the parts stand out on the side that is met first: above the line when they follow it.
     let (mut count, mut line_end, mut reach, mut previous) = (0, anchor_end, 0.0f32, anchor);
-    for (index, part) in neighbors.enumerate() {
+    for (index, part) in neighbors.take(MAX_PART_COUNT).enumerate() {
         let (near, far) = side.get_edges(part);
         let rise = anchor.baseline - part.baseline;
         let is_on_line = rise.abs() <= BASELINE_TOLERANCE_EM * em;
         let max_gap_em = if index == 0 { MAX_FIRST_GAP_EM } else { MAX_GAP_EM };
-        if !part.is_drawn_next_to(previous)
-            || near <= line_start
+        let is_beside = near > line_start.max(anchor_end - MAX_OVERLAP_EM * em);
+        // A label is drawn after the symbol that it stands under, and only a limit can come before.
+        let is_under = near > line_start && (side == Side::After || part.font_size < em);
+        if !(is_beside || is_under)
+            || !part.is_drawn_next_to(previous)
             || near - line_end > max_gap_em * em
             || rise.abs() > MAX_REACH_EM * em
             || (is_on_line && index == 0)
@@ -96,7 +103,6 @@ fn count_parts<'a>(
             break;
         }
         let offset = if side == Side::After { rise } else { -rise };
-        let is_beside = near > anchor_end - MAX_OVERLAP_EM * em;
         let is_balanced = || -offset < reach + MAX_ASYMMETRY_EM * em || is_tall_symbol(page, part);
         if is_beside && (is_on_line || (index == count && is_balanced())) {
             count = index + 1;
@@ -126,7 +132,8 @@ fn is_tall_symbol(page: &PageContent, fragment: &Fragment) -> bool {
 pub fn is_equation(page_lines: &PageLines, line: &Line) -> bool {
     let get_texts = || page_lines.iter_words(line).map(|word| page_lines.page.get_word_text(word));
     let is_word = |text: &str| {
-        text.chars().take_while(|character| character.is_alphabetic()).nth(MAX_NAME_LENGTH).is_some()
+        text.len() > MAX_NAME_LENGTH
+            && text.chars().take_while(|character| character.is_alphabetic()).nth(MAX_NAME_LENGTH).is_some()
     };
     !line.font.is_monospaced
         && !get_texts().any(is_word)

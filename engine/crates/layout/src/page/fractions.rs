@@ -68,9 +68,6 @@ fn find_fractions(page: &PageContent) -> Vec<Fraction> {
     bars.sort_unstable_by(|first, second| first.top.total_cmp(&second.top));
     let find_fraction = |index: usize| {
         let (above, below) = (&page.words[index - 1], &page.words[index]);
-        if below.baseline <= above.baseline || below.bounds.left >= above.bounds.right {
-            return None;
-        }
         (bars.partition_point(|bar| bar.top < above.baseline)..bars.len())
             .take_while(|&bar_index| bars[bar_index].top < below.baseline)
             .take(MAX_CANDIDATE_COUNT)
@@ -79,8 +76,14 @@ fn find_fractions(page: &PageContent) -> Vec<Fraction> {
             })
             .find_map(|bar_index| read_fraction(&page.words, index, &bars, bar_index))
     };
-    let candidates: Vec<Fraction> =
-        (1..page.words.len()).filter_map(find_fraction).take(MAX_FRACTION_COUNT).collect();
+    let mut candidates: Vec<Fraction> = Vec::new();
+    for (index, pair) in page.words.windows(2).enumerate() {
+        let steps_back_and_down =
+            pair[1].baseline > pair[0].baseline && pair[1].bounds.left < pair[0].bounds.right;
+        if steps_back_and_down && candidates.len() < MAX_FRACTION_COUNT {
+            candidates.extend(find_fraction(index + 1));
+        }
+    }
     // An underlined amount above its total looks the same, but has no text at the height of the rule.
     let is_in_line = |candidate: &&Fraction| {
         candidates.iter().any(|outer| outer.neighbor_baseline.is_some() && outer.contains(candidate))

@@ -17,11 +17,9 @@ use crate::source::Source;
 use crate::stream::StreamDecoder;
 
 /// The parser inflates object streams and cross-reference streams without a bound, so they are measured first.
+/// A file that ends in a cross-reference table can have them too: in a hybrid file, an earlier revision or a repair.
 pub fn check_structure_streams(source: &Source, password: Option<&str>) -> Result<()> {
     let data = source.as_ref();
-    if has_cross_reference_table(data) {
-        return Ok(());
-    }
     let mut decoder = StreamDecoder::new();
     let (mut worst_case_bytes, mut measured_bytes) = (0, 0);
     let mut measure_stream = |input: &[u8], stream: &RawStream| {
@@ -52,22 +50,7 @@ pub fn check_structure_streams(source: &Source, password: Option<&str>) -> Resul
 
 /// Tests for a file without its end marker, as an interrupted download leaves it.
 pub fn is_truncated(data: &[u8]) -> bool {
-    memmem::rfind(get_tail(data), b"%%EOF").is_none()
-}
-
-fn get_tail(data: &[u8]) -> &[u8] {
-    &data[data.len().saturating_sub(MAX_DICTIONARY_BYTES)..]
-}
-
-fn has_cross_reference_table(data: &[u8]) -> bool {
-    let tail = get_tail(data);
-    let read_offset = |keyword_offset: usize| {
-        let mut tokens =
-            tail[keyword_offset..].split(u8::is_ascii_whitespace).filter(|token| !token.is_empty());
-        str::from_utf8(tokens.nth(1)?).ok()?.parse::<usize>().ok()
-    };
-    let table = memmem::rfind(tail, b"startxref").and_then(read_offset).and_then(|offset| data.get(offset..));
-    table.is_some_and(|table| table.trim_ascii_start().starts_with(b"xref"))
+    memmem::rfind(&data[data.len().saturating_sub(MAX_DICTIONARY_BYTES)..], b"%%EOF").is_none()
 }
 
 /// The parser skips a page that it cannot find, which would drop that page silently.

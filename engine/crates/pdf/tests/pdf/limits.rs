@@ -49,6 +49,13 @@ fn an_object_stream_bomb_is_too_large() {
 }
 
 #[test]
+fn an_object_stream_bomb_in_a_file_with_a_cross_reference_table_is_too_large() {
+    let mut builder = PdfBuilder::default();
+    builder.add_stream("/Type /ObjStm /N 1 /First 4 /Filter /FlateDecode", create_deflate_bomb());
+    assert_eq!(PdfFile::from_bytes(builder.build(""), None).err(), Some(EngineError::TooLarge));
+}
+
+#[test]
 fn forms_nested_as_deeply_as_in_real_files_are_read() {
     assert_eq!(
         join_words(&read_page(build_nested_forms(20, 1, &show_text("deep"))).unwrap().content),

@@ -28,6 +28,16 @@ pub struct PageLayout {
     pub(crate) is_ragged: bool,
     /// In reading order.
     pub(crate) elements: Vec<Element>,
+    pub(crate) leading_rows: Vec<LeadingRows>,
+}
+
+/// A reading of the page's first paragraphs as rows, which can end a table from the previous page.
+#[derive(Debug, Clone)]
+pub struct LeadingRows {
+    pub bounds: Rect,
+    pub content: PageTable,
+    /// The bounds of the text of each cell in `content`, or `None` for an empty cell.
+    pub cell_bounds: Vec<Vec<Option<Rect>>>,
 }
 
 /// On a right-to-left page all x coordinates are mirrored, so `left` is always where lines start.
@@ -69,7 +79,16 @@ pub enum Zone {
 pub enum Content {
     Paragraph(Paragraph),
     Code(Listing),
-    Table { table: Table, column_edges: Vec<f32> },
+    Table(PageTable),
+}
+
+#[derive(Debug, Clone)]
+pub struct PageTable {
+    pub table: Table,
+    /// The x of each column boundary, outer edges included.
+    pub column_edges: Vec<f32>,
+    /// The first row is a title inside the border.
+    pub has_title: bool,
 }
 
 #[derive(Debug, Clone, Default)]

@@ -2,7 +2,7 @@
 
 use plainleaf_model::{PageContent, PageMethod, Rect, Rule, Shape, ShapeKind, Word};
 
-use crate::find_tables;
+use crate::{TableRegion, find_tables};
 
 /// One typed space is a word space and two are a gutter.
 pub const CHARACTER_WIDTH: f32 = 5.0;
@@ -132,13 +132,21 @@ impl TestPage {
 
     /// Returns each table as its rows, with `|` between cells.
     pub fn read_tables(&self) -> Vec<Vec<String>> {
+        self.read_regions(&find_tables(&self.content).tables)
+    }
+
+    pub fn read_leading_rows(&self) -> Vec<Vec<String>> {
+        self.read_regions(&find_tables(&self.content).leading_rows)
+    }
+
+    fn read_regions(&self, regions: &[TableRegion]) -> Vec<Vec<String>> {
         let read_cell = |cell: &Vec<u32>| {
             let words =
                 cell.iter().map(|&index| self.content.get_word_text(&self.content.words[index as usize]));
             words.collect::<Vec<_>>().join(" ")
         };
         let read_row = |row: &Vec<Vec<u32>>| row.iter().map(read_cell).collect::<Vec<_>>().join("|");
-        find_tables(&self.content).iter().map(|table| table.rows.iter().map(read_row).collect()).collect()
+        regions.iter().map(|table| table.rows.iter().map(read_row).collect()).collect()
     }
 }
 

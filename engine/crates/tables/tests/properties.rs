@@ -111,7 +111,7 @@ proptest! {
     #[test]
     fn no_word_is_in_two_cells(page in generate_page()) {
         let mut seen = HashSet::new();
-        for table in find_tables(&page) {
+        for table in find_tables(&page).tables {
             for &index in table.rows.iter().flatten().flatten() {
                 prop_assert!(seen.insert(index));
             }
@@ -120,21 +120,22 @@ proptest! {
 
     #[test]
     fn every_row_has_one_cell_between_each_pair_of_edges(page in generate_page()) {
-        for table in find_tables(&page) {
+        let found = find_tables(&page);
+        for table in found.tables.iter().chain(&found.leading_rows) {
             prop_assert!(table.rows.iter().all(|row| row.len() + 1 == table.column_edges.len()));
         }
     }
 
     #[test]
     fn filler_words_contain_no_letter_or_digit(page in generate_page()) {
-        for index in find_tables(&page).iter().flat_map(|table| &table.filler_words) {
+        for index in find_tables(&page).tables.iter().flat_map(|table| &table.filler_words) {
             prop_assert!(!page.get_word_text(&page.words[*index as usize]).contains(char::is_alphanumeric));
         }
     }
 
     #[test]
     fn a_regular_table_is_recovered_at_any_size(row_count in 3_usize..20, column_count in 2_usize..8, pitch in 11.0_f32..30.0) {
-        let tables = find_tables(&build_number_table(row_count, column_count, pitch));
+        let tables = find_tables(&build_number_table(row_count, column_count, pitch)).tables;
         let expected: Vec<Vec<Vec<u32>>> = (0..row_count)
             .map(|row| (0..column_count).map(|column| vec![(row * column_count + column) as u32]).collect())
             .collect();

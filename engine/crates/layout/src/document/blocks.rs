@@ -2,7 +2,7 @@
 
 use plainleaf_model::{Block, List, ListItem, ListMarker, Page, RichText, Table};
 
-use crate::element::{Content, Element, PageLayout, Paragraph, Zone};
+use crate::element::{Content, Element, PageLayout, PageTable, Paragraph, Zone};
 use crate::marker::{Delimiter, Marker, MarkerKind, is_bullet_glyph, parse_marker};
 use crate::text_edits::{map_span_offsets, update_styles};
 
@@ -66,7 +66,14 @@ impl BlockBuilder {
             Content::Code(listing) => {
                 (Block::Code { language: None, text: listing.text }, Some(listing.font_size))
             }
-            Content::Table { table, .. } => (Block::Table(format_table(table)), None),
+            Content::Table(PageTable { mut table, has_title, .. }) => {
+                if has_title {
+                    self.close_lists(0);
+                    let title = table.rows.remove(0).into_iter().filter(|cell| !cell.text.is_empty());
+                    self.get_current_blocks(page_index).extend(title.map(Block::Paragraph));
+                }
+                (Block::Table(format_table(table)), None)
+            }
         };
         if !is_in_flow && em.is_some() && !self.open_lists.is_empty() {
             return self.deferred_blocks.push(block);

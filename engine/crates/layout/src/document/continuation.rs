@@ -10,7 +10,7 @@ use crate::marker::starts_with_caption_label;
 /// Columns of one text flow have the same width, up to their ragged edges.
 const MIN_WIDTH_RATIO: f32 = 0.8;
 /// A table that the page break divides ends above the bottom margin by a tall row and a footnote at most.
-const MIN_PAGE_END_FRACTION: f32 = 0.7;
+pub const MIN_PAGE_END_FRACTION: f32 = 0.7;
 /// Its next part starts below the top margin and a running head at most.
 const MAX_PAGE_START_FRACTION: f32 = 0.25;
 
@@ -122,12 +122,9 @@ fn try_append(
             indent += transition.indent_change.min(0.0);
             try_append_listing(first, second, &transition)
         }
-        (
-            Content::Table { table, column_edges },
-            Content::Table { table: next_table, column_edges: next_edges },
-        ) => {
+        (Content::Table(first), Content::Table(second)) => {
             let is_at_page_break = starts_page && target.bounds.bottom >= MIN_PAGE_END_FRACTION * page_height;
-            is_next_page && try_append_table(table, column_edges, next_table, next_edges, is_at_page_break)
+            is_next_page && try_append_table(first, second, is_at_page_break)
         }
         _ => false,
     };

@@ -106,7 +106,7 @@ fn visit_page_texts(page: &mut PageLayout, mut visit: impl FnMut(&mut RichText))
     for element in &mut page.elements {
         match &mut element.content {
             Content::Paragraph(paragraph) => visit(&mut paragraph.text),
-            Content::Table { table, .. } => table.rows.iter_mut().flatten().for_each(&mut visit),
+            Content::Table(content) => content.table.rows.iter_mut().flatten().for_each(&mut visit),
             Content::Code(_) => {}
         }
     }

@@ -12,6 +12,7 @@ mod heading_sequence;
 mod heading_wording;
 mod headings;
 mod hyphens;
+mod leading_rows;
 mod outline;
 mod parallel;
 mod table_continuation;
@@ -29,6 +30,7 @@ use crate::element::{Element, Font, PageLayout, Paragraph, Zone};
 pub fn assemble_document(mut pages: Vec<PageLayout>, outline: &[OutlineEntry]) -> Document {
     let body_font = find_document_font(&pages);
     furniture::remove_furniture(&mut pages, &body_font);
+    leading_rows::restore_leading_rows(&mut pages);
     heading_parts::join_heading_parts(&mut pages, &body_font);
     let headings = headings::find_headings(&pages, &body_font, outline);
     heading_levels::assign_levels(&mut pages, &headings);

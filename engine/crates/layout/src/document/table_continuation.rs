@@ -3,6 +3,7 @@
 use plainleaf_model::{RichText, Table};
 
 use crate::characters::{ends_sentence, starts_lowercase};
+use crate::element::PageTable;
 use crate::text_edits::append_wrapped;
 
 /// The edges of a borderless table follow its text, so they move between pages by this fraction of its width.
@@ -12,29 +13,35 @@ const MIN_MATCHED_COLUMN_COUNT: usize = 3;
 
 /// A currency code or a unit beside a number has at most this many letters.
 const MAX_UNIT_LETTER_COUNT: usize = 3;
+/// Separators divide a number into thousands.
+const DIGIT_GROUP_LENGTH: usize = 3;
 
 /// Moves the rows of `next`, without its repeated header, to the end of `table` if their columns agree.
 /// Without a repeated header, `table` must also end its page and `next` start one, as `is_at_page_break` states.
-pub fn try_append_table(
-    table: &mut Table,
-    column_edges: &[f32],
-    next: &mut Table,
-    next_edges: &[f32],
-    is_at_page_break: bool,
-) -> bool {
+pub fn try_append_table(first: &mut PageTable, second: &mut PageTable, is_at_page_break: bool) -> bool {
+    let (table, column_edges) = (&mut first.table, first.column_edges.as_slice());
+    let (next, next_edges) = (&mut second.table, second.column_edges.as_slice());
     if column_edges.len() != next_edges.len()
         && !try_insert_empty_columns(table, column_edges, next, next_edges)
     {
         return false;
     }
-    let header_row_count =
-        table.rows.iter().zip(&next.rows).take_while(|(first, second)| has_same_text(first, second)).count();
+    let count_repeated_rows = |start: usize| {
+        table.rows[start..]
+            .iter()
+            .zip(&next.rows)
+            .take_while(|(first, second)| has_same_text(first, second))
+            .count()
+    };
+    // The labels can repeat without the title above them.
+    let header_row_count = count_repeated_rows(0).max(count_repeated_rows(usize::from(first.has_title)));
     // A table that repeats in full is a copy, as on the pages of a form.
     if header_row_count == next.rows.len() {
         return false;
     }
     let is_aligned = column_edges.len() != next_edges.len() || have_same_columns(column_edges, next_edges);
-    if header_row_count == 0 && (!is_aligned || !is_at_page_break || has_own_header(table, next)) {
+    let is_new_table = second.has_title || has_own_header(table, next);
+    if header_row_count == 0 && (!is_aligned || !is_at_page_break || is_new_table) {
         return false;
     }
     let mut rows = next.rows.drain(..).skip(header_row_count).peekable();
@@ -91,7 +98,7 @@ fn try_insert_empty_columns(
     true
 }
 
-fn has_same_text(first: &[RichText], second: &[RichText]) -> bool {
+pub fn has_same_text(first: &[RichText], second: &[RichText]) -> bool {
     first.iter().map(|cell| &cell.text).eq(second.iter().map(|cell| &cell.text))
 }
 
@@ -111,11 +118,13 @@ fn have_same_columns(first: &[f32], second: &[f32]) -> bool {
 }
 
 /// Whether `next` starts with a row of bold labels, which the last row of `table` is not.
+/// A bold row with an amount is a total.
 fn has_own_header(table: &Table, next: &Table) -> bool {
     let is_header = |row: &Vec<RichText>| {
         !is_lone_inner_cell(row) && row.iter().filter(|cell| !cell.text.is_empty()).all(is_bold)
     };
-    next.rows.first().is_some_and(is_header) && !table.rows.last().is_some_and(is_header)
+    next.rows.first().is_some_and(|row| is_header(row) && !row.iter().any(is_amount))
+        && !table.rows.last().is_some_and(is_header)
 }
 
 fn is_bold(cell: &RichText) -> bool {
@@ -128,9 +137,20 @@ fn is_lone_inner_cell(row: &[RichText]) -> bool {
         && row.iter().filter(|cell| !cell.text.is_empty()).count() == 1
 }
 
-fn is_number(cell: &RichText) -> bool {
+pub fn is_number(cell: &RichText) -> bool {
     cell.text.contains(|character: char| character.is_ascii_digit())
         && cell.text.chars().filter(|character| character.is_alphabetic()).count() <= MAX_UNIT_LETTER_COUNT
+}
+
+/// Whether `cell` is one number with decimals or digit groups. A date has two separators close together.
+fn is_amount(cell: &RichText) -> bool {
+    let number = cell.text.trim_matches(|character: char| !character.is_ascii_digit());
+    let groups: Vec<&str> = number.split(['.', ',']).collect();
+    let [_, inner_groups @ .., last_group] = &groups[..] else { return false };
+    is_number(cell)
+        && groups.iter().all(|group| group.bytes().all(|byte| byte.is_ascii_digit()))
+        && inner_groups.iter().all(|group| group.len() == DIGIT_GROUP_LENGTH)
+        && last_group.len() <= DIGIT_GROUP_LENGTH
 }
 
 /// Whether `row` holds only the remaining lines of cells in `last_row`.

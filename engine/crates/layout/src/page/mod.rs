@@ -28,7 +28,7 @@ mod table_cells;
 mod tick_labels;
 
 use plainleaf_model::{PageContent, PageMethod, Rect};
-use plainleaf_tables::{TableRegion, find_tables};
+use plainleaf_tables::{PageTables, TableRegion, find_tables};
 
 use self::lines::PageLines;
 use self::measure::JustifiedEdges;
@@ -55,7 +55,7 @@ pub fn analyze_page(content: &PageContent) -> PageLayout {
     let content = with_checkboxes.as_ref().unwrap_or(content);
     let with_flat_fractions = fractions::flatten_fractions(content);
     let content = with_flat_fractions.as_ref().unwrap_or(content);
-    let tables = find_tables(content);
+    let PageTables { tables, leading_rows } = find_tables(content);
     let mut is_in_table = vec![false; content.words.len()];
     for &word_index in
         tables.iter().flat_map(|table| table.rows.iter().flatten().flatten().chain(&table.filler_words))
@@ -77,7 +77,16 @@ pub fn analyze_page(content: &PageContent) -> PageLayout {
     let is_ragged =
         justified_edges.is_empty() && content.method == PageMethod::Text && !content.is_text_invisible;
     let elements = build_elements(&page_lines, sources, justified_edges);
-    PageLayout { method: content.method, width: content.width, height: content.height, is_ragged, elements }
+    let leading_rows =
+        leading_rows.into_iter().map(|rows| table_cells::build_leading_rows(&page_lines, rows)).collect();
+    PageLayout {
+        method: content.method,
+        width: content.width,
+        height: content.height,
+        is_ragged,
+        elements,
+        leading_rows,
+    }
 }
 
 fn build_elements(
@@ -184,14 +193,8 @@ impl ElementBuilder<'_> {
                 paragraphs::push_stack_elements(&stack, zone, self.is_code_marked, elements);
             }
             Source::Table(region) => {
-                let table = table_cells::build_table(
-                    page_lines.page,
-                    region,
-                    page_lines.direction,
-                    self.is_code_marked,
-                );
                 let content =
-                    Content::Table { table, column_edges: std::mem::take(&mut region.column_edges) };
+                    Content::Table(table_cells::build_table(page_lines, region, self.is_code_marked));
                 elements.push(Element { bounds, column, zone: Zone::Body, content });
             }
             Source::RotatedText(text) => {

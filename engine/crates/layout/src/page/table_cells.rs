@@ -1,34 +1,45 @@
 //! Turns a table region's word indexes into cell text.
 
+mod cell_lines;
+
 use plainleaf_model::{PageContent, RichText, Table, Word};
 use plainleaf_tables::TableRegion;
 
+use self::cell_lines::{parse_label, share_line, sort_raised_words, starts_paragraph};
+use super::code::is_code_marked;
 use super::direction::{PageDirection, sort_logically};
 use super::inline_text::TextBuilder;
-use crate::marker::is_bullet_glyph;
+use super::lines::PageLines;
+use crate::element::{LeadingRows, PageTable};
+use crate::marker::Marker;
 use crate::text_edits::map_span_offsets;
 
-/// Scripts move less than this from their line's baseline, and the next line more.
-const MIN_LINE_PITCH_EM: f32 = 0.7;
-/// Lines this far apart in a cell are separate paragraphs.
-const MIN_PARAGRAPH_PITCH_EM: f32 = 1.9;
 /// An ellipsis has three dots.
 const MIN_LEADER_DOT_COUNT: usize = 4;
 
-/// On a right-to-left page the rightmost column comes first.
-pub fn build_table(
-    page: &PageContent,
-    region: &mut TableRegion,
-    direction: PageDirection,
-    is_code_marked: bool,
-) -> Table {
+pub fn build_leading_rows(page_lines: &PageLines, mut region: TableRegion) -> LeadingRows {
+    let page = page_lines.page;
+    let content = build_table(page_lines, &mut region, is_code_marked(page));
+    let measure_cell = |cell: &Vec<u32>| {
+        let word_bounds = cell.iter().map(|&index| page_lines.mirror(page.words[index as usize].bounds));
+        word_bounds.reduce(|sum, bounds| sum.union(&bounds))
+    };
+    let cell_bounds = region.rows.iter().map(|row| row.iter().map(measure_cell).collect()).collect();
+    LeadingRows { bounds: page_lines.mirror(region.bounds), content, cell_bounds }
+}
+
+/// On a right-to-left page, first mirrors the columns of `region`, so that the rightmost one comes first.
+pub fn build_table(page_lines: &PageLines, region: &mut TableRegion, is_code_marked: bool) -> PageTable {
+    let (page, direction) = (page_lines.page, page_lines.direction);
+    if direction == PageDirection::RightToLeft {
+        region.rows.iter_mut().for_each(|row| row.reverse());
+        region.column_edges = region.column_edges.iter().rev().map(|edge| page.width - edge).collect();
+    }
     let build_row = |row: &mut Vec<Vec<u32>>| {
-        if direction == PageDirection::RightToLeft {
-            row.reverse();
-        }
         row.iter_mut().map(|cell| build_cell(page, cell, direction, is_code_marked)).collect()
     };
-    Table { rows: region.rows.iter_mut().map(build_row).collect() }
+    let table = Table { rows: region.rows.iter_mut().map(build_row).collect() };
+    PageTable { table, column_edges: std::mem::take(&mut region.column_edges), has_title: region.has_title }
 }
 
 fn build_cell(
@@ -40,26 +51,21 @@ fn build_cell(
     let get_word = |index: u32| &page.words[index as usize];
     let capacity = word_indexes.iter().map(|&index| get_word(index).text_range.len() + 1).sum();
     let mut builder = TextBuilder::new(page, is_code_marked, capacity);
-    let mut previous: Option<&Word> = None;
-    let is_same_line =
-        |&first: &u32, &second: &u32| get_pitch_em(get_word(first), get_word(second)) < MIN_LINE_PITCH_EM;
-    // One dash can start a wrapped line. Several are the labels of a list.
-    let starts_with_dash =
-        |line: &[u32]| line.len() > 1 && matches!(page.get_word_text(get_word(line[0])), "-" | "–" | "—");
-    let has_dashed_list =
-        word_indexes.chunk_by(is_same_line).filter(|line| starts_with_dash(line)).count() > 1;
+    let is_same_line = |&first: &u32, &second: &u32| share_line(page, get_word(first), get_word(second));
+    let lines = word_indexes.chunk_by(is_same_line);
+    // One line is no list.
+    let is_wrapped = matches!(*word_indexes, [first, .., last] if !is_same_line(&first, &last));
+    let labels: Vec<Marker> =
+        if is_wrapped { lines.filter_map(|line| parse_label(page, line)).collect() } else { Vec::new() };
+    let mut previous_line: &[u32] = &[];
     for line in word_indexes.chunk_by_mut(is_same_line) {
+        sort_raised_words(page, line);
         sort_logically(page, line, direction);
-        let first = get_word(line[0]);
-        if previous.is_some_and(|previous| {
-            get_pitch_em(previous, first) >= MIN_PARAGRAPH_PITCH_EM
-                || page.get_word_text(first).starts_with(is_bullet_glyph)
-                || (has_dashed_list && starts_with_dash(line))
-        }) {
+        if starts_paragraph(page, previous_line, line, &labels) {
             builder.push_hard_break();
         }
         builder.push_line(line);
-        previous = Some(first);
+        previous_line = line;
     }
     let mut text = builder.finish();
     trim_leader(&mut text);

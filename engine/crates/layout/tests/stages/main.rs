@@ -7,6 +7,7 @@ mod formulas;
 mod furniture;
 mod headings;
 mod hyphens;
+mod leading_rows;
 mod lines;
 mod lists;
 mod long_documents;

@@ -1,4 +1,6 @@
-use crate::test_page::{TestPage, convert_to_markdown, get_prose};
+use plainleaf_model::Rect;
+
+use crate::test_page::{LEFT, TestPage, convert_to_markdown, get_prose};
 
 const HEADER: &[&str] = &["Item", "Price"];
 const FIRST_ROWS: [&[&str]; 3] = [HEADER, &["Tiles", "120"], &["Nails", "8"]];
@@ -109,4 +111,72 @@ fn several_cells_without_an_amount_after_a_page_break_end_the_previous_row() {
         .draw_table(100.0, &[&["", "Council", "AB", ""], &["3 May", "Bakery", "Card", "12.50"]]);
     let markdown = convert_to_markdown([first, second]);
     assert!(markdown.contains("| 1 May | Town Council | Transfer AB | 46.82 |"), "{markdown}");
+}
+
+/// Draws a table of two columns whose first row is `title`, in one cell across them.
+fn draw_titled_table(top: f32, title: &str, rows: &[&[&str]]) -> TestPage {
+    TestPage::new()
+        .draw_frame(Rect::new(LEFT, top, LEFT + 300.0, top + 30.0))
+        .draw_text(LEFT + 5.0, top + 12.0, title)
+        .draw_table(top + 30.0, rows)
+}
+
+#[test]
+fn a_title_inside_the_border_stands_before_the_table() {
+    let markdown = draw_titled_table(260.0, "Roofing", &FIRST_ROWS).into_markdown();
+    assert_eq!(markdown, format!("Roofing\n\n{FIRST_MARKDOWN}"));
+}
+
+#[test]
+fn a_title_that_repeats_with_the_header_appears_once() {
+    let second = draw_titled_table(100.0, "Roofing", &[HEADER, &["Paint", "45"], &["Glue", "6"]]);
+    let markdown = convert_to_markdown([draw_titled_table(570.0, "Roofing", &FIRST_ROWS), second]);
+    assert_eq!(markdown, format!("Roofing\n\n{FIRST_MARKDOWN}\n| Paint | 45 |\n| Glue | 6 |"));
+}
+
+#[test]
+fn a_header_that_repeats_without_the_title_appears_once() {
+    let second = TestPage::new().draw_table(100.0, &[HEADER, &["Paint", "45"], &["Glue", "6"]]);
+    let markdown = convert_to_markdown([draw_titled_table(570.0, "Roofing", &FIRST_ROWS), second]);
+    assert_eq!(markdown, format!("Roofing\n\n{FIRST_MARKDOWN}\n| Paint | 45 |\n| Glue | 6 |"));
+}
+
+#[test]
+fn another_title_after_a_page_break_starts_a_table() {
+    let markdown = convert_to_markdown([
+        draw_titled_table(570.0, "Roofing", &FIRST_ROWS),
+        draw_titled_table(100.0, "Flooring", &FIRST_ROWS),
+    ]);
+    assert_eq!(markdown, format!("Roofing\n\n{FIRST_MARKDOWN}\n\nFlooring\n\n{FIRST_MARKDOWN}"));
+}
+
+#[test]
+fn a_doubled_font_size_in_a_scan_does_not_join_the_lines_of_a_cell() {
+    let mut page =
+        TestPage::new().draw_table(260.0, &[HEADER, &["Roofing\nmembrane", "120"], &["Nails", "8"]]);
+    page.content.is_text_invisible = true;
+    let word = &mut page.content.words[3];
+    word.font_size = 20.0;
+    word.bounds.top = word.baseline - 16.0;
+    assert!(page.into_markdown().contains("| Roofing membrane | 120 |"));
+}
+
+#[test]
+fn numbered_items_in_a_cell_keep_their_lines() {
+    let page = TestPage::new().draw_table(260.0, &[HEADER, &["1. Tiles\n2. Slates", "120"], &["Nails", "8"]]);
+    assert!(page.into_markdown().contains("| 1. Tiles<br>2. Slates | 120 |"));
+}
+
+#[test]
+fn one_number_at_the_start_of_a_wrapped_line_is_not_an_item() {
+    let page =
+        TestPage::new().draw_table(260.0, &[HEADER, &["Tiles of type\n2. Grey", "120"], &["Nails", "8"]]);
+    assert!(page.into_markdown().contains("| Tiles of type 2. Grey | 120 |"));
+}
+
+#[test]
+fn a_note_mark_that_is_drawn_apart_follows_its_label() {
+    let page =
+        TestPage::new().draw_table(260.0, &FIRST_ROWS).with_size(6.0).draw_text(LEFT + 30.0, 297.5, "2");
+    assert!(page.into_markdown().contains("| Tiles² | 120 |"));
 }

@@ -89,3 +89,28 @@ fn a_label_that_reaches_into_the_first_row_is_one_cell() {
     let expected = ["Summary table|Yes|No", "|20|32"];
     assert_eq!(page.read_tables(), [expected]);
 }
+
+#[test]
+fn boxed_labels_stay_with_the_unruled_rows_under_them() {
+    let picture = "
+        +-----------------+---+------------------+
+        | Customer        |   | Vehicle          |
+        +-----------------+---+------------------+
+        | Name    Ann Lee       Make     Jeep    |
+        | Phone   555-0101      Model    Compass |
+        | Town    Bergen        Color    White   |
+        +-------+----------------------+---------+
+        | Order | A-17          Clerk  | Bo      |
+        +-------+----------------------+---------+
+        ";
+    assert_table(
+        picture,
+        &[
+            "Customer||Vehicle|",
+            "Name|Ann Lee|Make|Jeep",
+            "Phone|555-0101|Model|Compass",
+            "Town|Bergen|Color|White",
+            "Order|A-17|Clerk|Bo",
+        ],
+    );
+}

@@ -16,7 +16,7 @@ use plainleaf_model::Rect;
 use crate::grid::Grid;
 use crate::page::{Line, PageIndex, Phrase, RULING_TOLERANCE, compute_bounds, group_lines};
 use crate::statistics::compute_share;
-use crate::{TableRegion, validation};
+use crate::{PageTables, validation};
 pub use frames::Frame;
 
 /// A row outside the frame is no farther from it than one blank line.
@@ -32,13 +32,13 @@ const MAX_CHANCE_ALIGNED_SHARE: f32 = 0.7;
 const MIN_TITLE_SIZE_RATIO: f32 = 1.25;
 
 /// Returns the framed tables, and removes their phrases and the labels of diagrams from `lines`.
-pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegion> {
+pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> PageTables {
     let frames = frames::find_frames(page);
     if frames.is_empty() {
-        return Vec::new();
+        return PageTables::default();
     }
     let mut pool = PhrasePool { lines, is_claimed: vec![false; page.content.words.len()], frames: &frames };
-    let mut tables = Vec::new();
+    let (mut tables, mut leading_rows) = (Vec::new(), Vec::new());
     for frame in &frames {
         let inside = group_lines(pool.collect(frame.bounds));
         if frame.is_diagram {
@@ -67,6 +67,8 @@ pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegio
                 tables.push(grid.into_region(page));
             } else if validation::is_whole_chart(page, &grid, frame) {
                 pool.claim(&section_lines);
+            } else if page.is_near_top(section.bounds) {
+                leading_rows.push(grid.into_region(page));
             }
         }
     }
@@ -74,7 +76,7 @@ pub fn extract_tables(page: &PageIndex, lines: &mut Vec<Line>) -> Vec<TableRegio
         let phrases = pool.lines.iter().flat_map(|line| &line.phrases);
         *lines = group_lines(phrases.filter(|phrase| !pool.is_claimed[phrase.start]).copied().collect());
     }
-    tables
+    PageTables { tables, leading_rows }
 }
 
 /// Whether `line` can be a row above `first_row`. A title is larger, and data above labels ends another table.

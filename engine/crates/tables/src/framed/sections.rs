@@ -102,8 +102,10 @@ fn split_at_new_columns<'a>(bands: &'a [Band<'a>]) -> Vec<&'a [Band<'a>]> {
                 .is_some_and(|other| *other <= **x + MAX_DIVIDER_SHIFT)
         };
         if positions.iter().filter(is_shared).count() * 2 < positions.len().min(fullest.len()) {
-            parts.push(&bands[start..=last_divided]);
-            (start, fullest) = (last_divided + 1, positions);
+            let end =
+                last_divided + usize::from(!is_boxed_header(&bands[start..index], last_divided - start));
+            parts.push(&bands[start..end]);
+            (start, fullest) = (end, positions);
         } else if positions.len() > fullest.len() {
             fullest = positions;
         }
@@ -111,4 +113,11 @@ fn split_at_new_columns<'a>(bands: &'a [Band<'a>]) -> Vec<&'a [Band<'a>]> {
     }
     parts.push(&bands[start..]);
     parts
+}
+
+/// Whether band `index` is one line of boxed labels that opens `bands`, over rows without vertical rulings.
+fn is_boxed_header(bands: &[Band], index: usize) -> bool {
+    matches!(bands[index].lines, [line] if line.has_gutter())
+        && !bands[..index].iter().any(|band| band.has_columns)
+        && bands.get(index + 1).is_some_and(|next| next.has_columns)
 }

@@ -263,3 +263,19 @@ fn the_lines_of_a_rotated_label_keep_their_drawing_order() {
     let expected = ["Name|Total Count", "Ann|12"];
     assert_eq!(page.read_tables(), [expected]);
 }
+
+#[test]
+fn full_lines_around_the_only_number_of_a_band_are_rows() {
+    let picture = "
+        +-------+----------+
+        | Field | Entry    |
+        +-------+----------+
+        | Name  | Ann Lee  |
+        | Phone | 555-0101 |
+        | Town  | Bergen   |
+        +-------+----------+
+        | Order | 17       |
+        +-------+----------+
+        ";
+    assert_table(picture, &["Field|Entry", "Name|Ann Lee", "Phone|555-0101", "Town|Bergen", "Order|17"]);
+}

@@ -25,7 +25,11 @@ pub fn find_centered_row_starts(layout: &Layout, spacing: &Spacing, lines: &[Gri
             (start..lines.len()).take(MAX_CELL_LINE_COUNT).find(|&index| has_value(&lines[index]))?;
         starts[start] = true;
         let Some(end) = find_mirrored_line(lines, start, center).filter(|&end| {
-            !lines[center + 1..=end].iter().any(has_value)
+            // Lines that fill every column are rows of their own.
+            let fills_row = |line: &GridLine| line.fragments.len() == layout.columns.len();
+            let is_one_row = center == start || !lines[start..=end].iter().all(fills_row);
+            is_one_row
+                && !lines[center + 1..=end].iter().any(has_value)
                 && lines[start..=end]
                     .windows(2)
                     .all(|pair| pair[1].measure_pitch_em(&pair[0]) <= spacing.max_leading_em)

@@ -2,7 +2,7 @@
 
 use super::gutters::{divides_ruled_column, remove_false_gutters};
 use crate::framed::Frame;
-use crate::page::{Line, PageIndex, Phrase};
+use crate::page::{Line, PageIndex, Phrase, is_centered_row};
 
 /// Spanning headers and overlong labels cross a gutter in fewer lines than this share of its columns' lines.
 const MAX_CROSSING_SHARE: f32 = 0.4;
@@ -106,7 +106,7 @@ fn find_gutters(lines: &[Line]) -> Vec<Edge> {
 }
 
 /// Returns each x at which the number of covering phrases changes, with the new number.
-/// Phrases that may span columns do not count: one alone in its line, and a header over a gap of a fuller line.
+/// Phrases that may span columns do not count: one with no cells beside it, and a header over a gap of a fuller line.
 fn compute_profile(lines: &[Line]) -> Vec<(f32, i32)> {
     let top_lines = &lines[..lines.len().min(MAX_SPANNING_HEADER_LINE_COUNT + 1)];
     let is_spanning_header = |index: usize, phrase: &Phrase| {
@@ -114,8 +114,12 @@ fn compute_profile(lines: &[Line]) -> Vec<(f32, i32)> {
             top_lines.iter().skip(index + 1).filter(|below| below.phrases.len() > lines[index].phrases.len());
         fuller_lines.any(|below| below.find_overlapping(phrase.bounds).len() > 1)
     };
+    let is_in_centered_row =
+        |index: usize| is_centered_row(lines, index + 1) || is_centered_row(lines, index.saturating_sub(1));
     let mut steps: Vec<(f32, i32)> = Vec::new();
-    for (index, line) in lines.iter().enumerate().filter(|(_, line)| line.has_gutter()) {
+    for (index, line) in
+        lines.iter().enumerate().filter(|&(index, line)| line.has_gutter() || is_in_centered_row(index))
+    {
         let phrases = line.phrases.iter().filter(|phrase| !is_spanning_header(index, phrase));
         steps.extend(phrases.flat_map(|phrase| [(phrase.bounds.left, 1), (phrase.bounds.right, -1)]));
     }

@@ -65,9 +65,11 @@ pub fn weigh_continuation(
     let starts_lowercase = text::starts_lowercase(next_text) || next_text.starts_with('(');
     let changes_case =
         starts_lowercase && page.get_text(cell.first.phrase.start).starts_with(char::is_uppercase);
+    // A narrow column can break a phrase after its first word. Single words under each other are separate entries.
+    let breaks_phrase = is_full && (above.word_count() > 1 || below.phrase.word_count() > 1);
     if text::ends_incomplete(last_text) || (changes_case && is_full) {
         Continuation::Certain
-    } else if changes_case || (has_wrapped_words && starts_lowercase) {
+    } else if changes_case || (breaks_phrase && starts_lowercase) {
         Continuation::Likely
     } else if has_wrapped_words && below.phrase.bounds.left > above.bounds.left + space {
         Continuation::Indented

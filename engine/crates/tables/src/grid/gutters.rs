@@ -51,15 +51,27 @@ pub fn remove_false_gutters(page: &PageIndex, lines: &[Line], gutters: &mut Vec<
 }
 
 /// Whether the gutter only separates entries that are aligned differently, such as a left-aligned header over
-/// right-aligned amounts. No line has text on both of its sides. That also holds for debit and credit columns,
+/// right-aligned amounts. No text stands side by side across it. That also holds for debit and credit columns,
 /// which have quantities on both sides.
 fn is_indentation<'a>(page: &PageIndex, mut neighbors: impl Iterator<Item = Neighbors<'a>> + Clone) -> bool {
-    if neighbors.clone().any(|(before, after)| before.is_some() && after.is_some()) {
+    if neighbors.clone().any(|(before, after)| before.is_some() && after.is_some())
+        || has_centered_cells(&neighbors.clone().collect::<Vec<_>>())
+    {
         return false;
     }
     let is_quantity = |phrase: Option<&Phrase>| phrase.is_some_and(|phrase| page.is_quantity(phrase));
     !(neighbors.clone().any(|(before, _)| is_quantity(before))
         && neighbors.any(|(_, after)| is_quantity(after)))
+}
+
+/// Whether a line on one side of the gutter is centered beside two lines on its other side.
+fn has_centered_cells(neighbors: &[Neighbors]) -> bool {
+    let is_centered = |line: Option<&Phrase>, others: [Option<&Phrase>; 2]| {
+        others.iter().all(|other| line.zip(*other).is_some_and(|(line, other)| line.is_beside(other)))
+    };
+    neighbors.windows(3).any(|lines| {
+        is_centered(lines[1].0, [lines[0].1, lines[2].1]) || is_centered(lines[1].1, [lines[0].0, lines[2].0])
+    })
 }
 
 /// Whether the gutter is the single typed space inside telephone, card or account numbers.

@@ -5,7 +5,7 @@ use std::ops::Range;
 use super::Layout;
 use super::fragments::GridLine;
 use super::separators::Separator;
-use super::spacing::MAX_LEADING_EM;
+use super::spacing::{MAX_LEADING_EM, MAX_OVERLAP_PITCH_EM};
 use crate::page::PageIndex;
 use crate::text;
 
@@ -98,7 +98,12 @@ fn count_unruled_header_lines(page: &PageIndex, layout: &Layout, lines: &[GridLi
             .any(|fragment| fragment.first_column > 0 && page.is_quantity(&fragment.phrase));
         let has_amount =
             line.fragments.iter().any(|fragment| text::is_amount(page.get_text(fragment.phrase.end - 1)));
+        // The first line of a wrapped cell stands half a line above the values that are centered beside it.
+        let starts_record = lines.get(index + 1).is_some_and(|next| {
+            line.measure_pitch_em(next) < MAX_OVERLAP_PITCH_EM && is_record(page, layout, next)
+        });
         if is_section_label
+            || starts_record
             || is_record(page, layout, line)
             || (has_quantity && follows_full_line)
             || (has_amount && index > 0)

@@ -15,6 +15,9 @@ mod spacing;
 mod spans;
 #[cfg(test)]
 mod tests;
+mod title;
+#[cfg(test)]
+mod title_tests;
 mod wrapping;
 #[cfg(test)]
 mod wrapping_tests;
@@ -33,6 +36,11 @@ use separators::Separator;
 pub type Cell = Vec<Fragment>;
 pub type Row = Vec<Cell>;
 
+/// Counts the cells of `row` that have text.
+pub fn count_cells(row: &[Cell]) -> usize {
+    row.iter().filter(|cell| !cell.is_empty()).count()
+}
+
 /// The horizontal structure of a candidate.
 pub struct Layout {
     /// One fewer than `columns`.
@@ -47,6 +55,7 @@ pub struct Grid {
     pub layout: Layout,
     pub rows: Vec<Row>,
     pub header_row_count: usize,
+    has_title: bool,
     /// The size of the text in the middle line.
     pub font_size: f32,
     /// The number of rulings that separate lines across all columns.
@@ -100,12 +109,14 @@ impl Grid {
             }
             blank_rows::insert_blank_rows(page, frame, page_lines, &mut rows);
         }
+        let has_title = header_row_count > 1 && title::has_title(page, &layout, &rows, &lines, &separators);
         let separator_count = separators.iter().filter(|separator| separator.covers_all_columns).count();
         Some(Self {
             bounds,
             layout,
             rows,
             header_row_count,
+            has_title,
             font_size: lines[lines.len() / 2].font_size,
             separator_count,
         })
@@ -144,6 +155,7 @@ impl Grid {
                 .collect(),
             rows: self.rows.iter().map(|row| row.iter().map(list_words).collect()).collect(),
             header_row_count: self.header_row_count,
+            has_title: self.has_title,
             filler_words: Vec::new(),
         }
     }

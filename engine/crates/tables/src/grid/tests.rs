@@ -198,7 +198,7 @@ fn dot_leaders_are_reported_as_filler() {
         Stock ........  2,100   1,700
         Loans ........  3,000   2,500
         ";
-    assert_eq!(find_tables(&TestPage::new(picture).content)[0].filler_words, [1, 5, 9]);
+    assert_eq!(find_tables(&TestPage::new(picture).content).tables[0].filler_words, [1, 5, 9]);
 }
 
 #[test]

@@ -135,3 +135,36 @@ fn bold_text_of_the_first_row_is_not_part_of_the_header() {
         ";
     assert_table(picture, &["No.|Description|Amount", "1|Removal of the old units|400.00", "2|Labour|12.50"]);
 }
+
+#[test]
+fn a_column_whose_cells_all_wrap_beside_centered_cells_is_a_column() {
+    let row = |date: &str, cells: &str| format!("{date}\n^\n          {cells}\n^\n2026\n~\n");
+    let picture = [
+        row("18 Mar", "Insurance    18.30    58.49"),
+        row("19 Mar", "Bakery       48.87    72.76"),
+        row("20 Mar", "Savings      64.62    24.13"),
+    ];
+    assert_table(
+        &picture.concat(),
+        &[
+            "18 Mar 2026|Insurance|18.30|58.49",
+            "19 Mar 2026|Bakery|48.87|72.76",
+            "20 Mar 2026|Savings|64.62|24.13",
+        ],
+    );
+}
+
+#[test]
+fn a_lowercase_label_can_wrap_after_its_first_word() {
+    let picture = "
+                      Lower    Upper
+        infusion      100.0    400.0
+        volume in ml
+        delivery       10.0     40.0
+        rate in ml/h
+        ";
+    assert_table(
+        picture,
+        &["|Lower|Upper", "infusion volume in ml|100.0|400.0", "delivery rate in ml/h|10.0|40.0"],
+    );
+}

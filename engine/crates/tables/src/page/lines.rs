@@ -79,3 +79,12 @@ pub fn group_lines(mut phrases: Vec<Phrase>) -> Vec<Line> {
 pub fn compute_bounds(lines: &[Line]) -> Rect {
     lines.iter().map(|line| line.bounds).reduce(|sum, bounds| sum.union(&bounds)).unwrap_or_default()
 }
+
+/// Whether the cells of line `index` are vertically centered beside a cell of two lines, which are its neighbors.
+pub fn is_centered_row(lines: &[Line], index: usize) -> bool {
+    let Some([above, row, below]) = index.checked_sub(1).and_then(|start| lines.get(start..index + 2)) else {
+        return false;
+    };
+    let ([first], [second]) = (&above.phrases[..], &below.phrases[..]) else { return false };
+    row.has_gutter() && row.phrases.iter().all(|cell| cell.is_beside(first) && cell.is_beside(second))
+}

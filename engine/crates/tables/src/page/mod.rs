@@ -17,7 +17,7 @@ use std::ops::Range;
 use plainleaf_model::{PageContent, PageMethod, Rect, StructureRole, Word};
 
 use crate::{TableRegion, text};
-pub use lines::{Line, compute_bounds, group_lines};
+pub use lines::{Line, compute_bounds, group_lines, is_centered_row};
 pub use phrases::{MAX_MONOSPACED_SPACE_EM, Phrase};
 pub use pieces::{split_at_narrow_gutters, split_before_values};
 pub use rulings::{RULING_TOLERANCE, Rulings, Segment};
@@ -35,6 +35,8 @@ const TYPED_RULE_MARGIN_EM: f32 = 1.5;
 
 /// Running headers and footers lie within this share of the page's height from its edge.
 const PAGE_MARGIN_SHARE: f32 = 0.13;
+/// A table that continues from the previous page starts within this share of the height, under a running head at most.
+const MAX_PAGE_START_SHARE: f32 = 0.25;
 
 fn is_recognized(content: &PageContent) -> bool {
     content.method == PageMethod::Ocr || content.is_text_invisible
@@ -72,6 +74,11 @@ impl<'a> PageIndex<'a> {
     pub fn is_in_margin(&self, bounds: Rect) -> bool {
         let margin = self.content.height * PAGE_MARGIN_SHARE;
         bounds.top < margin || bounds.bottom > self.content.height - margin
+    }
+
+    /// Whether `bounds` start high enough to continue a table from the previous page.
+    pub fn is_near_top(&self, bounds: Rect) -> bool {
+        bounds.top <= self.content.height * MAX_PAGE_START_SHARE
     }
 
     pub fn get_word_indexes(&self, phrase: &Phrase) -> &[u32] {

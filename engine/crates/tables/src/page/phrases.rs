@@ -26,6 +26,8 @@ const MAX_SCRIPT_OFFSET_EM: f32 = 0.6;
 
 /// The bars that a recognizer reads in one vertical rule are within this distance of each other.
 const MAX_BAR_OFFSET_EM: f32 = 0.5;
+/// A line that is centered beside two others overlaps each by nearly half of its height.
+const MIN_CENTERED_OVERLAP_EM: f32 = 0.25;
 
 /// Words on one baseline with no gutter between them.
 #[derive(Debug, Clone, Copy)]
@@ -62,6 +64,12 @@ impl Phrase {
         let (left_offset, right_offset) = (self.bounds.left - left, self.bounds.right - right);
         left_offset.abs().min(right_offset.abs()).min((left_offset + right_offset).abs() / 2.0)
             / self.font_size
+    }
+
+    /// Whether the phrases stand side by side, on one baseline or offset as vertically centered cells are.
+    pub fn is_beside(&self, other: &Self) -> bool {
+        self.bounds.vertical_overlap(&other.bounds) > self.font_size * MIN_CENTERED_OVERLAP_EM
+            && self.bounds.horizontal_overlap(&other.bounds) < 0.0
     }
 
     /// Extends the phrase by `next`, whose words follow its own.

@@ -40,7 +40,7 @@ fn rows_of_a_skewed_scan_stay_together() {
 #[test]
 fn the_bounds_of_a_skewed_table_enclose_its_words() {
     let content = create_skewed_statement().content;
-    let table = &find_tables(&content)[0];
+    let table = &find_tables(&content).tables[0];
     for &index in table.rows.iter().flatten().flatten() {
         assert_eq!(table.bounds.union(&content.words[index as usize].bounds), table.bounds);
     }
@@ -118,4 +118,30 @@ fn the_labels_of_a_scanned_chart_are_not_a_table() {
         20    18    35
         ";
     assert_no_table(&create_scan(picture));
+}
+
+#[test]
+fn handwritten_marks_beside_a_table_are_not_a_column() {
+    let picture = "
+        Name      Town      Count      /
+        Alice     Bergen       12      V
+        Bruno     Madrid        7
+        Carla     Odense       30      ~
+        ";
+    let expected = ["Name|Town|Count", "Alice|Bergen|12", "Bruno|Madrid|7", "Carla|Odense|30"];
+    assert_eq!(create_scan(picture).read_tables(), [expected]);
+}
+
+#[test]
+fn short_codes_without_a_label_are_a_column() {
+    let picture = "
+        Name      Count
+        Alice        12      NO
+        Bruno         7      ES
+        Carla        30      DK
+        ";
+    assert_eq!(
+        create_scan(picture).read_tables(),
+        [["Name|Count|", "Alice|12|NO", "Bruno|7|ES", "Carla|30|DK"]]
+    );
 }

@@ -2,7 +2,7 @@
 
 use super::growth::{Growth, MAX_ROW_GAP_EM, Role};
 use super::profile::Fit;
-use crate::page::{Line, Phrase};
+use crate::page::{Line, Phrase, is_centered_row};
 use crate::text;
 
 /// Cell padding puts a rule at most this far from the middle of the nearest line.
@@ -46,6 +46,7 @@ impl Growth<'_> {
             // The end of a row from the previous page is ruled off from the first record, as any row is.
             let ends_row = fit.aligned_count > 0 && self.is_record(&self.lines[first]);
             is_attached &= line.has_gutter()
+                || (offset == 0 && is_centered_row(self.lines, first))
                 || (!fit.has_stub && (!is_ruled_off || ends_row) && gap_em < MAX_LONE_HEADER_GAP_EM)
                 || (*role == Role::Partial && self.starts_first_label(line, below));
             if is_attached || is_under_rule {
@@ -69,7 +70,8 @@ impl Growth<'_> {
             } else if *role == Role::Spanning || self.has_rule_between(above.middle(), line.middle()) {
                 break;
             } else {
-                is_attached &= self.is_wrapped_text(above, line, fit);
+                is_attached &= self.is_wrapped_text(above, line, fit)
+                    || (offset == 0 && is_centered_row(self.lines, last));
             }
             let bottom = line.middle() + line.font_size * MAX_RULE_DISTANCE_EM;
             if is_attached || (is_ruled && self.has_rule_between(line.middle(), bottom)) {

@@ -4,9 +4,13 @@ mod borders;
 mod drawing_order;
 mod furniture;
 mod growth;
+mod leading_rows;
+#[cfg(test)]
+mod leading_rows_tests;
 mod page_columns;
 mod profile;
 mod stacking;
+mod stray_marks;
 #[cfg(test)]
 mod tests;
 
@@ -15,7 +19,8 @@ use std::ops::Range;
 
 use crate::grid::Grid;
 use crate::page::{Line, PageIndex, Phrase, compute_bounds, group_lines};
-use crate::{TableRegion, validation};
+use crate::{TableRegion, text, validation};
+pub use leading_rows::find_leading_rows;
 
 /// Page columns and stacked tables nest no deeper than this.
 const MAX_DIVISION_DEPTH: usize = 6;
@@ -24,12 +29,16 @@ const MAX_VISIT_COUNT: u8 = 3;
 /// Validation reads all shapes of the page for each candidate, so their number is bounded.
 const MAX_CANDIDATE_COUNT: usize = 256;
 
-pub fn find_tables(page: &PageIndex, mut lines: Vec<Line>) -> Vec<TableRegion> {
+/// Without a frame, nothing ties rotated text to a column.
+pub fn remove_rotated_phrases(lines: &mut Vec<Line>) {
     if lines.iter().flat_map(|line| &line.phrases).any(|phrase| phrase.is_rotated) {
-        lines = regroup_lines(&lines, |phrase| !phrase.is_rotated);
+        *lines = regroup_lines(lines, |phrase| !phrase.is_rotated);
     }
+}
+
+pub fn find_tables(page: &PageIndex, lines: &[Line]) -> Vec<TableRegion> {
     let mut search = Search { page, tables: Vec::new(), remaining_candidate_count: MAX_CANDIDATE_COUNT };
-    search.search_lines(&lines, 0);
+    search.search_lines(lines, 0);
     search.tables
 }
 
@@ -76,10 +85,26 @@ impl Search<'_> {
             } else if let Some(table) = self.build_table(furniture::trim_page_furniture(page, run_lines)) {
                 self.tables.push(table);
                 visit_counts[run.range].fill(MAX_VISIT_COUNT);
+            } else if self.search_between_paragraphs(run_lines, &lines[seed], depth) {
+                visit_counts[run.range].fill(MAX_VISIT_COUNT);
             } else {
                 visit_counts[run.range].iter_mut().for_each(|count| *count += 1);
             }
         }
+    }
+
+    /// Searches between the lines of prose that run across the columns of `seed`, and returns whether that finds
+    /// a table. Numbered paragraphs pass for rows, so a run can grow through them from one table to the next.
+    fn search_between_paragraphs(&mut self, lines: &[Line], seed: &Line, depth: usize) -> bool {
+        let (page, table_count) = (self.page, self.tables.len());
+        let spans_columns =
+            |phrase: &Phrase| seed.find_overlapping(phrase.bounds).len() > 1 && page.is_prose(phrase);
+        let is_paragraph = |line: &Line| line.phrases.iter().any(spans_columns);
+        let is_numbered = |line: &Line| page.iter_texts(&line.phrases[0]).all(text::is_list_label);
+        if lines.iter().any(|line| is_numbered(line) && is_paragraph(line)) {
+            lines.split(is_paragraph).for_each(|part| self.search_lines(part, depth + 1));
+        }
+        self.tables.len() > table_count
     }
 
     fn build_table(&mut self, lines: &[Line]) -> Option<TableRegion> {
@@ -90,7 +115,11 @@ impl Search<'_> {
             return None;
         }
         self.remaining_candidate_count = self.remaining_candidate_count.checked_sub(1)?;
-        let grid = Grid::build(page, lines, compute_bounds(lines), None)?;
+        let mut grid = Grid::build(page, lines, compute_bounds(lines), None)?;
+        if let Some(x) = stray_marks::find_marks_left(page, &grid) {
+            let lines = regroup_lines(lines, |phrase| phrase.bounds.left < x);
+            grid = Grid::build(page, &lines, compute_bounds(&lines), None)?;
+        }
         validation::is_unframed_table(page, &grid).then(|| grid.into_region(page))
     }
 }

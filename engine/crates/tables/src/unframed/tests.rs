@@ -244,3 +244,23 @@ fn a_row_with_an_amount_at_the_top_of_a_page_is_not_a_running_header() {
     let expected = ["05/11|Bakery|12.50", "05/12|Garage|80.00", "05/13|Rent|400.00", "05/14|Florist|9.20"];
     assert_eq!(page.read_tables(), [expected]);
 }
+
+#[test]
+fn a_table_between_numbered_paragraphs_is_found_without_them() {
+    let picture = "
+        21   Connect the pump to the supply.     Spec A    Pass
+        22   Set these limits on the pump:       Spec B    Pass
+                         Lower      Upper
+             Volume      100.0      400.0        Spec C    Pass
+             Rate         10.0       40.0        Spec C    Fail
+        23   Check that the first alarm rings    Spec D    Pass
+             in the next room with a shut door.
+        24   Stop the pump and wait for a time   Spec E    Pass
+             until the first alarm has stopped.
+        25   Close the valve and disconnect it.  Spec F    Pass
+        ";
+    assert_table(
+        picture,
+        &["|Lower|Upper||", "Volume|100.0|400.0|Spec C|Pass", "Rate|10.0|40.0|Spec C|Fail"],
+    );
+}

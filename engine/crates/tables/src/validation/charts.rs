@@ -20,6 +20,8 @@ const MIN_DRAWING_AREA_RATIO: f32 = 2.0;
 const MIN_CARD_WIDTH_SHARE: f32 = 0.95;
 /// Rows are as tall as their text and padding. The segments of a bar are as tall as their values.
 const MAX_BAR_TEXT_HEIGHT_SHARE: f32 = 0.4;
+/// An image that covers more of the page than this is its background or watermark.
+const MAX_PICTURE_AREA_SHARE: f32 = 0.15;
 const WHITE: u32 = 0xFF_FF_FF;
 
 /// `is_dense` tells that nearly every cell of `grid` has text.
@@ -31,6 +33,20 @@ pub fn is_chart(page: &PageIndex, grid: &Grid, is_dense: bool) -> bool {
     ((is_sparse || has_hidden_curves || !curves.is_empty()) && has_axis(page, grid))
         || is_drawing(grid, &curves, grid.font_size, is_sparse)
         || has_bars(grid, &fills)
+        || annotates_picture(page, grid)
+}
+
+/// Whether `grid` has no words and lies on a picture, whose parts its numbers and letters label.
+fn annotates_picture(page: &PageIndex, grid: &Grid) -> bool {
+    let max_area = page.content.width * page.content.height * MAX_PICTURE_AREA_SHARE;
+    let mut pictures = page.content.shapes.iter().filter(|shape| shape.kind == ShapeKind::Image);
+    !page.is_recognized()
+        && pictures.any(|picture| {
+            picture.bounds.area() < max_area
+                && picture.bounds.contains_center_of(&grid.bounds)
+                && picture.bounds.height() > grid.bounds.height() / 2.0
+        })
+        && !grid.iter_fragments().flat_map(|fragment| page.iter_texts(&fragment.phrase)).any(text::is_word)
 }
 
 /// Whether all text of `grid` labels a chart, and `frame` is not a border around a chart and a table.

@@ -90,3 +90,22 @@ fn the_titles_of_chart_panels_are_not_a_table() {
     });
     assert_no_table(&page);
 }
+
+const NUMBERS: &str = "
+    13    27    45
+    62    18    71
+    34    90    56
+    ";
+
+#[test]
+fn numbers_on_a_picture_are_its_labels() {
+    assert_no_table(
+        &TestPage::new(NUMBERS).with_shape(ShapeKind::Image, Rect::new(0.0, TOP - 20.0, 150.0, TOP + 70.0)),
+    );
+}
+
+#[test]
+fn numbers_on_the_background_image_of_the_page_are_a_table() {
+    let page = TestPage::new(NUMBERS).with_shape(ShapeKind::Image, Rect::new(0.0, 0.0, 600.0, 1000.0));
+    assert_eq!(page.read_tables(), [["13|27|45", "62|18|71", "34|90|56"]]);
+}

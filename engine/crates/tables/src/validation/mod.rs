@@ -10,12 +10,12 @@ mod tests;
 mod text_blocks;
 
 use crate::framed::Frame;
-use crate::grid::Grid;
+use crate::grid::{Grid, count_cells};
 use crate::page::{PageIndex, Phrase};
 use crate::statistics::compute_share;
 pub use charts::is_whole_chart;
 pub use contents::has_page_references;
-use regularity::{compute_fill_share, count_cells, count_full_rows};
+use regularity::{compute_fill_share, count_full_rows};
 
 /// Rulings explain empty cells down to this share of filled ones. A chart's gridlines enclose fewer.
 const MIN_RULED_FILL_SHARE: f32 = 0.25;
@@ -92,6 +92,7 @@ pub fn is_unframed_table(page: &PageIndex, grid: &Grid) -> bool {
         && !text_blocks::has_bullet_column(page, grid)
         && !text_blocks::is_prose_in_columns(page, grid)
         && !text_blocks::has_paragraphs(grid)
+        && !text_blocks::is_fields(page, grid)
         && !text_blocks::has_repeated_tag(page, grid)
         && !text_blocks::is_code(page, grid)
         && !text_blocks::is_symbolic(page, grid)

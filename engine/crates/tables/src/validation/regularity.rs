@@ -2,7 +2,7 @@
 
 use plainleaf_model::compute_median;
 
-use crate::grid::{Cell, Grid, Row};
+use crate::grid::{Cell, Grid, Row, count_cells};
 use crate::statistics::compute_share;
 
 /// Entries of one column share their left edge, right edge or center within this distance.
@@ -20,10 +20,6 @@ const DENSE_CELL_COUNT: usize = 4;
 /// OCR estimates the size of text within this ratio. Headers and notes in cells are the exceptions.
 const MAX_SIZE_RATIO: f32 = 1.3;
 const MIN_UNIFORM_SIZE_SHARE: f32 = 0.7;
-
-pub fn count_cells(row: &[Cell]) -> usize {
-    row.iter().filter(|cell| !cell.is_empty()).count()
-}
 
 /// Counts the rows with text in two or more cells.
 pub fn count_full_rows(grid: &Grid) -> usize {

@@ -276,3 +276,13 @@ fn the_label_of_a_total_can_be_alone_in_the_first_column() {
         ],
     );
 }
+
+#[test]
+fn fields_with_labels_of_their_own_are_not_a_table() {
+    let picture = "
+        Sex: male        Age: 50         Ward: 12
+        Number: 4471     Taken: 09:00    Sent: 19:38
+        Doctor: Lee      Type: blood     State: normal
+        ";
+    assert_no_table(&TestPage::new(picture));
+}

@@ -1,7 +1,6 @@
 //! Recognizes text that is set in columns without being a table.
 
-use super::regularity::count_cells;
-use crate::grid::{Cell, Fragment, Grid};
+use crate::grid::{Cell, Fragment, Grid, count_cells};
 use crate::page::PageIndex;
 use crate::statistics::compute_share;
 use crate::text;
@@ -163,6 +162,20 @@ pub fn has_repeated_tag(page: &PageIndex, grid: &Grid) -> bool {
     let mut tags = grid.iter_column(1).flatten().map(|fragment| page.get_text(fragment.phrase.start));
     grid.column_count() == 2
         && tags.next().is_some_and(|first| first.starts_with('[') && tags.all(|tag| tag == first))
+}
+
+/// Whether most cells are fields such as "Age: 50", each with a label of its own, which no column relates.
+pub fn is_fields(page: &PageIndex, grid: &Grid) -> bool {
+    let has_label = |cell: &&Cell| {
+        let mut words = page.iter_texts(&cell[0].phrase);
+        words.any(|word| {
+            word.split_once([':', '：']).is_some_and(|(label, rest)| {
+                label.ends_with(char::is_alphabetic) && !rest.starts_with([':', '/'])
+            })
+        })
+    };
+    let cells = || grid.rows.iter().flatten().filter(|cell| !cell.is_empty());
+    grid.column_count() > 2 && compute_share(cells(), |cell| has_label(&cell)) >= MIN_COLUMN_SHARE
 }
 
 /// Whether the grid is a page of prose in columns, with rules around its header, footer or section titles.

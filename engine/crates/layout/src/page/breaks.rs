@@ -118,7 +118,9 @@ impl LinePair<'_> {
         }
         let is_forced = self.is_forced();
         let is_boundary = is_forced || ends_sentence(self.ending);
-        if self.starts_list_item(is_boundary || is_spaced) {
+        // The box that ends a proof stands at the right margin, so that its line looks full.
+        let ends_proof = previous.has_tab_gap && matches!(self.ending, "■" | "∎");
+        if ends_proof || self.starts_list_item(is_boundary || is_spaced) {
             return Break::Paragraph;
         }
         if is_equation(stack.page_lines, previous) && is_equation(stack.page_lines, line) {

@@ -1,6 +1,6 @@
 use plainleaf_model::{Rect, Rule};
 
-use crate::test_page::{LEFT, TestPage, get_prose};
+use crate::test_page::{LEFT, PROSE_LINES, TestPage, get_prose};
 
 const BASELINE: f32 = 300.0;
 
@@ -103,4 +103,16 @@ fn text_after_a_numbered_formula_starts_a_paragraph() {
     let expected = "distance = speed × time + offset + error (3)\n\n\
                     where the offset is the distance at the start of the first measurement.";
     assert_eq!(page.into_markdown(), expected);
+}
+
+#[test]
+fn the_box_that_ends_a_proof_ends_its_paragraph() {
+    let page = TestPage::new()
+        .draw_lines(LEFT, BASELINE, &[PROSE_LINES[0], "which was to be shown"])
+        .draw_text(LEFT + 224.0, BASELINE + 12.0, "■")
+        .draw_prose(BASELINE + 24.0);
+    assert_eq!(
+        page.into_markdown(),
+        format!("{} which was to be shown ■\n\n{}", PROSE_LINES[0], get_prose())
+    );
 }

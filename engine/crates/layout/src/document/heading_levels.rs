@@ -5,7 +5,7 @@ use std::collections::HashMap;
 
 use super::heading_rules::is_display_size;
 use super::headings::Heading;
-use crate::element::{Content, PageLayout};
+use crate::element::{Content, Element, PageLayout, Paragraph, Zone};
 
 const TITLE_LEVEL: u8 = 1;
 const FIRST_SECTION_LEVEL: u8 = 2;
@@ -16,6 +16,8 @@ const DEPTH_COUNT: usize = 5;
 const MAX_TITLE_POSITION: usize = 3;
 /// The title is on the first page, or on the second after a cover picture.
 const MAX_TITLE_PAGE_INDEX: usize = 1;
+/// A copyright or copy notice can stand above the title. More paragraphs are the end of an earlier section.
+const MAX_NOTICE_COUNT: usize = 1;
 /// Bounds the comparison of styles. Headings in further styles rank last.
 const MAX_STYLE_COUNT: usize = 64;
 
@@ -28,7 +30,7 @@ struct Rank {
 }
 
 pub fn assign_levels(pages: &mut [PageLayout], headings: &[Heading]) {
-    let title = find_title(headings).map(|index| &headings[index]);
+    let title = find_title(headings, pages).map(|index| &headings[index]);
     let get_text = |heading: &Heading| {
         pages[heading.page_index].elements[heading.element_index]
             .as_paragraph()
@@ -54,7 +56,7 @@ pub fn assign_levels(pages: &mut [PageLayout], headings: &[Heading]) {
 
 /// The title is the largest of the first headings, in a style that no section shares.
 /// A centered one can be smaller than the chapter headings after it.
-fn find_title(headings: &[Heading]) -> Option<usize> {
+fn find_title(headings: &[Heading], pages: &[PageLayout]) -> Option<usize> {
     let page_index =
         headings.first().map(|heading| heading.page_index).filter(|&index| index <= MAX_TITLE_PAGE_INDEX)?;
     let is_early = |(index, heading): &(usize, &Heading)| {
@@ -77,7 +79,20 @@ fn find_title(headings: &[Heading]) -> Option<usize> {
             && (has_same_style(title, other)
                 || (other.font.is_larger_than(&title.font) && !title.is_centered))
     });
-    (title.section_depth.is_none() && title.is_prominent && !has_peer).then_some(index)
+    (title.section_depth.is_none()
+        && title.is_prominent
+        && !has_peer
+        && !follows_text(title, &pages[page_index]))
+    .then_some(index)
+}
+
+fn follows_text(heading: &Heading, page: &PageLayout) -> bool {
+    let is_prose_above = |element: &&Element| {
+        element.zone == Zone::Body
+            && element.bounds.bottom < heading.top
+            && element.as_paragraph().is_some_and(Paragraph::is_prose)
+    };
+    page.elements[..heading.element_index].iter().filter(is_prose_above).count() > MAX_NOTICE_COUNT
 }
 
 fn has_same_style(first: &Heading, second: &Heading) -> bool {

@@ -30,6 +30,20 @@ fn the_largest_first_heading_is_the_title() {
 }
 
 #[test]
+fn a_large_heading_under_running_text_is_a_section() {
+    let page = TestPage::new().draw_prose(200.0).draw_prose(260.0).with_bold_font(20.0);
+    let page = page.draw_text(LEFT, 340.0, "Schedule").draw_prose(370.0);
+    assert_eq!(list_headings(&page.into_markdown()), ["## Schedule"]);
+}
+
+#[test]
+fn the_title_can_follow_a_notice() {
+    let page = TestPage::new().draw_prose(200.0).with_bold_font(20.0);
+    let page = page.draw_text(LEFT, 280.0, "Harbour Report").draw_prose(310.0);
+    assert_eq!(list_headings(&page.into_markdown()), ["# Harbour Report"]);
+}
+
+#[test]
 fn a_first_heading_in_the_style_of_later_ones_is_a_section() {
     let markdown = create_page(&[(14.0, "Scope"), (14.0, "Schedule")]).into_markdown();
     assert_eq!(list_headings(&markdown), ["## Scope", "## Schedule"]);

@@ -11,6 +11,9 @@ use crate::text;
 const MIN_UNRULED_GUTTER_LINE_COUNT: usize = 3;
 const MIN_UNRULED_GUTTER_WIDTH_EM: f32 = 1.0;
 
+/// Numbers are right-aligned or centered, and even left-aligned ones end this close to a centered header.
+const MAX_HEADER_OFFSET_EM: f32 = 4.0;
+
 /// Long numbers are written in groups of at least this many digits.
 const MIN_DIGIT_GROUP_LENGTH: usize = 3;
 
@@ -39,7 +42,8 @@ pub fn remove_false_gutters(page: &PageIndex, lines: &[Line], gutters: &mut Vec<
         let right = gutters.get(index + 1).map_or(f32::MAX, Edge::center);
         let gutter = gutters[index];
         let neighbors = iter_neighbors(lines, &gutter, left..right);
-        if is_indentation(page, neighbors.clone())
+        if (is_indentation(page, neighbors.clone())
+            && !precedes_empty_column(page, &gutter, neighbors.clone()))
             || is_digit_group_space(page, neighbors.clone())
             || is_river(page, &gutter, neighbors)
         {
@@ -62,6 +66,18 @@ fn is_indentation<'a>(page: &PageIndex, mut neighbors: impl Iterator<Item = Neig
     let is_quantity = |phrase: Option<&Phrase>| phrase.is_some_and(|phrase| page.is_quantity(phrase));
     !(neighbors.clone().any(|(before, _)| is_quantity(before))
         && neighbors.any(|(_, after)| is_quantity(after)))
+}
+
+/// Whether the gutter separates quantities from a header too far to their right to be their own.
+fn precedes_empty_column<'a>(
+    page: &PageIndex,
+    gutter: &Edge,
+    mut neighbors: impl Iterator<Item = Neighbors<'a>> + Clone,
+) -> bool {
+    let Some((_, Some(header))) = neighbors.next() else { return false };
+    gutter.right - gutter.left > header.font_size * MAX_HEADER_OFFSET_EM
+        && neighbors.clone().all(|(_, after)| after.is_none())
+        && neighbors.filter_map(|(before, _)| before).filter(|entry| page.is_quantity(entry)).count() > 1
 }
 
 /// Whether a line on one side of the gutter is centered beside two lines on its other side.
@@ -115,6 +131,9 @@ pub fn divides_ruled_column(page: &PageIndex, lines: &[Line], gutter: &Edge, rul
         return false;
     }
     let neighbors = iter_neighbors(lines, gutter, left..right);
+    if precedes_empty_column(page, gutter, neighbors.clone()) {
+        return true;
+    }
     let line_count = neighbors.clone().filter(|(before, after)| before.or(*after).is_some()).count();
     let pairs: Vec<(&Phrase, &Phrase)> = neighbors
         .filter_map(|(before, after)| before.zip(after))

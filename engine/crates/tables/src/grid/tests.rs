@@ -48,6 +48,16 @@ fn a_left_aligned_header_joins_its_right_aligned_amounts() {
 }
 
 #[test]
+fn a_header_far_to_the_right_of_amounts_labels_an_empty_column() {
+    let picture = "
+        Item      Price                   Note
+        Apples     1.20    0.10
+        Pears      4.80    0.40
+        ";
+    assert_table(picture, &["Item|Price||Note", "Apples|1.20|0.10|", "Pears|4.80|0.40|"]);
+}
+
+#[test]
 fn a_header_spans_the_columns_that_its_rule_covers() {
     let picture = "
         ----------------------------------

@@ -15,6 +15,9 @@ const MIN_MATCHED_COLUMN_COUNT: usize = 3;
 const MAX_UNIT_LETTER_COUNT: usize = 3;
 /// Separators divide a number into thousands.
 const DIGIT_GROUP_LENGTH: usize = 3;
+/// "Continued" and its abbreviations in English, Spanish, French, German and Turkish, without punctuation.
+const CONTINUATION_NOTES: [&str; 8] =
+    ["continued", "cont", "contd", "continuación", "suite", "fortsetzung", "forts", "devamı"];
 
 /// Moves the rows of `next`, without its repeated header, to the end of `table` if their columns agree.
 /// Without a repeated header, `table` must also end its page and `next` start one, as `is_at_page_break` states.
@@ -26,15 +29,20 @@ pub fn try_append_table(first: &mut PageTable, second: &mut PageTable, is_at_pag
     {
         return false;
     }
-    let count_repeated_rows = |start: usize| {
+    let count_repeated_rows = |start: usize, next_start: usize| {
         table.rows[start..]
             .iter()
-            .zip(&next.rows)
+            .zip(&next.rows[next_start..])
             .take_while(|(first, second)| has_same_text(first, second))
             .count()
     };
-    // The labels can repeat without the title above them.
-    let header_row_count = count_repeated_rows(0).max(count_repeated_rows(usize::from(first.has_title)));
+    let header_row_count =
+        if first.has_title && second.has_title && is_continued_title(&table.rows[0], &next.rows[0]) {
+            1 + count_repeated_rows(1, 1)
+        } else {
+            // The labels can repeat without the title above them.
+            count_repeated_rows(0, 0).max(count_repeated_rows(usize::from(first.has_title), 0))
+        };
     // A table that repeats in full is a copy, as on the pages of a form.
     if header_row_count == next.rows.len() {
         return false;
@@ -96,6 +104,16 @@ fn try_insert_empty_columns(
         }
     }
     true
+}
+
+/// Whether `next` is the title row `first` with a note such as "(continued)" after it.
+fn is_continued_title(first: &[RichText], next: &[RichText]) -> bool {
+    let [title, next_title] =
+        [first, next].map(|row| String::from_iter(row.iter().map(|cell| cell.text.as_str())));
+    next_title.strip_prefix(&title).is_some_and(|note| {
+        let letters: String = note.chars().filter(|character| character.is_alphanumeric()).collect();
+        CONTINUATION_NOTES.contains(&letters.to_lowercase().as_str())
+    })
 }
 
 pub fn has_same_text(first: &[RichText], second: &[RichText]) -> bool {

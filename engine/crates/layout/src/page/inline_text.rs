@@ -44,6 +44,11 @@ impl<'a> TextBuilder<'a> {
         self.previous = None;
     }
 
+    /// Makes the next line continue the last word.
+    pub fn continue_word(&mut self) {
+        self.previous = None;
+    }
+
     /// Appends one line, which continues the previous one.
     pub fn push_line(&mut self, word_indexes: &[u32]) {
         for (position, &index) in word_indexes.iter().enumerate() {

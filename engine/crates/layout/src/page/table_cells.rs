@@ -5,7 +5,7 @@ mod cell_lines;
 use plainleaf_model::{PageContent, RichText, Table, Word};
 use plainleaf_tables::TableRegion;
 
-use self::cell_lines::{parse_label, share_line, sort_raised_words, starts_paragraph};
+use self::cell_lines::{continues_word, parse_label, share_line, sort_raised_words, starts_paragraph};
 use super::code::is_code_marked;
 use super::direction::{PageDirection, sort_logically};
 use super::inline_text::TextBuilder;
@@ -63,6 +63,8 @@ fn build_cell(
         sort_logically(page, line, direction);
         if starts_paragraph(page, previous_line, line, &labels) {
             builder.push_hard_break();
+        } else if continues_word(page, previous_line, line) {
+            builder.continue_word();
         }
         builder.push_line(line);
         previous_line = line;

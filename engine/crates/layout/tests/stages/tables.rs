@@ -135,6 +135,13 @@ fn a_title_that_repeats_with_the_header_appears_once() {
 }
 
 #[test]
+fn a_title_marked_as_continued_appears_once() {
+    let second = draw_titled_table(100.0, "Roofing (cont'd)", &[HEADER, &["Paint", "45"], &["Glue", "6"]]);
+    let markdown = convert_to_markdown([draw_titled_table(570.0, "Roofing", &FIRST_ROWS), second]);
+    assert_eq!(markdown, format!("Roofing\n\n{FIRST_MARKDOWN}\n| Paint | 45 |\n| Glue | 6 |"));
+}
+
+#[test]
 fn a_header_that_repeats_without_the_title_appears_once() {
     let second = TestPage::new().draw_table(100.0, &[HEADER, &["Paint", "45"], &["Glue", "6"]]);
     let markdown = convert_to_markdown([draw_titled_table(570.0, "Roofing", &FIRST_ROWS), second]);
@@ -159,6 +166,12 @@ fn a_doubled_font_size_in_a_scan_does_not_join_the_lines_of_a_cell() {
     word.font_size = 20.0;
     word.bounds.top = word.baseline - 16.0;
     assert!(page.into_markdown().contains("| Roofing membrane | 120 |"));
+}
+
+#[test]
+fn a_word_broken_without_a_hyphen_is_rejoined_where_it_also_occurs_whole() {
+    let rows: [&[&str]; 3] = [HEADER, &["Waterpro\nofing", "120"], &["Waterproofing tape", "8"]];
+    assert!(TestPage::new().draw_table(260.0, &rows).into_markdown().contains("| Waterproofing | 120 |"));
 }
 
 #[test]

@@ -3,6 +3,7 @@
 use plainleaf_model::{PageContent, Word};
 
 use super::get_pitch_em;
+use crate::characters::{count_letters, starts_lowercase};
 use crate::marker::{Marker, is_bullet_glyph, parse_marker};
 use crate::page::fragments::MAX_SCRIPT_SIZE_RATIO;
 
@@ -10,6 +11,10 @@ use crate::page::fragments::MAX_SCRIPT_SIZE_RATIO;
 const MIN_LINE_PITCH_EM: f32 = 0.7;
 /// Lines this far apart in a cell are separate paragraphs.
 const MIN_PARAGRAPH_PITCH_EM: f32 = 1.9;
+/// A narrow cell still holds this many letters. Shorter heads, such as "in" and "any", are words of their own.
+const MIN_HEAD_LETTER_COUNT: usize = 5;
+/// Bounds the search for a whole word in each direction, which keeps a page of any density linear in time.
+const NEARBY_WORD_COUNT: usize = 200;
 
 pub fn share_line(page: &PageContent, first: &Word, second: &Word) -> bool {
     // A scan's text layer has no scripts, and a stroke near a line can double its font size.
@@ -42,6 +47,21 @@ pub fn starts_paragraph(page: &PageContent, previous_line: &[u32], line: &[u32],
     get_pitch_em(&page.words[previous_index as usize], first) >= MIN_PARAGRAPH_PITCH_EM
         || page.get_word_text(first).starts_with(is_bullet_glyph)
         || (labels.len() > 1 && parse_label(page, line).is_some_and(|label| is_in_list(label, labels)))
+}
+
+/// Whether `line` starts with the rest of a word that is wider than its cell, which word processors break without
+/// a hyphen. The evidence is that no space is drawn, and that the whole word occurs nearby.
+pub fn continues_word(page: &PageContent, previous_line: &[u32], line: &[u32]) -> bool {
+    let &[head_index] = previous_line else { return false };
+    let (head_index, tail_word) = (head_index as usize, &page.words[line[0] as usize]);
+    let (head, tail) = (page.get_word_text(&page.words[head_index]), page.get_word_text(tail_word));
+    let mut nearby_words =
+        page.words[head_index.saturating_sub(NEARBY_WORD_COUNT)..].iter().take(2 * NEARBY_WORD_COUNT);
+    !tail_word.follows_space
+        && starts_lowercase(tail)
+        && head.ends_with(char::is_alphabetic)
+        && count_letters(head) >= MIN_HEAD_LETTER_COUNT
+        && nearby_words.any(|word| page.get_word_text(word).strip_prefix(head) == Some(tail))
 }
 
 /// Returns the list label that starts `line`.

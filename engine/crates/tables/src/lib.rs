@@ -22,6 +22,7 @@ mod validation;
 
 use plainleaf_model::{PageContent, Rect};
 
+pub use page::MAX_PAGE_START_SHARE;
 use page::{PageIndex, scan_layer};
 
 /// With more rows than this, a part of a table shows the same columns as the part before it.

@@ -1,6 +1,7 @@
 //! Finds the paragraphs, listings and tables that continue in the next column or on the next page.
 
 use plainleaf_model::Rect;
+use plainleaf_tables::MAX_PAGE_START_SHARE;
 
 use super::table_continuation::try_append_table;
 use super::text_continuation::{try_append_listing, try_append_paragraph};
@@ -11,8 +12,6 @@ use crate::marker::starts_with_caption_label;
 const MIN_WIDTH_RATIO: f32 = 0.8;
 /// A table that the page break divides ends above the bottom margin by a tall row and a footnote at most.
 pub const MIN_PAGE_END_FRACTION: f32 = 0.7;
-/// Its next part starts below the top margin and a running head at most.
-const MAX_PAGE_START_FRACTION: f32 = 0.25;
 
 /// Where an element stands relative to the one that it may continue.
 pub struct Transition {
@@ -109,7 +108,7 @@ fn try_append(
         return false;
     }
     let page_height = pages[open.last_page_index].height;
-    let starts_page = next.bounds.top <= MAX_PAGE_START_FRACTION * pages[page_index].height;
+    let starts_page = next.bounds.top <= MAX_PAGE_START_SHARE * pages[page_index].height;
     let target = &mut pages[open.page_index].elements[open.element_index];
     let is_next_page = page_index > open.last_page_index;
     let transition = measure_transition(target, next, is_next_page, is_interrupted);

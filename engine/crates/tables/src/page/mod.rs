@@ -36,7 +36,7 @@ const TYPED_RULE_MARGIN_EM: f32 = 1.5;
 /// Running headers and footers lie within this share of the page's height from its edge.
 const PAGE_MARGIN_SHARE: f32 = 0.13;
 /// A table that continues from the previous page starts within this share of the height, under a running head at most.
-const MAX_PAGE_START_SHARE: f32 = 0.25;
+pub const MAX_PAGE_START_SHARE: f32 = 0.25;
 
 fn is_recognized(content: &PageContent) -> bool {
     content.method == PageMethod::Ocr || content.is_text_invisible

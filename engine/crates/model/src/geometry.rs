@@ -12,6 +12,11 @@ impl Rect {
         Self { left, top, right, bottom }
     }
 
+    /// Returns the bounding box of `rectangles`, or `None` when there is none.
+    pub fn enclose(rectangles: impl IntoIterator<Item = Self>) -> Option<Self> {
+        rectangles.into_iter().reduce(|bounds, other| bounds.union(&other))
+    }
+
     pub fn width(&self) -> f32 {
         self.right - self.left
     }

@@ -17,7 +17,7 @@ pub use error::{EngineError, Result};
 pub use geometry::Rect;
 pub use job::{Job, MAX_FILE_BYTES, MAX_PAGE_COUNT, PageProgress};
 pub use page_content::{
-    OutlineEntry, PageContent, Rule, Shape, ShapeKind, StructureRole, StructureTag, Word,
+    OutlineEntry, PageContent, Rule, Shape, ShapeKind, StructureRole, StructureTag, WHITE, Word,
 };
 pub use rich_text::{RichText, Span, TextStyle};
 pub use script::{is_cjk, is_hangul};

@@ -101,6 +101,9 @@ pub struct Shape {
     pub kind: ShapeKind,
 }
 
+/// A shape of this color does not show on the page.
+pub const WHITE: u32 = 0xff_ffff;
+
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum ShapeKind {
     /// Cell shading, a panel, a chart's bar or a square bullet. `color` is `0xRRGGBB`.

@@ -30,7 +30,7 @@ struct Rank {
 }
 
 pub fn assign_levels(pages: &mut [PageLayout], headings: &[Heading]) {
-    let title = find_title(headings, pages).map(|index| &headings[index]);
+    let title = find_title(headings, pages);
     let get_text = |heading: &Heading| {
         pages[heading.page_index].elements[heading.element_index]
             .as_paragraph()
@@ -56,7 +56,7 @@ pub fn assign_levels(pages: &mut [PageLayout], headings: &[Heading]) {
 
 /// The title is the largest of the first headings, in a style that no section shares.
 /// A centered one can be smaller than the chapter headings after it.
-fn find_title(headings: &[Heading], pages: &[PageLayout]) -> Option<usize> {
+fn find_title<'a>(headings: &'a [Heading], pages: &[PageLayout]) -> Option<&'a Heading> {
     let page_index =
         headings.first().map(|heading| heading.page_index).filter(|&index| index <= MAX_TITLE_PAGE_INDEX)?;
     let is_early = |(index, heading): &(usize, &Heading)| {
@@ -69,8 +69,8 @@ fn find_title(headings: &[Heading], pages: &[PageLayout]) -> Option<usize> {
             .take_while(|(_, heading)| heading.page_index == page_index)
             .filter(is_early)
     };
-    if let Some((index, _)) = candidates().find(|(_, heading)| heading.is_certain_title) {
-        return Some(index);
+    if let Some((_, title)) = candidates().find(|(_, heading)| heading.is_certain_title) {
+        return Some(title);
     }
     let (index, title) = candidates()
         .reduce(|best, next| if next.1.font.is_larger_than(&best.1.font) { next } else { best })?;
@@ -83,7 +83,7 @@ fn find_title(headings: &[Heading], pages: &[PageLayout]) -> Option<usize> {
         && title.is_prominent
         && !has_peer
         && !follows_text(title, &pages[page_index]))
-    .then_some(index)
+    .then_some(title)
 }
 
 fn follows_text(heading: &Heading, page: &PageLayout) -> bool {

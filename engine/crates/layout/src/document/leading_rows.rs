@@ -8,7 +8,7 @@ use std::ops::Range;
 use plainleaf_model::{Rect, RichText, Table};
 
 use super::continuation::MIN_PAGE_END_FRACTION;
-use super::table_continuation::{has_same_text, is_number, try_append_table};
+use super::table_continuation::{find_continuation_start, has_same_text, is_number};
 use crate::element::{Content, Element, LeadingRows, PageLayout, PageTable, Zone};
 
 /// The edges of a borderless table follow its text, so a longer entry can reach over one by the rest of its width.
@@ -89,7 +89,7 @@ fn fit_to_columns(rows: &LeadingRows, previous: &PageTable) -> Option<PageTable>
     };
     let fitted = PageTable { table, column_edges: edges.clone(), has_title: false };
     let is_continuation = (is_ruled_alike || has_matching_entries(&previous.table, &fitted.table))
-        && try_append_table(&mut previous.clone(), &mut fitted.clone(), true);
+        && find_continuation_start(previous, &fitted, true).is_some();
     is_continuation.then_some(fitted)
 }
 

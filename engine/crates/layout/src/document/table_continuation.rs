@@ -19,16 +19,41 @@ const DIGIT_GROUP_LENGTH: usize = 3;
 const CONTINUATION_NOTES: [&str; 8] =
     ["continued", "cont", "contd", "continuación", "suite", "fortsetzung", "forts", "devamı"];
 
-/// Moves the rows of `next`, without its repeated header, to the end of `table` if their columns agree.
-/// Without a repeated header, `table` must also end its page and `next` start one, as `is_at_page_break` states.
+/// Moves the rows of `second`, without its repeated header, to the end of `first` if it continues there.
 pub fn try_append_table(first: &mut PageTable, second: &mut PageTable, is_at_page_break: bool) -> bool {
-    let (table, column_edges) = (&mut first.table, first.column_edges.as_slice());
-    let (next, next_edges) = (&mut second.table, second.column_edges.as_slice());
-    if column_edges.len() != next_edges.len()
-        && !try_insert_empty_columns(table, column_edges, next, next_edges)
+    if first.column_edges.len() != second.column_edges.len()
+        && !try_insert_empty_columns(
+            &first.table,
+            &first.column_edges,
+            &mut second.table,
+            &second.column_edges,
+        )
     {
         return false;
     }
+    let Some(start) = find_continuation_start(first, second, is_at_page_break) else { return false };
+    let table = &mut first.table;
+    let mut rows = second.table.rows.drain(..).skip(start).peekable();
+    if let Some(last_row) = table.rows.last_mut()
+        && let Some(row) = rows.next_if(|row| continues_row(last_row, row))
+    {
+        for (cell, continuation) in last_row.iter_mut().zip(row).filter(|(_, cell)| !cell.text.is_empty()) {
+            append_wrapped(cell, continuation);
+        }
+    }
+    table.rows.extend(rows);
+    true
+}
+
+/// Returns the index of the first row of `second` after its repeated header, or `None` when it does not continue `first`.
+/// Without a repeated header, `first` must end its page and `second` start one, as `is_at_page_break` states.
+pub fn find_continuation_start(
+    first: &PageTable,
+    second: &PageTable,
+    is_at_page_break: bool,
+) -> Option<usize> {
+    let (table, column_edges) = (&first.table, &first.column_edges);
+    let (next, next_edges) = (&second.table, &second.column_edges);
     let count_repeated_rows = |start: usize, next_start: usize| {
         table.rows[start..]
             .iter()
@@ -45,23 +70,11 @@ pub fn try_append_table(first: &mut PageTable, second: &mut PageTable, is_at_pag
         };
     // A table that repeats in full is a copy, as on the pages of a form.
     if header_row_count == next.rows.len() {
-        return false;
+        return None;
     }
     let is_aligned = column_edges.len() != next_edges.len() || have_same_columns(column_edges, next_edges);
     let is_new_table = second.has_title || has_own_header(table, next);
-    if header_row_count == 0 && (!is_aligned || !is_at_page_break || is_new_table) {
-        return false;
-    }
-    let mut rows = next.rows.drain(..).skip(header_row_count).peekable();
-    if let Some(last_row) = table.rows.last_mut()
-        && let Some(row) = rows.next_if(|row| continues_row(last_row, row))
-    {
-        for (cell, continuation) in last_row.iter_mut().zip(row).filter(|(_, cell)| !cell.text.is_empty()) {
-            append_wrapped(cell, continuation);
-        }
-    }
-    table.rows.extend(rows);
-    true
+    (header_row_count > 0 || (is_aligned && is_at_page_break && !is_new_table)).then_some(header_row_count)
 }
 
 /// A column that is empty on a later page is missing there. Gives `next` the columns of `table` if each of its

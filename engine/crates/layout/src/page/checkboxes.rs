@@ -1,6 +1,6 @@
 //! Turns checkboxes that are drawn with lines into characters. Without them a form reads "Yes No".
 
-use plainleaf_model::{PageContent, Rect, ShapeKind, Word};
+use plainleaf_model::{PageContent, Rect, ShapeKind, WHITE, Word};
 
 /// A checkbox is about as large as a capital letter, in points.
 const SIDE_LENGTH: std::ops::RangeInclusive<f32> = 6.0..=15.0;
@@ -47,7 +47,7 @@ pub fn insert_checkboxes(page: &PageContent) -> Option<PageContent> {
 
 /// Returns the square that four consecutively drawn `sides` enclose.
 fn read_square(sides: impl Iterator<Item = Rect> + Clone) -> Option<Rect> {
-    let bounds = sides.clone().reduce(|bounds, side| bounds.union(&side))?;
+    let bounds = Rect::enclose(sides.clone())?;
     let is_square =
         SIDE_LENGTH.contains(&bounds.width()) && (bounds.width() - bounds.height()).abs() <= SIDE_TOLERANCE;
     let horizontal_count =
@@ -61,7 +61,7 @@ fn read_square(sides: impl Iterator<Item = Rect> + Clone) -> Option<Rect> {
 fn is_filled(page: &PageContent, square: &Rect) -> bool {
     page.shapes.iter().any(|shape| {
         let is_painted = match shape.kind {
-            ShapeKind::FilledRectangle { color } => color != 0xff_ffff,
+            ShapeKind::FilledRectangle { color } => color != WHITE,
             ShapeKind::Image => true,
             ShapeKind::Path => false,
         };

@@ -1,6 +1,6 @@
 //! Joins the labels of a chart or diagram, each of which would otherwise be a paragraph.
 
-use plainleaf_model::{Rect, ShapeKind, StructureRole};
+use plainleaf_model::{Rect, ShapeKind, StructureRole, WHITE};
 
 use super::figures::MAX_LABEL_WIDTH_EM;
 use super::lines::PageLines;
@@ -113,27 +113,23 @@ fn precedes_caption(following: &[Element]) -> bool {
 fn find_figure_area(page_lines: &PageLines, labels: &[Element], has_caption: bool, em: f32) -> Option<Rect> {
     let page = page_lines.page;
     let distance = MAX_LABEL_DISTANCE_EM * em;
-    let reach = unite(labels.iter().map(|label| label.bounds))?.expand(distance);
+    let reach = Rect::enclose(labels.iter().map(|label| label.bounds))?.expand(distance);
     let is_near = |bounds: &Rect| {
         bounds.intersects(&reach) && bounds.area() < MAX_GRAPHIC_AREA_FRACTION * page.width * page.height
     };
     let is_drawn = |kind: ShapeKind| match kind {
         ShapeKind::Path => true,
-        ShapeKind::FilledRectangle { color } => color != 0xff_ffff,
+        ShapeKind::FilledRectangle { color } => color != WHITE,
         ShapeKind::Image => has_caption,
     };
     let shapes = page.shapes.iter().filter(|shape| is_drawn(shape.kind));
-    let shape_area = unite(shapes.map(|shape| page_lines.mirror(shape.bounds)).filter(is_near))?;
+    let shape_area = Rect::enclose(shapes.map(|shape| page_lines.mirror(shape.bounds)).filter(is_near))?;
     let rules = page.rules.iter().map(|rule| page_lines.mirror(rule.bounds)).filter(is_near);
     let value_count = labels.iter().filter_map(Element::as_paragraph).filter(|label| is_value(label)).count();
     let is_figure = has_caption
         || 2 * value_count >= labels.len()
         || labels.iter().any(|label| label.zone == Zone::Figure);
     is_figure.then(|| rules.fold(shape_area, |area, rule| area.union(&rule)).expand(distance))
-}
-
-fn unite(rectangles: impl Iterator<Item = Rect>) -> Option<Rect> {
-    rectangles.reduce(|extent, bounds| extent.union(&bounds))
 }
 
 fn join_labels_in_area(labels: Vec<Element>, area: Rect) -> Vec<Element> {

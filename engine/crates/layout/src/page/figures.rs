@@ -1,6 +1,6 @@
 //! Finds the areas of charts and drawings, whose labels are neither headings nor running text.
 
-use plainleaf_model::{PageContent, Rect, ShapeKind};
+use plainleaf_model::{PageContent, Rect, ShapeKind, WHITE};
 
 use super::lines::PageLines;
 use super::reading_order::{Region, get_extent};
@@ -29,7 +29,7 @@ pub fn find_figures(page: &PageContent) -> Vec<Rect> {
             ShapeKind::Path => true,
             // Text shading is wider than tall, like the bars of a horizontal chart, whose labels lie outside them.
             ShapeKind::FilledRectangle { color } => {
-                color != 0xff_ffff && shape.bounds.height() > shape.bounds.width()
+                color != WHITE && shape.bounds.height() > shape.bounds.width()
             }
             ShapeKind::Image => false,
         };

@@ -134,7 +134,7 @@ fn measure_room<'a>(bar: &Rect, other_bars: impl Iterator<Item = &'a Rect>, em: 
 }
 
 fn get_extent(words: &[Word]) -> Option<Rect> {
-    words.iter().map(|word| word.bounds).reduce(|extent, bounds| extent.union(&bounds))
+    Rect::enclose(words.iter().map(|word| word.bounds))
 }
 
 /// Returns the lowest of the largest `words`. Scripts are smaller, and large operators hang from above.

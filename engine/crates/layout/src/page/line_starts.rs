@@ -1,6 +1,6 @@
 //! Recognizes what starts a line: a drop cap, a list label, or a bullet drawn as a shape.
 
-use plainleaf_model::{Rect, ShapeKind};
+use plainleaf_model::{Rect, ShapeKind, WHITE};
 
 use super::fragments::MAX_SIZE_RATIO;
 use super::lines::{Line, PageLines};
@@ -73,7 +73,7 @@ pub fn detect_markers(page_lines: &mut PageLines) {
         let bounds = page_lines.mirror(shape.bounds);
         let (short_side, long_side) =
             (bounds.width().min(bounds.height()), bounds.width().max(bounds.height()));
-        let is_white = shape.kind == ShapeKind::FilledRectangle { color: 0xff_ffff };
+        let is_white = shape.kind == ShapeKind::FilledRectangle { color: WHITE };
         if long_side <= MAX_BULLET_SIZE && long_side <= MAX_BULLET_ASPECT_RATIO * short_side && !is_white {
             attach_shape_bullet(&mut page_lines.lines, bounds);
         }

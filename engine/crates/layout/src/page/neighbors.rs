@@ -2,7 +2,7 @@
 
 use std::cmp::Ordering;
 
-use plainleaf_model::{PageContent, Rect, Shape, ShapeKind};
+use plainleaf_model::{PageContent, Rect, Shape, ShapeKind, WHITE};
 
 use super::font::measure_font;
 use super::fragments::{Fragment, MAX_SCRIPT_SIZE_RATIO, MAX_SIZE_RATIO, MAX_WORD_GAP_EM};
@@ -95,7 +95,7 @@ fn separates_banners(page: &PageContent, fragments: &[Fragment], gap: &Gap) -> b
         let title =
             Some(&fragments[index]).filter(|title| page.words[title.words.start as usize].style.is_bold)?;
         let is_banner = |shape: &&Shape| {
-            matches!(shape.kind, ShapeKind::FilledRectangle { color } if color != 0xff_ffff)
+            matches!(shape.kind, ShapeKind::FilledRectangle { color } if color != WHITE)
                 && shape.bounds.contains_center_of(&title.bounds)
         };
         page.shapes.iter().take(MAX_CANDIDATE_COUNT).rfind(is_banner).map(|banner| banner.bounds)

@@ -53,11 +53,7 @@ struct Section {
 }
 
 pub fn get_extent(regions: &[Region]) -> Rect {
-    regions
-        .iter()
-        .map(|region| region.bounds)
-        .reduce(|extent, bounds| extent.union(&bounds))
-        .unwrap_or_default()
+    Rect::enclose(regions.iter().map(|region| region.bounds)).unwrap_or_default()
 }
 
 impl ReadingOrder {

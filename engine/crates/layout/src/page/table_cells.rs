@@ -2,7 +2,7 @@
 
 mod cell_lines;
 
-use plainleaf_model::{PageContent, RichText, Table, Word};
+use plainleaf_model::{PageContent, Rect, RichText, Table, Word};
 use plainleaf_tables::TableRegion;
 
 use self::cell_lines::{continues_word, parse_label, share_line, sort_raised_words, starts_paragraph};
@@ -21,8 +21,7 @@ pub fn build_leading_rows(page_lines: &PageLines, mut region: TableRegion) -> Le
     let page = page_lines.page;
     let content = build_table(page_lines, &mut region, is_code_marked(page));
     let measure_cell = |cell: &Vec<u32>| {
-        let word_bounds = cell.iter().map(|&index| page_lines.mirror(page.words[index as usize].bounds));
-        word_bounds.reduce(|sum, bounds| sum.union(&bounds))
+        Rect::enclose(cell.iter().map(|&index| page_lines.mirror(page.words[index as usize].bounds)))
     };
     let cell_bounds = region.rows.iter().map(|row| row.iter().map(measure_cell).collect()).collect();
     LeadingRows { bounds: page_lines.mirror(region.bounds), content, cell_bounds }

@@ -37,7 +37,7 @@ impl Path {
     }
 
     pub fn get_bounds(&self) -> Option<Rect> {
-        self.subpaths.iter().map(|subpath| subpath.bounds).reduce(|bounds, other| bounds.union(&other))
+        Rect::enclose(self.subpaths.iter().map(|subpath| subpath.bounds))
     }
 
     pub fn move_to(&mut self, point: Point) {

@@ -93,7 +93,7 @@ fn build_frame(horizontal: Vec<Segment>, mut vertical: Vec<Segment>) -> Option<F
     let rows = horizontal.iter().map(|row| Rect::new(row.start, row.position, row.end, row.position));
     let columns =
         vertical.iter().map(|column| Rect::new(column.position, column.start, column.position, column.end));
-    let bounds = rows.chain(columns).reduce(|sum, bounds| sum.union(&bounds))?;
+    let bounds = Rect::enclose(rows.chain(columns))?;
     let is_diagram = is_diagram(&horizontal, &vertical, bounds.height());
     vertical.retain(|column| {
         (bounds.left + MIN_COLUMN_WIDTH..bounds.right - MIN_COLUMN_WIDTH).contains(&column.position)

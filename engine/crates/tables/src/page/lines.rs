@@ -27,7 +27,7 @@ impl Line {
     pub fn new(mut phrases: Vec<Phrase>) -> Option<Self> {
         let Phrase { baseline, font_size, .. } = *phrases.get(phrases.len() / 2)?;
         phrases.sort_by(|first, second| first.bounds.left.total_cmp(&second.bounds.left));
-        let bounds = phrases.iter().map(|phrase| phrase.bounds).reduce(|sum, bounds| sum.union(&bounds))?;
+        let bounds = Rect::enclose(phrases.iter().map(|phrase| phrase.bounds))?;
         Some(Self { phrases, bounds, baseline, font_size })
     }
 
@@ -77,7 +77,7 @@ pub fn group_lines(mut phrases: Vec<Phrase>) -> Vec<Line> {
 }
 
 pub fn compute_bounds(lines: &[Line]) -> Rect {
-    lines.iter().map(|line| line.bounds).reduce(|sum, bounds| sum.union(&bounds)).unwrap_or_default()
+    Rect::enclose(lines.iter().map(|line| line.bounds)).unwrap_or_default()
 }
 
 /// Whether the cells of line `index` are vertically centered beside a cell of two lines, which are its neighbors.

@@ -42,7 +42,7 @@ pub fn correct_geometry(content: &PageContent) -> PageContent {
 pub fn restore_bounds(content: &PageContent, table: &mut TableRegion) {
     let word_bounds =
         table.rows.iter().flatten().flatten().map(|&index| content.words[index as usize].bounds);
-    table.bounds = word_bounds.reduce(|sum, bounds| sum.union(&bounds)).unwrap_or(table.bounds);
+    table.bounds = Rect::enclose(word_bounds).unwrap_or(table.bounds);
 }
 
 fn measure_gap_em(word: &Word, next: &Word) -> f32 {

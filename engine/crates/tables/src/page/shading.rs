@@ -1,10 +1,9 @@
 //! Finds the visible edges of shaded areas, which divide cells as rules do.
 
-use plainleaf_model::{Rect, Shape, ShapeKind};
+use plainleaf_model::{Rect, Shape, ShapeKind, WHITE};
 
 use super::{Rulings, Segment};
 
-const WHITE: u32 = 0xFF_FF_FF;
 /// Fills of one color that are closer than this show no seam.
 const SEAM_TOLERANCE: f32 = 0.3;
 /// Word processors repaint each line of a shaded cell right after the cell, or after its row.

@@ -1,6 +1,6 @@
 //! Recognizes charts and diagrams, whose labels also line up in rows and columns.
 
-use plainleaf_model::{Rect, ShapeKind};
+use plainleaf_model::{Rect, ShapeKind, WHITE};
 
 use crate::framed::Frame;
 use crate::grid::{Fragment, Grid};
@@ -22,7 +22,6 @@ const MIN_CARD_WIDTH_SHARE: f32 = 0.95;
 const MAX_BAR_TEXT_HEIGHT_SHARE: f32 = 0.4;
 /// An image that covers more of the page than this is its background or watermark.
 const MAX_PICTURE_AREA_SHARE: f32 = 0.15;
-const WHITE: u32 = 0xFF_FF_FF;
 
 /// `is_dense` tells that nearly every cell of `grid` has text.
 pub fn is_chart(page: &PageIndex, grid: &Grid, is_dense: bool) -> bool {

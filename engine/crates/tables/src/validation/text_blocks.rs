@@ -166,7 +166,7 @@ pub fn has_repeated_tag(page: &PageIndex, grid: &Grid) -> bool {
 
 /// Whether most cells are fields such as "Age: 50", each with a label of its own, which no column relates.
 pub fn is_fields(page: &PageIndex, grid: &Grid) -> bool {
-    let has_label = |cell: &&Cell| {
+    let has_label = |cell: &Cell| {
         let mut words = page.iter_texts(&cell[0].phrase);
         words.any(|word| {
             word.split_once([':', '：']).is_some_and(|(label, rest)| {
@@ -174,8 +174,8 @@ pub fn is_fields(page: &PageIndex, grid: &Grid) -> bool {
             })
         })
     };
-    let cells = || grid.rows.iter().flatten().filter(|cell| !cell.is_empty());
-    grid.column_count() > 2 && compute_share(cells(), |cell| has_label(&cell)) >= MIN_COLUMN_SHARE
+    let cells = grid.rows.iter().flatten().filter(|cell| !cell.is_empty());
+    grid.column_count() > 2 && compute_share(cells, has_label) >= MIN_COLUMN_SHARE
 }
 
 /// Whether the grid is a page of prose in columns, with rules around its header, footer or section titles.
